@@ -1,4 +1,144 @@
+const NATIVE_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
+  'react-native-blob-util',
+  'react-native-device-info',
+  'react-native-haptic-feedback',
+  'react-native-keychain',
+  'react-native-pdf',
+  'react-native-share',
+  'react-native-video',
+  'react-native-webview',
+];
+
+const DEVELOPMENT_CODE = {
+  group: ['**/dev/**', '**/test/**', '**/bench/**', 'node:*'],
+  message: 'The release bundle must not contain development code.',
+};
+const NATIVE_CODE = {
+  group: ['../**/native/**', './src/native/**', ...NATIVE_PACKAGES],
+  message: 'Only index.js imports native adapters. Use useServices().',
+};
+const SCREENS = {
+  group: ['../**/screens/**'],
+  message: 'Only screens and navigation import screens.',
+};
+const UPPER_LAYERS = {
+  group: ['../**/components/**', '../**/navigation/**', '../**/store/**'],
+  message: 'This layer must not import components, navigation or the store.',
+};
+const ALL_ICONS = {
+  name: 'lucide-react-native',
+  message: 'Import each icon from lucide-react-native/icons/NAME.',
+};
+const SEPARATE_WINDOWS = {
+  name: 'react-native',
+  importNames: ['Alert', 'Modal'],
+  message: 'Window capture omits these. Use Sheet or ConfirmDialog.',
+};
+
+function restrictImports(...patterns) {
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        paths: [{ ...ALL_ICONS, allowTypeImports: true }, SEPARATE_WINDOWS],
+        patterns: patterns.map(item => ({ ...item, allowTypeImports: true })),
+      },
+    ],
+  };
+}
+
+const MISSING_IN_HERMES = 'Hermes does not implement this.';
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['URL', 'URLSearchParams'].map(name => ({
+      name,
+      message: "React Native's is incorrect. Import from whatwg-url-minimum.",
+    })),
+    ...[
+      'Buffer',
+      'TextDecoder',
+      'crypto',
+      'document',
+      'localStorage',
+      'structuredClone',
+      'window',
+    ].map(name => ({ name, message: MISSING_IN_HERMES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'toBase64', 'fromBase64'].map(property => ({
+      property,
+      message: MISSING_IN_HERMES,
+    })),
+    ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+      property => ({ object: 'Intl', property, message: MISSING_IN_HERMES }),
+    ),
+    { object: 'AbortSignal', property: 'timeout', message: MISSING_IN_HERMES },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        "BinaryExpression[left.object.name='Platform'][right.value='web']",
+      message: 'The app has no web branch. Pass a service from dev/preview.',
+    },
+    {
+      selector:
+        "JSXOpeningElement[name.object.name='Animated'] > JSXAttribute[name.name='className']",
+      message: 'Animated components drop className. Use an inner View.',
+    },
+  ],
+};
+
+const TEST_FILES = ['*.test.ts', '*.test.tsx'];
+
 module.exports = {
   root: true,
   extends: '@react-native',
+  ignorePatterns: ['/server/', '/desktop/', '/src/api/generated/', 'build/'],
+  rules: { 'no-bitwise': 'off', 'no-void': 'off' },
+  overrides: [
+    {
+      files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        ...HERMES_RULES,
+        ...restrictImports(DEVELOPMENT_CODE, NATIVE_CODE, SCREENS),
+        'react-native/no-color-literals': 'error',
+      },
+    },
+    {
+      files: ['src/{screens,navigation}/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(DEVELOPMENT_CODE, NATIVE_CODE),
+    },
+    {
+      files: ['src/{api,realtime,services,utils}/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(
+        DEVELOPMENT_CODE,
+        NATIVE_CODE,
+        SCREENS,
+        UPPER_LAYERS,
+      ),
+    },
+    {
+      files: ['src/native/**/*.{ts,tsx}'],
+      excludedFiles: TEST_FILES,
+      rules: restrictImports(DEVELOPMENT_CODE, SCREENS, UPPER_LAYERS),
+    },
+    {
+      // Playwright's `use` fixture callback is not a React hook.
+      files: ['test/{e2e,screenshots}/**/*.ts'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
+  ],
 };

@@ -1,0 +1,88 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Tone } from '../theme';
+import { IconButton } from './IconButton';
+import { StatusDot } from './StatusDot';
+import { Text } from './Text';
+import { useBackHandler } from './useBackHandler';
+
+interface LargeHeaderProps {
+  title: string;
+  /** `IconButton`s at the end of the header. */
+  actions?: ReactNode;
+}
+
+/** The header of a tab's first screen. */
+export function LargeHeader({
+  title,
+  actions,
+}: LargeHeaderProps): ReactElement {
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-3">
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+interface BackHeaderProps extends LargeHeaderProps {
+  subtitle?: string;
+  /** Puts a status dot of this tone before `subtitle`. */
+  status?: Tone;
+  /** Replaces going back, for this control and for Android's back button. */
+  onBack?: () => void;
+}
+
+export function BackHeader({
+  title,
+  subtitle,
+  status,
+  actions,
+  onBack,
+}: BackHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const handleBack = onBack ?? (() => navigation.goBack());
+  useBackHandler(handleBack, isFocused && onBack !== undefined);
+  return (
+    <View className="min-h-[60px] flex-row items-center py-1.5 pr-1">
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        size={28}
+        onPress={handleBack}
+      />
+      <View className="flex-1 pr-2">
+        <Text
+          variant="rowTitle"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined &&
+          (status ? (
+            <StatusDot tone={status} label={subtitle} />
+          ) : (
+            <Text variant="detail" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ))}
+      </View>
+      {actions}
+    </View>
+  );
+}

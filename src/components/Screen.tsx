@@ -1,0 +1,89 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../theme';
+import type { ColorName } from '../theme';
+import { usePendingAction } from './usePendingAction';
+
+/** The app-wide banners that the navigator places below each screen's header. */
+export const BannersContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  /** A `LargeHeader` or a `BackHeader`. */
+  header?: ReactNode;
+  /** With false, the content fills the screen without padding: use it for lists. */
+  scroll?: boolean;
+  /** Enables pull to refresh until the returned promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  background?: ColorName;
+  showBanners?: boolean;
+  children: ReactNode;
+}
+
+/** Keeps a screen's content inside the safe area and above the keyboard. */
+export function Screen({
+  header,
+  scroll = true,
+  onRefresh,
+  footer,
+  background = 'background',
+  showBanners = true,
+  children,
+}: ScreenProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const banners = useContext(BannersContext);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [handleRefresh, isRefreshing] = usePendingAction(async () =>
+    onRefresh?.(),
+  );
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <View
+        className="flex-1"
+        style={{
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: bottomInset,
+        }}
+      >
+        {header}
+        {showBanners && banners}
+        {scroll ? (
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName="w-full max-w-[720px] grow gap-3 self-center px-4 pb-4"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={handleRefresh}
+                  tintColor={colors.muted}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

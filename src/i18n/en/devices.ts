@@ -1,0 +1,1 @@
+export const devicesStrings = {} as const;

@@ -1,0 +1,1 @@
+export const handoffStrings = {} as const;

@@ -1,0 +1,1 @@
+export const screenViewerStrings = {} as const;
