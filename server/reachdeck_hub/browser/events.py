@@ -1,0 +1,3 @@
+from reachdeck_hub.realtime.router import EventRouter
+
+events = EventRouter()

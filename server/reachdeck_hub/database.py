@@ -1,0 +1,57 @@
+"""The connection pool and the declarative base."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+from typing import Any, ClassVar
+
+from sqlalchemy import URL, DateTime, MetaData, Text, exc
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 5
+# Below the 10 s after which clients give up, so that they see the reason.
+TRANSACTION_TIMEOUT_SECONDS = 8
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+class Database:
+    def __init__(self, url: URL) -> None:
+        self.engine = create_async_engine(
+            url,
+            pool_size=10,
+            max_overflow=10,
+            pool_timeout=TRANSACTION_TIMEOUT_SECONDS,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        )
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncSession]:
+        """Runs a short transaction, and commits it unless the block raises."""
+        try:
+            async with (
+                asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS),
+                self.create_session.begin() as database,
+            ):
+                yield database
+        except TimeoutError as error:
+            raise exc.TimeoutError("transaction timed out") from error
