@@ -64,7 +64,7 @@ class SendBudget:
         self.next_send_at = -math.inf
         self.changed = asyncio.Event()
         self._pacing_gain = STARTUP_GAIN
-        self._queue_delays: deque[float] = deque([0.0], maxlen=4)
+        self._queue_delays: deque[float] = deque([0.0], maxlen=3)
 
     def record_sent(self, position: int, byte_count: int, now: float) -> SentMessage:
         if self.in_flight_bytes == 0:

@@ -145,6 +145,321 @@ class RequestOrigin(BaseModel):
     kind: Annotated[Literal["computer", "phone"], Field(title="DeviceKind")]
 
 
+class ScreenAck(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
+
+
+class ScreenAckContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenAck
+    result: Empty
+
+
+class ScreenCapture(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    data: Annotated[bytes, Field(title="Data")]
+
+
+class ScreenCaptureRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+
+
+class ScreenClipboard(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    text: Annotated[str, Field(max_length=262144, title="Text")]
+
+
+class ScreenClipboardRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+
+
+class ScreenClipboardWrite(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    text: Annotated[str, Field(max_length=262144, title="Text")]
+
+
+class ScreenDisplay(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[str, Field(max_length=128, min_length=1, title="Id")]
+    name: Annotated[str, Field(max_length=256, title="Name")]
+    width: Annotated[int, Field(ge=1, le=32768, title="Width")]
+    height: Annotated[int, Field(ge=1, le=32768, title="Height")]
+    is_primary: Annotated[bool, Field(alias="isPrimary", title="Isprimary")]
+
+
+class ScreenDisplayList(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    displays: Annotated[list[ScreenDisplay], Field(max_length=32, title="Displays")]
+
+
+class ScreenDisplaysContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenDisplayList
+    result: Empty
+
+
+class ScreenFailure(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    code: Annotated[str, Field(max_length=128, min_length=1, title="Code")]
+    message: Annotated[str, Field(max_length=1000, title="Message")]
+
+
+class ScreenFailureContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenFailure
+    result: Empty
+
+
+LatencyMs = TypeAliasType(
+    "LatencyMs", Annotated[int, Field(ge=0, lt=9007199254740992, title="Latencyms")]
+)
+
+
+class ScreenImage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[int, Field(ge=0, lt=9007199254740992, title="Id")]
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+    width: Annotated[float, Field(gt=0.0, le=65536.0, title="Width")]
+    height: Annotated[float, Field(gt=0.0, le=65536.0, title="Height")]
+    pixel_width: Annotated[int, Field(alias="pixelWidth", ge=1, le=32768, title="Pixelwidth")]
+    pixel_height: Annotated[int, Field(alias="pixelHeight", ge=1, le=32768, title="Pixelheight")]
+    byte_length: Annotated[int, Field(alias="byteLength", ge=1, title="Bytelength")]
+
+
+ErrorCode = TypeAliasType(
+    "ErrorCode", Annotated[str, Field(max_length=128, min_length=1, title="Errorcode")]
+)
+
+
+class ScreenInputAck(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
+    error_code: Annotated[ErrorCode | None, Field(alias="errorCode", title="Errorcode")] = None
+
+
+class ScreenInputAckContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenInputAck
+    result: Empty
+
+
+ImageId = TypeAliasType("ImageId", Annotated[int, Field(ge=0, lt=9007199254740992)])
+
+
+class ScreenMoveAction(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    type: Annotated[Literal["move"], Field(title="Type")]
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+
+
+DisplayId = TypeAliasType(
+    "DisplayId", Annotated[str, Field(max_length=128, min_length=1, title="Displayid")]
+)
+
+
+class ScreenOpened(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    displays: Annotated[list[ScreenDisplay], Field(max_length=32, title="Displays")]
+    display_id: Annotated[
+        str, Field(alias="displayId", max_length=128, min_length=1, title="Displayid")
+    ]
+    input_sequence: Annotated[
+        int, Field(alias="inputSequence", ge=0, lt=9007199254740992, title="Inputsequence")
+    ] = 0
+
+
+class ScreenPointerPosition(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+    input_sequence: Annotated[
+        int, Field(alias="inputSequence", ge=0, lt=9007199254740992, title="Inputsequence")
+    ] = 0
+
+
+class ScreenPointerPositionContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenPointerPosition
+    result: Empty
+
+
+class ScreenPointerShape(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    width: Annotated[int, Field(ge=1, le=32768, title="Width")]
+    height: Annotated[int, Field(ge=1, le=32768, title="Height")]
+    hotspot_x: Annotated[int, Field(alias="hotspotX", ge=0, lt=9007199254740992, title="Hotspotx")]
+    hotspot_y: Annotated[int, Field(alias="hotspotY", ge=0, lt=9007199254740992, title="Hotspoty")]
+    data: Annotated[bytes, Field(title="Data")]
+
+
+class ScreenPointerShapeContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenPointerShape
+    result: Empty
+
+
+class ScreenRaiseWindow(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    window_id: Annotated[
+        str, Field(alias="windowId", max_length=128, min_length=1, title="Windowid")
+    ]
+
+
+class ScreenReadClipboardContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenClipboardRequest
+    result: ScreenClipboard
+
+
+class ScreenRectangle(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+    width: Annotated[float, Field(gt=0.0, le=65536.0, title="Width")]
+    height: Annotated[float, Field(gt=0.0, le=65536.0, title="Height")]
+
+
+class ScreenRefresh(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+
+
+class ScreenRefreshContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenRefresh
+    result: Empty
+
+
+class ScreenScrollAction(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    type: Annotated[Literal["scroll"], Field(title="Type")]
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+    delta_x: Annotated[float, Field(alias="deltaX", ge=-10000.0, le=10000.0, title="Deltax")]
+    delta_y: Annotated[float, Field(alias="deltaY", ge=-10000.0, le=10000.0, title="Deltay")]
+
+
+class ScreenTextAction(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    type: Annotated[Literal["text"], Field(title="Type")]
+    text: Annotated[str, Field(max_length=4096, title="Text")]
+    delete_count: Annotated[int, Field(alias="deleteCount", ge=0, le=4096, title="Deletecount")] = 0
+
+
+class ScreenViewport(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    pixel_width: Annotated[int, Field(alias="pixelWidth", ge=1, le=32768, title="Pixelwidth")]
+    pixel_height: Annotated[int, Field(alias="pixelHeight", ge=1, le=32768, title="Pixelheight")]
+    region: ScreenRectangle | None = None
+
+
+class ScreenWindow(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[str, Field(max_length=128, min_length=1, title="Id")]
+    title: Annotated[str, Field(max_length=256, title="Title")]
+    application: Annotated[str, Field(max_length=256, title="Application")]
+    display_id: Annotated[
+        str, Field(alias="displayId", max_length=128, min_length=1, title="Displayid")
+    ]
+    bounds: ScreenRectangle
+    is_minimized: Annotated[bool, Field(alias="isMinimized", title="Isminimized")]
+
+
+class ScreenWindowList(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    windows: Annotated[list[ScreenWindow], Field(max_length=256, title="Windows")]
+
+
+class ScreenWindowsRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+
+
+class ScreenWriteClipboardContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenClipboardWrite
+    result: Empty
+
+
 class SessionRevokeContract(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -326,6 +641,121 @@ class ErrorAcknowledgement(BaseModel):
     error: ErrorBody
 
 
+class ScreenButtonAction(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    type: Annotated[Literal["button"], Field(title="Type")]
+    x: Annotated[float, Field(title="X")]
+    y: Annotated[float, Field(title="Y")]
+    button: Annotated[Literal["left", "middle", "right"], Field(title="ScreenButton")]
+    state: Annotated[
+        Literal["press", "down", "up"],
+        Field(
+            description="`press` is `down` followed by `up`. The host releases what is down when the stream ends.",
+            title="ScreenPressState",
+        ),
+    ]
+    modifiers: Annotated[
+        list[Literal["Control", "Alt", "Shift", "Meta"]], Field(max_length=4, title="Modifiers")
+    ] = []
+
+
+class ScreenCaptureContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenCaptureRequest
+    result: ScreenCapture
+
+
+class ScreenConfiguration(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    viewport: ScreenViewport
+    quality: Annotated[Literal["auto", "sharp", "dataSaver"], Field(title="ScreenQuality")]
+    display_id: Annotated[
+        str, Field(alias="displayId", max_length=128, min_length=1, title="Displayid")
+    ]
+
+
+class ScreenConfigureContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenConfiguration
+    result: Empty
+
+
+class ScreenKeyAction(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    type: Annotated[Literal["key"], Field(title="Type")]
+    key: Annotated[str, Field(max_length=32, min_length=1, title="Key")]
+    state: Annotated[
+        Literal["press", "down", "up"],
+        Field(
+            description="`press` is `down` followed by `up`. The host releases what is down when the stream ends.",
+            title="ScreenPressState",
+        ),
+    ]
+    modifiers: Annotated[
+        list[Literal["Control", "Alt", "Shift", "Meta"]], Field(max_length=4, title="Modifiers")
+    ] = []
+
+
+class ScreenLayer(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[int, Field(ge=0, lt=9007199254740992, title="Id")]
+    clip: ScreenRectangle | None = None
+    offset_x: Annotated[int, Field(alias="offsetX", title="Offsetx")] = 0
+    offset_y: Annotated[int, Field(alias="offsetY", title="Offsety")] = 0
+    image_ids: Annotated[list[ImageId], Field(alias="imageIds", max_length=48, title="Imageids")]
+
+
+class ScreenOpen(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    session_id: Annotated[UUID, Field(alias="sessionId", title="Sessionid")]
+    mode: Annotated[Literal["view", "control"], Field(title="ScreenMode")]
+    viewport: ScreenViewport
+    quality: Annotated[Literal["auto", "sharp", "dataSaver"], Field(title="ScreenQuality")] = "auto"
+    display_id: Annotated[DisplayId | None, Field(alias="displayId", title="Displayid")] = None
+
+
+class ScreenOpenContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenOpen
+    result: ScreenOpened
+
+
+class ScreenRaiseWindowContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenRaiseWindow
+    result: ScreenWindow
+
+
+class ScreenWindowsContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenWindowsRequest
+    result: ScreenWindowList
+
+
 class DevicePingContract(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -342,6 +772,63 @@ class DeviceRegisterContract(BaseModel):
     result: Device
 
 
+Layers = TypeAliasType("Layers", Annotated[list[ScreenLayer], Field(max_length=48, title="Layers")])
+
+
+class ScreenFrame(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
+    display_id: Annotated[
+        str, Field(alias="displayId", max_length=128, min_length=1, title="Displayid")
+    ]
+    width: Annotated[int, Field(ge=1, le=32768, title="Width")]
+    height: Annotated[int, Field(ge=1, le=32768, title="Height")]
+    images: Annotated[list[ScreenImage], Field(max_length=48, title="Images")]
+    data: Annotated[bytes, Field(title="Data")]
+    layers: Annotated[Layers | None, Field(title="Layers")] = None
+    input_sequence: Annotated[
+        int, Field(alias="inputSequence", ge=0, lt=9007199254740992, title="Inputsequence")
+    ] = 0
+    latency_ms: Annotated[LatencyMs | None, Field(alias="latencyMs", title="Latencyms")] = None
+
+
+class ScreenFrameContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenFrame
+    result: Empty
+
+
+class ScreenInput(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
+    actions: Annotated[
+        list[
+            ScreenMoveAction
+            | ScreenButtonAction
+            | ScreenScrollAction
+            | ScreenKeyAction
+            | ScreenTextAction
+        ],
+        Field(max_length=64, min_length=1, title="Actions"),
+    ]
+
+
+class ScreenInputContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: ScreenInput
+    result: Empty
+
+
 class SocketEvents(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -355,3 +842,25 @@ class SocketEvents(BaseModel):
     device_heartbeat: Annotated[DeviceHeartbeatContract, Field(alias="device:heartbeat")]
     device_leave: Annotated[DeviceLeaveContract, Field(alias="device:leave")]
     stream_close: Annotated[StreamCloseContract, Field(alias="stream:close")]
+    screen_open: Annotated[ScreenOpenContract, Field(alias="screen:open")]
+    screen_frame: Annotated[ScreenFrameContract, Field(alias="screen:frame")]
+    screen_displays: Annotated[ScreenDisplaysContract, Field(alias="screen:displays")]
+    screen_pointer_position: Annotated[
+        ScreenPointerPositionContract, Field(alias="screen:pointerPosition")
+    ]
+    screen_pointer_shape: Annotated[ScreenPointerShapeContract, Field(alias="screen:pointerShape")]
+    screen_input_ack: Annotated[ScreenInputAckContract, Field(alias="screen:inputAck")]
+    screen_failure: Annotated[ScreenFailureContract, Field(alias="screen:failure")]
+    screen_ack: Annotated[ScreenAckContract, Field(alias="screen:ack")]
+    screen_refresh: Annotated[ScreenRefreshContract, Field(alias="screen:refresh")]
+    screen_configure: Annotated[ScreenConfigureContract, Field(alias="screen:configure")]
+    screen_input: Annotated[ScreenInputContract, Field(alias="screen:input")]
+    screen_capture: Annotated[ScreenCaptureContract, Field(alias="screen:capture")]
+    screen_windows: Annotated[ScreenWindowsContract, Field(alias="screen:windows")]
+    screen_raise_window: Annotated[ScreenRaiseWindowContract, Field(alias="screen:raiseWindow")]
+    screen_read_clipboard: Annotated[
+        ScreenReadClipboardContract, Field(alias="screen:readClipboard")
+    ]
+    screen_write_clipboard: Annotated[
+        ScreenWriteClipboardContract, Field(alias="screen:writeClipboard")
+    ]

@@ -553,6 +553,726 @@ export interface components {
       kind: components['schemas']['DeviceKind'];
     };
     /**
+     * ScreenAck
+     * @description Returns the credit of all frames up to `sequence`, after they were drawn or refused.
+     */
+    ScreenAck: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Sequence */
+      sequence: number;
+    };
+    /**
+     * ScreenAckContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenAckContract: {
+      payload: components['schemas']['ScreenAck'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenButton
+     * @enum {string}
+     */
+    ScreenButton: 'left' | 'middle' | 'right';
+    /**
+     * ScreenButtonAction
+     * @description Moves the pointer, then operates a button. Two presses in a row are a double click.
+     *
+     *     `modifiers` are held for a `press`, or from a `down` until that button's `up`.
+     */
+    ScreenButtonAction: {
+      /**
+       * Type
+       * @constant
+       */
+      type: 'button';
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+      button: components['schemas']['ScreenButton'];
+      state: components['schemas']['ScreenPressState'];
+      /**
+       * Modifiers
+       * @default []
+       */
+      modifiers?: components['schemas']['ScreenModifier'][];
+    };
+    /**
+     * ScreenCapture
+     * @description `data` is a JPEG at the display's full resolution, unless that would exceed 3 MB.
+     */
+    ScreenCapture: {
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+    };
+    /**
+     * ScreenCaptureContract
+     * @description Relayed to the other end of the stream, which acknowledges it.
+     */
+    ScreenCaptureContract: {
+      payload: components['schemas']['ScreenCaptureRequest'];
+      result: components['schemas']['ScreenCapture'];
+    };
+    /**
+     * ScreenCaptureRequest
+     * @description Asks for a screenshot of the streamed display.
+     */
+    ScreenCaptureRequest: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+    };
+    /**
+     * ScreenClipboard
+     * @description `text` is empty when the clipboard holds no text.
+     */
+    ScreenClipboard: {
+      /** Text */
+      text: string;
+    };
+    /**
+     * ScreenClipboardRequest
+     * @description Asks for the host's clipboard text. Text over the limit gives `limit_exceeded`.
+     */
+    ScreenClipboardRequest: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+    };
+    /**
+     * ScreenClipboardWrite
+     * @description Replaces the host's clipboard.
+     */
+    ScreenClipboardWrite: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Text */
+      text: string;
+    };
+    /**
+     * ScreenConfiguration
+     * @description Replaces the viewport, the quality and the display that `ScreenOpen` set.
+     */
+    ScreenConfiguration: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      viewport: components['schemas']['ScreenViewport'];
+      quality: components['schemas']['ScreenQuality'];
+      /** Displayid */
+      displayId: string;
+    };
+    /**
+     * ScreenConfigureContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenConfigureContract: {
+      payload: components['schemas']['ScreenConfiguration'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenDisplay
+     * @description A monitor. `width` and `height` are in display pixels.
+     */
+    ScreenDisplay: {
+      /** Id */
+      id: string;
+      /** Name */
+      name: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Isprimary */
+      isPrimary: boolean;
+    };
+    /**
+     * ScreenDisplayList
+     * @description The host's displays, sent when they change. Frames name the display that is streamed.
+     */
+    ScreenDisplayList: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Displays */
+      displays: components['schemas']['ScreenDisplay'][];
+    };
+    /**
+     * ScreenDisplaysContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenDisplaysContract: {
+      payload: components['schemas']['ScreenDisplayList'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenFailure
+     * @description Why the host cannot go on, such as `capture_failed`. `stream:close` follows.
+     */
+    ScreenFailure: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Code */
+      code: string;
+      /** Message */
+      message: string;
+    };
+    /**
+     * ScreenFailureContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenFailureContract: {
+      payload: components['schemas']['ScreenFailure'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenFrame
+     * @description The next picture of a display of `width` x `height` display pixels.
+     *
+     *     `images` are the new images. `data` is their JPEGs joined in the same order, and is empty when
+     *     a frame only moves or removes images.
+     *
+     *     `layers` is the complete scene, bottom to top, and covers the whole display. It refers to new
+     *     images and to images of the previous frame's scene; an image that it omits is gone for good.
+     *     One image can be in several layers, and all `imageIds` together have at most 48 entries.
+     *     Without `layers`, the scene is just `images`, in order: a whole picture is one image.
+     *
+     *     `sequence` counts from 1 in each stream. `inputSequence` is the last input that the host had
+     *     applied when it captured the picture. `latencyMs` is the host's recent measurement from
+     *     sending a frame to its acknowledgement.
+     */
+    ScreenFrame: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Sequence */
+      sequence: number;
+      /** Displayid */
+      displayId: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Images */
+      images: components['schemas']['ScreenImage'][];
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+      /**
+       * Layers
+       * @default null
+       */
+      layers?: components['schemas']['ScreenLayer'][] | null;
+      /**
+       * Inputsequence
+       * @default 0
+       */
+      inputSequence?: number;
+      /**
+       * Latencyms
+       * @default null
+       */
+      latencyMs?: number | null;
+    };
+    /**
+     * ScreenFrameContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenFrameContract: {
+      payload: components['schemas']['ScreenFrame'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenImage
+     * @description A JPEG of `pixelWidth` x `pixelHeight`, stretched (bilinear) over a rectangle.
+     *
+     *     The rectangle is in display pixels, before its layer's offset is added. It can be fractional,
+     *     and its aspect ratio can differ from the JPEG's. An image never changes, and its `id` is
+     *     never reused within a stream.
+     */
+    ScreenImage: {
+      /** Id */
+      id: number;
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Pixelwidth */
+      pixelWidth: number;
+      /** Pixelheight */
+      pixelHeight: number;
+      /** Bytelength */
+      byteLength: number;
+    };
+    /**
+     * ScreenInput
+     * @description Actions to apply in order. If one is invalid, none is applied.
+     *
+     *     `sequence` increases within a `sessionId`, from 1. The host ignores a number that it has
+     *     already handled, so input can be sent again after a reconnect.
+     */
+    ScreenInput: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Sequence */
+      sequence: number;
+      /** Actions */
+      actions: (
+        | components['schemas']['ScreenMoveAction']
+        | components['schemas']['ScreenButtonAction']
+        | components['schemas']['ScreenScrollAction']
+        | components['schemas']['ScreenKeyAction']
+        | components['schemas']['ScreenTextAction']
+      )[];
+    };
+    /**
+     * ScreenInputAck
+     * @description Input `sequence` was handled. With `errorCode` it was refused, and the stream goes on.
+     *
+     *     The codes are `out_of_range`, `unknown_key`, `view_only` and `input_failed`.
+     */
+    ScreenInputAck: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Sequence */
+      sequence: number;
+      /**
+       * Errorcode
+       * @default null
+       */
+      errorCode?: string | null;
+    };
+    /**
+     * ScreenInputAckContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenInputAckContract: {
+      payload: components['schemas']['ScreenInputAck'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenInputContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenInputContract: {
+      payload: components['schemas']['ScreenInput'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenKeyAction
+     * @description Operates a key, with `modifiers` held as for a button.
+     *
+     *     `key` is one printable character (lower case in a shortcut, " " for the space bar), or one of
+     *     Escape, Tab, Enter, Backspace, Delete, Insert, Home, End, PageUp, PageDown, ArrowLeft,
+     *     ArrowRight, ArrowUp, ArrowDown, F1 to F12, PrintScreen, ContextMenu, Control, Alt, Shift, Meta.
+     */
+    ScreenKeyAction: {
+      /**
+       * Type
+       * @constant
+       */
+      type: 'key';
+      /** Key */
+      key: string;
+      state: components['schemas']['ScreenPressState'];
+      /**
+       * Modifiers
+       * @default []
+       */
+      modifiers?: components['schemas']['ScreenModifier'][];
+    };
+    /**
+     * ScreenLayer
+     * @description A clipped group of images that scroll together. It is transparent where it has no image.
+     *
+     *     The images of `imageIds` are drawn in order, each at (`x` + `offsetX`, `y` + `offsetY`), and
+     *     only inside `clip`, which the offset does not move. An absent `clip` is the whole display.
+     *     `id` is stable between frames, while `clip`, the offset and `imageIds` change. The
+     *     relative order of layers, and of a layer's images, never changes.
+     */
+    ScreenLayer: {
+      /** Id */
+      id: number;
+      /** @default null */
+      clip?: components['schemas']['ScreenRectangle'] | null;
+      /**
+       * Offsetx
+       * @default 0
+       */
+      offsetX?: number;
+      /**
+       * Offsety
+       * @default 0
+       */
+      offsetY?: number;
+      /** Imageids */
+      imageIds: number[];
+    };
+    /**
+     * ScreenMode
+     * @enum {string}
+     */
+    ScreenMode: 'view' | 'control';
+    /**
+     * ScreenModifier
+     * @description `Meta` is Command on macOS, the Windows key on Windows, and Super on Linux.
+     * @enum {string}
+     */
+    ScreenModifier: 'Control' | 'Alt' | 'Shift' | 'Meta';
+    /**
+     * ScreenMoveAction
+     * @description Moves the pointer to a point with 0 <= `x` <= width and 0 <= `y` <= height.
+     */
+    ScreenMoveAction: {
+      /**
+       * Type
+       * @constant
+       */
+      type: 'move';
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+    };
+    /**
+     * ScreenOpen
+     * @description Opens a stream. Frames follow at once, and can arrive before the acknowledgement.
+     *
+     *     `sessionId` is chosen by the viewer and kept when it opens another stream after a reconnect.
+     *     It scopes the input sequence numbers. An absent or unknown `displayId` selects the primary
+     *     display. The host refuses with `capture_failed` when it cannot capture.
+     */
+    ScreenOpen: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Sessionid
+       * Format: uuid
+       */
+      sessionId: string;
+      mode: components['schemas']['ScreenMode'];
+      viewport: components['schemas']['ScreenViewport'];
+      /** @default auto */
+      quality?: components['schemas']['ScreenQuality'];
+      /**
+       * Displayid
+       * @default null
+       */
+      displayId?: string | null;
+    };
+    /**
+     * ScreenOpenContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    ScreenOpenContract: {
+      payload: components['schemas']['ScreenOpen'];
+      result: components['schemas']['ScreenOpened'];
+    };
+    /**
+     * ScreenOpened
+     * @description `inputSequence` is the last input of `sessionId` that the host has handled, or 0.
+     */
+    ScreenOpened: {
+      /** Displays */
+      displays: components['schemas']['ScreenDisplay'][];
+      /** Displayid */
+      displayId: string;
+      /**
+       * Inputsequence
+       * @default 0
+       */
+      inputSequence?: number;
+    };
+    /**
+     * ScreenPointerPosition
+     * @description Where the host's pointer is, after input `inputSequence`. Frames never hold the pointer.
+     *
+     *     The point is outside the display while the pointer is on another display. A viewer that has
+     *     sent later pointer input keeps its own position.
+     */
+    ScreenPointerPosition: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+      /**
+       * Inputsequence
+       * @default 0
+       */
+      inputSequence?: number;
+    };
+    /**
+     * ScreenPointerPositionContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenPointerPositionContract: {
+      payload: components['schemas']['ScreenPointerPosition'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenPointerShape
+     * @description The pointer's picture: `data` is a PNG with alpha, and the hotspot is in its pixels.
+     */
+    ScreenPointerShape: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+      /** Hotspotx */
+      hotspotX: number;
+      /** Hotspoty */
+      hotspotY: number;
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+    };
+    /**
+     * ScreenPointerShapeContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenPointerShapeContract: {
+      payload: components['schemas']['ScreenPointerShape'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenPressState
+     * @description `press` is `down` followed by `up`. The host releases what is down when the stream ends.
+     * @enum {string}
+     */
+    ScreenPressState: 'press' | 'down' | 'up';
+    /**
+     * ScreenQuality
+     * @enum {string}
+     */
+    ScreenQuality: 'auto' | 'sharp' | 'dataSaver';
+    /**
+     * ScreenRaiseWindow
+     * @description Restores, raises and focuses a window. The result is that window, or `not_found`.
+     */
+    ScreenRaiseWindow: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Windowid */
+      windowId: string;
+    };
+    /**
+     * ScreenRaiseWindowContract
+     * @description Relayed to the other end of the stream, which acknowledges it.
+     */
+    ScreenRaiseWindowContract: {
+      payload: components['schemas']['ScreenRaiseWindow'];
+      result: components['schemas']['ScreenWindow'];
+    };
+    /**
+     * ScreenReadClipboardContract
+     * @description Relayed to the other end of the stream, which acknowledges it.
+     */
+    ScreenReadClipboardContract: {
+      payload: components['schemas']['ScreenClipboardRequest'];
+      result: components['schemas']['ScreenClipboard'];
+    };
+    /**
+     * ScreenRectangle
+     * @description A rectangle in display pixels. The values can be fractional.
+     */
+    ScreenRectangle: {
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+      /** Width */
+      width: number;
+      /** Height */
+      height: number;
+    };
+    /**
+     * ScreenRefresh
+     * @description Asks for a frame that refers to no earlier image, after the viewer refused a frame.
+     */
+    ScreenRefresh: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+    };
+    /**
+     * ScreenRefreshContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    ScreenRefreshContract: {
+      payload: components['schemas']['ScreenRefresh'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * ScreenScrollAction
+     * @description Moves the pointer, then scrolls by about `deltaX` and `deltaY` display pixels.
+     *
+     *     A positive `deltaY` reveals content further down, as a finger that moves up does. The host
+     *     accumulates deltas that are smaller than a step of its wheel.
+     */
+    ScreenScrollAction: {
+      /**
+       * Type
+       * @constant
+       */
+      type: 'scroll';
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+      /** Deltax */
+      deltaX: number;
+      /** Deltay */
+      deltaY: number;
+    };
+    /**
+     * ScreenTextAction
+     * @description Presses Backspace `deleteCount` times, then types `text`, whatever the host's layout.
+     */
+    ScreenTextAction: {
+      /**
+       * Type
+       * @constant
+       */
+      type: 'text';
+      /** Text */
+      text: string;
+      /**
+       * Deletecount
+       * @default 0
+       */
+      deleteCount?: number;
+    };
+    /**
+     * ScreenViewport
+     * @description What the viewer shows: `region`, fitted into `pixelWidth` x `pixelHeight` physical pixels.
+     *
+     *     Without `region`, the whole display is fitted. `region` can extend past the display's edges.
+     *     The host encodes `region` at that scale (at most 1:1), and the rest of the display coarsely.
+     */
+    ScreenViewport: {
+      /** Pixelwidth */
+      pixelWidth: number;
+      /** Pixelheight */
+      pixelHeight: number;
+      /** @default null */
+      region?: components['schemas']['ScreenRectangle'] | null;
+    };
+    /**
+     * ScreenWindow
+     * @description A top-level window. `bounds` is relative to the display that holds most of it.
+     */
+    ScreenWindow: {
+      /** Id */
+      id: string;
+      /** Title */
+      title: string;
+      /** Application */
+      application: string;
+      /** Displayid */
+      displayId: string;
+      bounds: components['schemas']['ScreenRectangle'];
+      /** Isminimized */
+      isMinimized: boolean;
+    };
+    /**
+     * ScreenWindowList
+     * @description The host's windows, topmost first.
+     */
+    ScreenWindowList: {
+      /** Windows */
+      windows: components['schemas']['ScreenWindow'][];
+    };
+    /**
+     * ScreenWindowsContract
+     * @description Relayed to the other end of the stream, which acknowledges it.
+     */
+    ScreenWindowsContract: {
+      payload: components['schemas']['ScreenWindowsRequest'];
+      result: components['schemas']['ScreenWindowList'];
+    };
+    /**
+     * ScreenWindowsRequest
+     * @description Asks for the host's windows.
+     */
+    ScreenWindowsRequest: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+    };
+    /**
+     * ScreenWriteClipboardContract
+     * @description Relayed to the other end of the stream, which acknowledges it.
+     */
+    ScreenWriteClipboardContract: {
+      payload: components['schemas']['ScreenClipboardWrite'];
+      result: components['schemas']['Empty'];
+    };
+    /**
      * SessionRevokeContract
      * @description Sent by the hub only.
      */
@@ -597,6 +1317,22 @@ export interface components {
       'device:heartbeat': components['schemas']['DeviceHeartbeatContract'];
       'device:leave': components['schemas']['DeviceLeaveContract'];
       'stream:close': components['schemas']['StreamCloseContract'];
+      'screen:open': components['schemas']['ScreenOpenContract'];
+      'screen:frame': components['schemas']['ScreenFrameContract'];
+      'screen:displays': components['schemas']['ScreenDisplaysContract'];
+      'screen:pointerPosition': components['schemas']['ScreenPointerPositionContract'];
+      'screen:pointerShape': components['schemas']['ScreenPointerShapeContract'];
+      'screen:inputAck': components['schemas']['ScreenInputAckContract'];
+      'screen:failure': components['schemas']['ScreenFailureContract'];
+      'screen:ack': components['schemas']['ScreenAckContract'];
+      'screen:refresh': components['schemas']['ScreenRefreshContract'];
+      'screen:configure': components['schemas']['ScreenConfigureContract'];
+      'screen:input': components['schemas']['ScreenInputContract'];
+      'screen:capture': components['schemas']['ScreenCaptureContract'];
+      'screen:windows': components['schemas']['ScreenWindowsContract'];
+      'screen:raiseWindow': components['schemas']['ScreenRaiseWindowContract'];
+      'screen:readClipboard': components['schemas']['ScreenReadClipboardContract'];
+      'screen:writeClipboard': components['schemas']['ScreenWriteClipboardContract'];
     };
     /**
      * StreamClose
@@ -686,6 +1422,75 @@ export type IdentityProof = components['schemas']['IdentityProof'];
 export type LoginRequest = components['schemas']['LoginRequest'];
 export type PasswordChange = components['schemas']['PasswordChange'];
 export type RequestOrigin = components['schemas']['RequestOrigin'];
+export type ScreenAck = components['schemas']['ScreenAck'];
+export type ScreenAckContract = components['schemas']['ScreenAckContract'];
+export type ScreenButton = components['schemas']['ScreenButton'];
+export type ScreenButtonAction = components['schemas']['ScreenButtonAction'];
+export type ScreenCapture = components['schemas']['ScreenCapture'];
+export type ScreenCaptureContract =
+  components['schemas']['ScreenCaptureContract'];
+export type ScreenCaptureRequest =
+  components['schemas']['ScreenCaptureRequest'];
+export type ScreenClipboard = components['schemas']['ScreenClipboard'];
+export type ScreenClipboardRequest =
+  components['schemas']['ScreenClipboardRequest'];
+export type ScreenClipboardWrite =
+  components['schemas']['ScreenClipboardWrite'];
+export type ScreenConfiguration = components['schemas']['ScreenConfiguration'];
+export type ScreenConfigureContract =
+  components['schemas']['ScreenConfigureContract'];
+export type ScreenDisplay = components['schemas']['ScreenDisplay'];
+export type ScreenDisplayList = components['schemas']['ScreenDisplayList'];
+export type ScreenDisplaysContract =
+  components['schemas']['ScreenDisplaysContract'];
+export type ScreenFailure = components['schemas']['ScreenFailure'];
+export type ScreenFailureContract =
+  components['schemas']['ScreenFailureContract'];
+export type ScreenFrame = components['schemas']['ScreenFrame'];
+export type ScreenFrameContract = components['schemas']['ScreenFrameContract'];
+export type ScreenImage = components['schemas']['ScreenImage'];
+export type ScreenInput = components['schemas']['ScreenInput'];
+export type ScreenInputAck = components['schemas']['ScreenInputAck'];
+export type ScreenInputAckContract =
+  components['schemas']['ScreenInputAckContract'];
+export type ScreenInputContract = components['schemas']['ScreenInputContract'];
+export type ScreenKeyAction = components['schemas']['ScreenKeyAction'];
+export type ScreenLayer = components['schemas']['ScreenLayer'];
+export type ScreenMode = components['schemas']['ScreenMode'];
+export type ScreenModifier = components['schemas']['ScreenModifier'];
+export type ScreenMoveAction = components['schemas']['ScreenMoveAction'];
+export type ScreenOpen = components['schemas']['ScreenOpen'];
+export type ScreenOpenContract = components['schemas']['ScreenOpenContract'];
+export type ScreenOpened = components['schemas']['ScreenOpened'];
+export type ScreenPointerPosition =
+  components['schemas']['ScreenPointerPosition'];
+export type ScreenPointerPositionContract =
+  components['schemas']['ScreenPointerPositionContract'];
+export type ScreenPointerShape = components['schemas']['ScreenPointerShape'];
+export type ScreenPointerShapeContract =
+  components['schemas']['ScreenPointerShapeContract'];
+export type ScreenPressState = components['schemas']['ScreenPressState'];
+export type ScreenQuality = components['schemas']['ScreenQuality'];
+export type ScreenRaiseWindow = components['schemas']['ScreenRaiseWindow'];
+export type ScreenRaiseWindowContract =
+  components['schemas']['ScreenRaiseWindowContract'];
+export type ScreenReadClipboardContract =
+  components['schemas']['ScreenReadClipboardContract'];
+export type ScreenRectangle = components['schemas']['ScreenRectangle'];
+export type ScreenRefresh = components['schemas']['ScreenRefresh'];
+export type ScreenRefreshContract =
+  components['schemas']['ScreenRefreshContract'];
+export type ScreenScrollAction = components['schemas']['ScreenScrollAction'];
+export type ScreenTextAction = components['schemas']['ScreenTextAction'];
+export type ScreenViewport = components['schemas']['ScreenViewport'];
+export type ScreenWindow = components['schemas']['ScreenWindow'];
+export type ScreenWindowList = components['schemas']['ScreenWindowList'];
+export type ScreenWindowsContract =
+  components['schemas']['ScreenWindowsContract'];
+export type ScreenWindowsRequest =
+  components['schemas']['ScreenWindowsRequest'];
+export type ScreenWriteClipboardContract =
+  components['schemas']['ScreenWriteClipboardContract'];
 export type SessionRevokeContract =
   components['schemas']['SessionRevokeContract'];
 export type SignInNotice = components['schemas']['SignInNotice'];
