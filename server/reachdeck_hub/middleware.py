@@ -13,9 +13,6 @@ from reachdeck_hub.errors import ForbiddenError, HubError, UnauthorizedError
 from reachdeck_hub.limits import MAX_ANONYMOUS_BODY_BYTES, MAX_BODY_BYTES
 from reachdeck_hub.settings import Settings
 
-# This route checks its ticket before it reads, and never holds more than one chunk of the body.
-STREAMED_UPLOAD_PATH = "/files/upload"
-
 
 def create_error_response(error: HubError) -> JSONResponse:
     headers = {"WWW-Authenticate": "Bearer"} if error.status_code == 401 else None
@@ -62,7 +59,7 @@ class BodyLimitMiddleware:
         self._settings = settings
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or scope["path"] == STREAMED_UPLOAD_PATH:
+        if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
         headers = Headers(scope=scope)

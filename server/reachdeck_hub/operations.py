@@ -1,11 +1,17 @@
-"""Routes for health checks."""
+"""Routes for health checks and monitoring."""
 
-from fastapi import APIRouter
+import hmac
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Response
+from prometheus_client import CONTENT_TYPE_LATEST
 from sqlalchemy import select
 
 from reachdeck_hub import HUB_VERSION, PROTOCOL_VERSION
 from reachdeck_hub.auth.models import User
 from reachdeck_hub.dependencies import HubDependency
+from reachdeck_hub.errors import NotFoundError, UnauthorizedError
+from reachdeck_hub.metrics import Metrics
 from reachdeck_hub.schemas import WireModel
 
 router = APIRouter(tags=["health"])
@@ -34,3 +40,13 @@ async def check_readiness(hub: HubDependency) -> None:
     """Answers 503 while the database is unreachable."""
     async with hub.database.begin() as database:
         await database.execute(select(User.id).limit(1))
+
+
+@router.get("/metrics", include_in_schema=False)
+async def get_metrics(hub: HubDependency, authorization: Annotated[str, Header()] = "") -> Response:
+    if hub.settings.metrics_token is None:
+        raise NotFoundError
+    expected = f"Bearer {hub.settings.metrics_token.get_secret_value()}"
+    if not hmac.compare_digest(authorization.encode(), expected.encode()):
+        raise UnauthorizedError("Send METRICS_TOKEN as a bearer token")
+    return Response(hub.get_service(Metrics).render_text(), media_type=CONTENT_TYPE_LATEST)

@@ -26,8 +26,7 @@ async def mailbox():
 
 @pytest.fixture(scope="session")
 async def hub(database_url, mailbox):
-    smtp_settings = {"smtp_host": "127.0.0.1", "smtp_port": mailbox.port, "smtp_security": "none"}
-    async with run_hub(database_url, **smtp_settings) as hub:
+    async with run_hub(database_url, **mailbox.settings) as hub:
         yield hub
 
 

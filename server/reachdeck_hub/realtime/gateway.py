@@ -17,6 +17,7 @@ from reachdeck_hub.errors import (
 )
 from reachdeck_hub.hub import Hub
 from reachdeck_hub.limits import MAX_PENDING_REQUESTS_PER_SOCKET
+from reachdeck_hub.metrics import Metrics
 from reachdeck_hub.realtime.acknowledgements import (
     create_error_acknowledgement,
     create_success_acknowledgement,
@@ -35,6 +36,7 @@ class UnknownEventError(HubError):
 class Gateway:
     def __init__(self, hub: Hub, definitions: Iterable[EventDefinition]) -> None:
         self._hub = hub
+        self._metrics = hub.get_service(Metrics)
         self._definitions = {definition.name: definition for definition in definitions}
         hub.socket_server.on("connect", self.accept_socket)
         hub.socket_server.on("disconnect", self.release_socket)
@@ -67,8 +69,10 @@ class Gateway:
             if len(arguments) > 1:
                 raise InvalidRequestError("An event takes one payload object")
             result = await self._run_handler(connection, str(event), next(iter(arguments), None))
+            self._metrics.accepted_event_count += 1
             return create_success_acknowledgement(result)
         except Exception as error:
+            self._metrics.refused_event_count += 1
             return create_error_acknowledgement(convert_exception(error))
 
     async def _authenticate_socket(self, socket_id: str, auth: object) -> None:

@@ -110,6 +110,10 @@ class Account(Client):
         response = await self.http.post("/auth/login", json=credentials)
         return Client(hub_url or self.hub_url, response.json()["token"], self._exit_stack)
 
+    async def get_code(self, mailbox):
+        await self.http.post("/auth/code/request", json={"email": self.email})
+        return await mailbox.take_code(self.email)
+
     async def connect_device(self, kind="computer", hub_url=None, **fields):
         """Returns a new session that is connected and registered, with its device's id as `id`."""
         client = await self.log_in(hub_url)

@@ -14,6 +14,10 @@ class Mailbox:
         self.messages = []
         self.port = None
 
+    @property
+    def settings(self):
+        return {"smtp_host": "127.0.0.1", "smtp_port": self.port, "smtp_security": "none"}
+
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return "250 OK"
