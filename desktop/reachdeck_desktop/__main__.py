@@ -1,0 +1,3 @@
+from reachdeck_desktop.cli.main import app
+
+app(prog_name="reachdeck")

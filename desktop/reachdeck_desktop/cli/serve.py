@@ -1,0 +1,70 @@
+"""`reachdeck serve` and `reachdeck status`."""
+
+import contextlib
+import logging
+import signal
+
+import typer
+
+from reachdeck_desktop.cli.output import escape_text
+from reachdeck_desktop.cli.runner import run_command
+from reachdeck_desktop.errors import SignedOutError
+
+commands = typer.Typer()
+
+
+@commands.command("serve")
+def serve_computer() -> None:
+    """Keep this computer reachable until you press Ctrl-C."""
+    handler = logging.StreamHandler()
+    handler.setFormatter(_EscapingFormatter("%(asctime)s %(message)s", "%H:%M:%S"))
+    logger = logging.getLogger("reachdeck_desktop")
+    logger.addHandler(handler)
+    logger.setLevel(logging.INFO)
+    run_command(_serve_until_stopped())
+
+
+@commands.command("status")
+def show_status() -> None:
+    """Show the sign-in, the connection and each capability."""
+    from reachdeck_desktop.cli.status_report import print_status
+
+    run_command(print_status())
+
+
+class _EscapingFormatter(logging.Formatter):
+    def format(self, record: logging.LogRecord) -> str:
+        return escape_text(super().format(record), keep_layout=True)
+
+
+async def _serve_until_stopped() -> None:
+    import asyncio
+
+    from reachdeck_desktop.credentials import delete_token, load_credentials
+    from reachdeck_desktop.feature_registry import create_features
+    from reachdeck_desktop.host import Host
+    from reachdeck_desktop.instance import lock_instance
+
+    with lock_instance("Reachdeck is already running on this computer."):
+        account, token = load_credentials()
+        serving = asyncio.create_task(Host(account, token, create_features()).run())
+        for signal_number in _get_stop_signals():
+            signal.signal(
+                signal_number, lambda *_: serving.get_loop().call_soon_threadsafe(serving.cancel)
+            )
+        try:
+            with contextlib.suppress(asyncio.CancelledError):
+                await serving
+        except SignedOutError:
+            delete_token()
+            raise
+
+
+def _get_stop_signals() -> list[signal.Signals]:
+    """Leave out a signal that the parent process ignored, as `nohup` does with SIGHUP."""
+    return [
+        signal_number
+        for signal_number in signal.Signals
+        if signal_number.name in ("SIGINT", "SIGTERM", "SIGHUP")
+        and signal.getsignal(signal_number) != signal.SIG_IGN
+    ]

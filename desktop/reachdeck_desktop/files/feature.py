@@ -1,0 +1,14 @@
+from reachdeck_desktop.capabilities import CapabilityReport
+from reachdeck_desktop.feature import Feature, FeatureContext
+from reachdeck_desktop.settings import Settings
+
+
+class FilesFeature(Feature):
+    async def check_capabilities(self, settings: Settings) -> CapabilityReport:
+        return {}
+
+    async def start(self, context: FeatureContext) -> None:
+        pass
+
+    async def close(self) -> None:
+        pass
