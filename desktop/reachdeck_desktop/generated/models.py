@@ -20,6 +20,81 @@ class Account(BaseModel):
     created_at: Annotated[AwareDatetime, Field(alias="createdAt", title="Createdat")]
 
 
+class Bookmark(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    title: Annotated[str, Field(title="Title")]
+    url: Annotated[str, Field(title="Url")]
+    folder: Annotated[str | None, Field(title="Folder")]
+    imported_at: Annotated[AwareDatetime, Field(alias="importedAt", title="Importedat")]
+
+
+class BookmarkFolder(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    path: Annotated[str, Field(title="Path")]
+    name: Annotated[str, Field(title="Name")]
+
+
+class BookmarkFolderPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[BookmarkFolder], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
+class BookmarkImportResult(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    added_count: Annotated[int, Field(alias="addedCount", title="Addedcount")]
+    skipped_count: Annotated[int, Field(alias="skippedCount", title="Skippedcount")]
+
+
+Folder = TypeAliasType("Folder", Annotated[str, Field(max_length=5242880, title="Folder")])
+
+
+class BookmarkInput(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    url: Annotated[str, Field(max_length=8192, title="Url")]
+    title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
+    folder: Annotated[Folder | None, Field(title="Folder")] = None
+
+
+class BookmarkPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[Bookmark], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
+class BrowserTab(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    url: Annotated[str, Field(title="Url")]
+    title: Annotated[str, Field(title="Title")]
+    order: Annotated[int, Field(title="Order")]
+    updated_at: Annotated[AwareDatetime, Field(alias="updatedAt", title="Updatedat")]
+
+
+class BrowserTabPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[BrowserTab], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
 class CodeRequest(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -85,6 +160,17 @@ class ErrorBody(BaseModel):
     message: Annotated[str, Field(max_length=4000, title="Message")]
 
 
+class HandoffReport(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    report_id: Annotated[UUID, Field(alias="reportId", title="Reportid")]
+    kind: Annotated[Literal["url", "file", "terminal", "job"], Field(title="HandoffKind")]
+    ref: Annotated[str, Field(max_length=8192, title="Ref")]
+    title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
+    device_id: Annotated[UUID | None, Field(alias="deviceId", title="Deviceid")] = None
+
+
 class Handshake(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -105,6 +191,33 @@ class Health(BaseModel):
     codes_enabled: Annotated[bool, Field(alias="codesEnabled", title="Codesenabled")]
 
 
+class HistoryItem(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    url: Annotated[str, Field(title="Url")]
+    title: Annotated[str, Field(title="Title")]
+    visited_at: Annotated[AwareDatetime, Field(alias="visitedAt", title="Visitedat")]
+
+
+class HistoryPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[HistoryItem], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
+class HistoryVisit(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    url: Annotated[str, Field(max_length=8192, title="Url")]
+    title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
+    visited_at: Annotated[AwareDatetime, Field(alias="visitedAt", title="Visitedat")]
+
+
 Code = TypeAliasType("Code", Annotated[str, Field(pattern="^[0-9]{6}$", title="Code")])
 
 
@@ -114,6 +227,15 @@ class IdentityProof(BaseModel):
     )
     password: Annotated[Password | None, Field(title="Password")] = None
     code: Annotated[Code | None, Field(title="Code")] = None
+
+
+class ImportedLink(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    url: Annotated[str, Field(max_length=5242880, title="Url")]
+    title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
+    folder: Annotated[Folder | None, Field(title="Folder")] = None
 
 
 class LoginRequest(BaseModel):
@@ -520,6 +642,36 @@ class SuccessAcknowledgement(BaseModel):
     result: Annotated[dict[str, Any] | None, Field(title="Result")] = None
 
 
+class TabInput(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    url: Annotated[str, Field(max_length=8192, title="Url")]
+    title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
+
+
+class TabList(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    tabs: Annotated[list[TabInput], Field(max_length=20, title="Tabs")]
+
+
+class TabsChange(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+
+
+class TabsUpdateContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TabsChange
+    result: Empty
+
+
 class UnavailableCapability(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -639,6 +791,41 @@ class ErrorAcknowledgement(BaseModel):
     )
     ok: Annotated[Literal[False], Field(title="Ok")]
     error: ErrorBody
+
+
+class Handoff(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    from_device_id: Annotated[UUID, Field(alias="fromDeviceId", title="Fromdeviceid")]
+    kind: Annotated[Literal["url", "file", "terminal", "job"], Field(title="HandoffKind")]
+    ref: Annotated[str, Field(title="Ref")]
+    title: Annotated[str, Field(title="Title")]
+    device_id: Annotated[UUID | None, Field(alias="deviceId", title="Deviceid")]
+    updated_at: Annotated[AwareDatetime, Field(alias="updatedAt", title="Updatedat")]
+
+
+class HandoffPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[Handoff], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
+class HandoffUpdateContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: Handoff
+    result: Empty
+
+
+class HistoryUpload(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    visits: Annotated[list[HistoryVisit], Field(max_length=100, title="Visits")]
 
 
 class ScreenButtonAction(BaseModel):
@@ -864,3 +1051,5 @@ class SocketEvents(BaseModel):
     screen_write_clipboard: Annotated[
         ScreenWriteClipboardContract, Field(alias="screen:writeClipboard")
     ]
+    tabs_update: Annotated[TabsUpdateContract, Field(alias="tabs:update")]
+    handoff_update: Annotated[HandoffUpdateContract, Field(alias="handoff:update")]

@@ -1,3 +1,8 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["browser"])
+from reachdeck_hub.browser import bookmark_routes, history_routes, tab_routes
+
+router = APIRouter()
+router.include_router(tab_routes.router)
+router.include_router(bookmark_routes.router)
+router.include_router(history_routes.router)

@@ -1,6 +1,15 @@
 // Generated from server/openapi.json by `npm run generate`.
 import { baseApi as api } from '../base-api';
-export const addTagTypes = ['health', 'auth', 'account', 'devices'] as const;
+export const addTagTypes = [
+  'health',
+  'auth',
+  'account',
+  'devices',
+  'tabs',
+  'bookmarks',
+  'history',
+  'handoffs',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -119,6 +128,159 @@ const injectedRtkApi = api
           invalidatesTags: ['devices'],
         },
       ),
+      listTabs: build.query<ListTabsApiResponse, ListTabsApiArg>({
+        query: queryArg => ({
+          url: `/tabs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['tabs'],
+      }),
+      replaceTabs: build.mutation<ReplaceTabsApiResponse, ReplaceTabsApiArg>({
+        query: queryArg => ({
+          url: `/tabs`,
+          method: 'PUT',
+          body: queryArg.tabList,
+        }),
+        invalidatesTags: ['tabs'],
+      }),
+      appendTab: build.mutation<AppendTabApiResponse, AppendTabApiArg>({
+        query: queryArg => ({
+          url: `/tabs`,
+          method: 'POST',
+          body: queryArg.tabInput,
+        }),
+        invalidatesTags: ['tabs'],
+      }),
+      deleteTab: build.mutation<DeleteTabApiResponse, DeleteTabApiArg>({
+        query: queryArg => ({
+          url: `/tabs/${encodeURIComponent(String(queryArg.tabId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['tabs'],
+      }),
+      listBookmarks: build.query<ListBookmarksApiResponse, ListBookmarksApiArg>(
+        {
+          query: queryArg => ({
+            url: `/bookmarks`,
+            params: {
+              folder: queryArg.folder,
+              query: queryArg.query,
+              url: queryArg.url,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ['bookmarks'],
+        },
+      ),
+      createBookmark: build.mutation<
+        CreateBookmarkApiResponse,
+        CreateBookmarkApiArg
+      >({
+        query: queryArg => ({
+          url: `/bookmarks`,
+          method: 'POST',
+          body: queryArg.bookmarkInput,
+        }),
+        invalidatesTags: ['bookmarks'],
+      }),
+      listBookmarkFolders: build.query<
+        ListBookmarkFoldersApiResponse,
+        ListBookmarkFoldersApiArg
+      >({
+        query: queryArg => ({
+          url: `/bookmarks/folders`,
+          params: {
+            parent: queryArg.parent,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['bookmarks'],
+      }),
+      importBookmarks: build.mutation<
+        ImportBookmarksApiResponse,
+        ImportBookmarksApiArg
+      >({
+        query: queryArg => ({
+          url: `/bookmarks/import`,
+          method: 'POST',
+          body: queryArg.links,
+        }),
+        invalidatesTags: ['bookmarks'],
+      }),
+      deleteBookmark: build.mutation<
+        DeleteBookmarkApiResponse,
+        DeleteBookmarkApiArg
+      >({
+        query: queryArg => ({
+          url: `/bookmarks/${encodeURIComponent(String(queryArg.bookmarkId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['bookmarks'],
+      }),
+      listHistory: build.query<ListHistoryApiResponse, ListHistoryApiArg>({
+        query: queryArg => ({
+          url: `/history`,
+          params: {
+            query: queryArg.query,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['history'],
+      }),
+      uploadHistory: build.mutation<
+        UploadHistoryApiResponse,
+        UploadHistoryApiArg
+      >({
+        query: queryArg => ({
+          url: `/history`,
+          method: 'POST',
+          body: queryArg.historyUpload,
+        }),
+        invalidatesTags: ['history'],
+      }),
+      clearHistory: build.mutation<ClearHistoryApiResponse, ClearHistoryApiArg>(
+        {
+          query: () => ({ url: `/history`, method: 'DELETE' }),
+          invalidatesTags: ['history'],
+        },
+      ),
+      deleteHistoryItem: build.mutation<
+        DeleteHistoryItemApiResponse,
+        DeleteHistoryItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/history/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['history'],
+      }),
+      listHandoffs: build.query<ListHandoffsApiResponse, ListHandoffsApiArg>({
+        query: queryArg => ({
+          url: `/handoffs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['handoffs'],
+      }),
+      reportHandoff: build.mutation<
+        ReportHandoffApiResponse,
+        ReportHandoffApiArg
+      >({
+        query: queryArg => ({
+          url: `/handoffs`,
+          method: 'POST',
+          body: queryArg.handoffReport,
+        }),
+        invalidatesTags: ['handoffs'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -180,6 +342,81 @@ export type RenameDeviceApiArg = {
 export type DeleteDeviceApiResponse = unknown;
 export type DeleteDeviceApiArg = {
   deviceId: string;
+};
+export type ListTabsApiResponse =
+  /** status 200 Successful Response */ BrowserTabPage;
+export type ListTabsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ReplaceTabsApiResponse = unknown;
+export type ReplaceTabsApiArg = {
+  tabList: TabList;
+};
+export type AppendTabApiResponse = unknown;
+export type AppendTabApiArg = {
+  tabInput: TabInput;
+};
+export type DeleteTabApiResponse = unknown;
+export type DeleteTabApiArg = {
+  tabId: string;
+};
+export type ListBookmarksApiResponse =
+  /** status 200 Successful Response */ BookmarkPage;
+export type ListBookmarksApiArg = {
+  folder?: string | null;
+  query?: string;
+  url?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateBookmarkApiResponse =
+  /** status 201 Successful Response */ Bookmark;
+export type CreateBookmarkApiArg = {
+  bookmarkInput: BookmarkInput;
+};
+export type ListBookmarkFoldersApiResponse =
+  /** status 200 Successful Response */ BookmarkFolderPage;
+export type ListBookmarkFoldersApiArg = {
+  parent?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ImportBookmarksApiResponse =
+  /** status 200 Successful Response */ BookmarkImportResult;
+export type ImportBookmarksApiArg = {
+  links: ImportedLink[];
+};
+export type DeleteBookmarkApiResponse = unknown;
+export type DeleteBookmarkApiArg = {
+  bookmarkId: string;
+};
+export type ListHistoryApiResponse =
+  /** status 200 Successful Response */ HistoryPage;
+export type ListHistoryApiArg = {
+  query?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type UploadHistoryApiResponse = unknown;
+export type UploadHistoryApiArg = {
+  historyUpload: HistoryUpload;
+};
+export type ClearHistoryApiResponse = unknown;
+export type ClearHistoryApiArg = void;
+export type DeleteHistoryItemApiResponse = unknown;
+export type DeleteHistoryItemApiArg = {
+  itemId: string;
+};
+export type ListHandoffsApiResponse =
+  /** status 200 Successful Response */ HandoffPage;
+export type ListHandoffsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ReportHandoffApiResponse = unknown;
+export type ReportHandoffApiArg = {
+  handoffReport: HandoffReport;
 };
 export type Health = {
   version: string;
@@ -259,6 +496,96 @@ export type DevicePage = {
 export type DeviceRename = {
   name: string;
 };
+export type BrowserTab = {
+  id: string;
+  deviceId: string;
+  url: string;
+  title: string;
+  order: number;
+  updatedAt: string;
+};
+export type BrowserTabPage = {
+  items: BrowserTab[];
+  nextCursor: string | null;
+};
+export type TabInput = {
+  url: string;
+  title?: string;
+};
+export type TabList = {
+  tabs: TabInput[];
+};
+export type Bookmark = {
+  id: string;
+  title: string;
+  url: string;
+  folder: string | null;
+  importedAt: string;
+};
+export type BookmarkPage = {
+  items: Bookmark[];
+  nextCursor: string | null;
+};
+export type BookmarkInput = {
+  url: string;
+  title?: string;
+  folder?: string | null;
+};
+export type BookmarkFolder = {
+  path: string;
+  name: string;
+};
+export type BookmarkFolderPage = {
+  items: BookmarkFolder[];
+  nextCursor: string | null;
+};
+export type BookmarkImportResult = {
+  addedCount: number;
+  skippedCount: number;
+};
+export type ImportedLink = {
+  url: string;
+  title?: string;
+  folder?: string | null;
+};
+export type HistoryItem = {
+  id: string;
+  url: string;
+  title: string;
+  visitedAt: string;
+};
+export type HistoryPage = {
+  items: HistoryItem[];
+  nextCursor: string | null;
+};
+export type HistoryVisit = {
+  url: string;
+  title?: string;
+  visitedAt: string;
+};
+export type HistoryUpload = {
+  visits: HistoryVisit[];
+};
+export type HandoffKind = 'url' | 'file' | 'terminal' | 'job';
+export type Handoff = {
+  fromDeviceId: string;
+  kind: HandoffKind;
+  ref: string;
+  title: string;
+  deviceId: string | null;
+  updatedAt: string;
+};
+export type HandoffPage = {
+  items: Handoff[];
+  nextCursor: string | null;
+};
+export type HandoffReport = {
+  reportId: string;
+  kind: HandoffKind;
+  ref: string;
+  title?: string;
+  deviceId?: string | null;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -278,4 +605,24 @@ export const {
   useLazyListDevicesQuery,
   useRenameDeviceMutation,
   useDeleteDeviceMutation,
+  useListTabsQuery,
+  useLazyListTabsQuery,
+  useReplaceTabsMutation,
+  useAppendTabMutation,
+  useDeleteTabMutation,
+  useListBookmarksQuery,
+  useLazyListBookmarksQuery,
+  useCreateBookmarkMutation,
+  useListBookmarkFoldersQuery,
+  useLazyListBookmarkFoldersQuery,
+  useImportBookmarksMutation,
+  useDeleteBookmarkMutation,
+  useListHistoryQuery,
+  useLazyListHistoryQuery,
+  useUploadHistoryMutation,
+  useClearHistoryMutation,
+  useDeleteHistoryItemMutation,
+  useListHandoffsQuery,
+  useLazyListHandoffsQuery,
+  useReportHandoffMutation,
 } = injectedRtkApi;

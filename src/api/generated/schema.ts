@@ -243,6 +243,198 @@ export interface paths {
     patch: operations['renameDevice'];
     trace?: never;
   };
+  '/tabs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Tabs
+     * @description Lists the tabs of all of the account's devices.
+     */
+    get: operations['listTabs'];
+    /**
+     * Replace Tabs
+     * @description Replaces the tabs of the calling device.
+     */
+    put: operations['replaceTabs'];
+    /**
+     * Append Tab
+     * @description Adds a tab for a device that cannot see its tabs close, and drops its oldest past 20.
+     */
+    post: operations['appendTab'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/tabs/{tabId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /**
+     * Delete Tab
+     * @description Removes a tab from the list. The page stays open on its device.
+     */
+    delete: operations['deleteTab'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookmarks': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Bookmarks
+     * @description Lists bookmarks, oldest first. An empty `folder` is the top level, and none means all.
+     */
+    get: operations['listBookmarks'];
+    put?: never;
+    /** Create Bookmark */
+    post: operations['createBookmark'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookmarks/folders': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Bookmark Folders
+     * @description Lists the folders directly inside `parent`.
+     */
+    get: operations['listBookmarkFolders'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookmarks/import': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Import Bookmarks
+     * @description Adds links in one transaction, and skips duplicates and URLs that are not http(s).
+     */
+    post: operations['importBookmarks'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookmarks/{bookmarkId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete Bookmark */
+    delete: operations['deleteBookmark'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/history': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List History
+     * @description Lists the latest visit to each URL, newest first.
+     */
+    get: operations['listHistory'];
+    put?: never;
+    /**
+     * Upload History
+     * @description Is safe to repeat. Visits from before the last clear are dropped, whoever queued them.
+     */
+    post: operations['uploadHistory'];
+    /** Clear History */
+    delete: operations['clearHistory'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/history/{itemId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete History Item */
+    delete: operations['deleteHistoryItem'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/handoffs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Handoffs
+     * @description Lists each device's last open item, newest first.
+     */
+    get: operations['listHandoffs'];
+    put?: never;
+    /**
+     * Report Handoff
+     * @description Replaces the calling device's item, and pushes handoff:update.
+     */
+    post: operations['reportHandoff'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -273,6 +465,99 @@ export interface components {
     AccountSignInContract: {
       payload: components['schemas']['SignInNotice'];
       result: components['schemas']['Empty'];
+    };
+    /** Bookmark */
+    Bookmark: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Title */
+      title: string;
+      /** Url */
+      url: string;
+      /** Folder */
+      folder: string | null;
+      /**
+       * Importedat
+       * Format: date-time
+       */
+      importedAt: string;
+    };
+    /** BookmarkFolder */
+    BookmarkFolder: {
+      /** Path */
+      path: string;
+      /** Name */
+      name: string;
+    };
+    /** BookmarkFolderPage */
+    BookmarkFolderPage: {
+      /** Items */
+      items: components['schemas']['BookmarkFolder'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** BookmarkImportResult */
+    BookmarkImportResult: {
+      /** Addedcount */
+      addedCount: number;
+      /** Skippedcount */
+      skippedCount: number;
+    };
+    /**
+     * BookmarkInput
+     * @description `folder` is a path whose names are separated by " / ".
+     */
+    BookmarkInput: {
+      /** Url */
+      url: string;
+      /**
+       * Title
+       * @default
+       */
+      title?: string;
+      /** Folder */
+      folder?: string | null;
+    };
+    /** BookmarkPage */
+    BookmarkPage: {
+      /** Items */
+      items: components['schemas']['Bookmark'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** BrowserTab */
+    BrowserTab: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** Url */
+      url: string;
+      /** Title */
+      title: string;
+      /** Order */
+      order: number;
+      /**
+       * Updatedat
+       * Format: date-time
+       */
+      updatedAt: string;
+    };
+    /** BrowserTabPage */
+    BrowserTabPage: {
+      /** Items */
+      items: components['schemas']['BrowserTab'][];
+      /** Nextcursor */
+      nextCursor: string | null;
     };
     /**
      * Capability
@@ -486,6 +771,71 @@ export interface components {
       /** Message */
       message: string;
     };
+    /** Handoff */
+    Handoff: {
+      /**
+       * Fromdeviceid
+       * Format: uuid
+       */
+      fromDeviceId: string;
+      kind: components['schemas']['HandoffKind'];
+      /** Ref */
+      ref: string;
+      /** Title */
+      title: string;
+      /** Deviceid */
+      deviceId: string | null;
+      /**
+       * Updatedat
+       * Format: date-time
+       */
+      updatedAt: string;
+    };
+    /**
+     * HandoffKind
+     * @enum {string}
+     */
+    HandoffKind: 'url' | 'file' | 'terminal' | 'job';
+    /** HandoffPage */
+    HandoffPage: {
+      /** Items */
+      items: components['schemas']['Handoff'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /**
+     * HandoffReport
+     * @description A device's last open item.
+     *
+     *     `ref` is the URL, the path, the terminal's id or the job's id. `deviceId` is the device that
+     *     holds a file or a terminal. Each opening of an item has a new `reportId`: a report that repeats
+     *     it updates the title but not `updatedAt`, so that a dismissed item stays dismissed.
+     */
+    HandoffReport: {
+      /**
+       * Reportid
+       * Format: uuid
+       */
+      reportId: string;
+      kind: components['schemas']['HandoffKind'];
+      /** Ref */
+      ref: string;
+      /**
+       * Title
+       * @default
+       */
+      title?: string;
+      /** Deviceid */
+      deviceId?: string | null;
+    };
+    /**
+     * HandoffUpdateContract
+     * @description Sent by the hub only.
+     */
+    HandoffUpdateContract: {
+      payload: components['schemas']['Handoff'];
+      result: components['schemas']['Empty'];
+    };
     /**
      * Handshake
      * @description The `auth` object of the Socket.IO handshake.
@@ -510,6 +860,50 @@ export interface components {
       /** Codesenabled */
       codesEnabled: boolean;
     };
+    /** HistoryItem */
+    HistoryItem: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Url */
+      url: string;
+      /** Title */
+      title: string;
+      /**
+       * Visitedat
+       * Format: date-time
+       */
+      visitedAt: string;
+    };
+    /** HistoryPage */
+    HistoryPage: {
+      /** Items */
+      items: components['schemas']['HistoryItem'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** HistoryUpload */
+    HistoryUpload: {
+      /** Visits */
+      visits: components['schemas']['HistoryVisit'][];
+    };
+    /** HistoryVisit */
+    HistoryVisit: {
+      /** Url */
+      url: string;
+      /**
+       * Title
+       * @default
+       */
+      title?: string;
+      /**
+       * Visitedat
+       * Format: date-time
+       */
+      visitedAt: string;
+    };
     /**
      * IdentityProof
      * @description The current password or an emailed code.
@@ -519,6 +913,21 @@ export interface components {
       password?: string | null;
       /** Code */
       code?: string | null;
+    };
+    /**
+     * ImportedLink
+     * @description A link of a bookmarks file, as the file has it.
+     */
+    ImportedLink: {
+      /** Url */
+      url: string;
+      /**
+       * Title
+       * @default
+       */
+      title?: string;
+      /** Folder */
+      folder?: string | null;
     };
     /**
      * LoginRequest
@@ -1333,6 +1742,8 @@ export interface components {
       'screen:raiseWindow': components['schemas']['ScreenRaiseWindowContract'];
       'screen:readClipboard': components['schemas']['ScreenReadClipboardContract'];
       'screen:writeClipboard': components['schemas']['ScreenWriteClipboardContract'];
+      'tabs:update': components['schemas']['TabsUpdateContract'];
+      'handoff:update': components['schemas']['HandoffUpdateContract'];
     };
     /**
      * StreamClose
@@ -1375,6 +1786,37 @@ export interface components {
         [key: string]: unknown;
       };
     };
+    /** TabInput */
+    TabInput: {
+      /** Url */
+      url: string;
+      /**
+       * Title
+       * @default
+       */
+      title?: string;
+    };
+    /** TabList */
+    TabList: {
+      /** Tabs */
+      tabs: components['schemas']['TabInput'][];
+    };
+    /** TabsChange */
+    TabsChange: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+    };
+    /**
+     * TabsUpdateContract
+     * @description Sent by the hub only.
+     */
+    TabsUpdateContract: {
+      payload: components['schemas']['TabsChange'];
+      result: components['schemas']['Empty'];
+    };
     /** UnavailableCapability */
     UnavailableCapability: {
       capability: components['schemas']['Capability'];
@@ -1391,6 +1833,15 @@ export interface components {
 export type Account = components['schemas']['Account'];
 export type AccountSignInContract =
   components['schemas']['AccountSignInContract'];
+export type Bookmark = components['schemas']['Bookmark'];
+export type BookmarkFolder = components['schemas']['BookmarkFolder'];
+export type BookmarkFolderPage = components['schemas']['BookmarkFolderPage'];
+export type BookmarkImportResult =
+  components['schemas']['BookmarkImportResult'];
+export type BookmarkInput = components['schemas']['BookmarkInput'];
+export type BookmarkPage = components['schemas']['BookmarkPage'];
+export type BrowserTab = components['schemas']['BrowserTab'];
+export type BrowserTabPage = components['schemas']['BrowserTabPage'];
 export type Capability = components['schemas']['Capability'];
 export type CodeRequest = components['schemas']['CodeRequest'];
 export type CodeVerification = components['schemas']['CodeVerification'];
@@ -1416,9 +1867,20 @@ export type Empty = components['schemas']['Empty'];
 export type ErrorAcknowledgement =
   components['schemas']['ErrorAcknowledgement'];
 export type ErrorBody = components['schemas']['ErrorBody'];
+export type Handoff = components['schemas']['Handoff'];
+export type HandoffKind = components['schemas']['HandoffKind'];
+export type HandoffPage = components['schemas']['HandoffPage'];
+export type HandoffReport = components['schemas']['HandoffReport'];
+export type HandoffUpdateContract =
+  components['schemas']['HandoffUpdateContract'];
 export type Handshake = components['schemas']['Handshake'];
 export type Health = components['schemas']['Health'];
+export type HistoryItem = components['schemas']['HistoryItem'];
+export type HistoryPage = components['schemas']['HistoryPage'];
+export type HistoryUpload = components['schemas']['HistoryUpload'];
+export type HistoryVisit = components['schemas']['HistoryVisit'];
 export type IdentityProof = components['schemas']['IdentityProof'];
+export type ImportedLink = components['schemas']['ImportedLink'];
 export type LoginRequest = components['schemas']['LoginRequest'];
 export type PasswordChange = components['schemas']['PasswordChange'];
 export type RequestOrigin = components['schemas']['RequestOrigin'];
@@ -1501,6 +1963,10 @@ export type StreamClose = components['schemas']['StreamClose'];
 export type StreamCloseContract = components['schemas']['StreamCloseContract'];
 export type SuccessAcknowledgement =
   components['schemas']['SuccessAcknowledgement'];
+export type TabInput = components['schemas']['TabInput'];
+export type TabList = components['schemas']['TabList'];
+export type TabsChange = components['schemas']['TabsChange'];
+export type TabsUpdateContract = components['schemas']['TabsUpdateContract'];
 export type UnavailableCapability =
   components['schemas']['UnavailableCapability'];
 export type $defs = Record<string, never>;
@@ -1928,6 +2394,475 @@ export interface operations {
         content: {
           'application/json': components['schemas']['Device'];
         };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listTabs: {
+    parameters: {
+      query?: {
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BrowserTabPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  replaceTabs: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['TabList'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  appendTab: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['TabInput'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  deleteTab: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        tabId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listBookmarks: {
+    parameters: {
+      query?: {
+        folder?: string | null;
+        query?: string;
+        url?: string | null;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BookmarkPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  createBookmark: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['BookmarkInput'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Bookmark'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listBookmarkFolders: {
+    parameters: {
+      query?: {
+        parent?: string;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BookmarkFolderPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  importBookmarks: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ImportedLink'][];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BookmarkImportResult'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  deleteBookmark: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        bookmarkId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listHistory: {
+    parameters: {
+      query?: {
+        query?: string;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HistoryPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  uploadHistory: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['HistoryUpload'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  clearHistory: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  deleteHistoryItem: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        itemId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listHandoffs: {
+    parameters: {
+      query?: {
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HandoffPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  reportHandoff: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['HandoffReport'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
       };
       /** @description A refusal */
       default: {
