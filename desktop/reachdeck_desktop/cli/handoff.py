@@ -1,3 +1,23 @@
+"""Moves work between this computer and the account's other devices."""
+
+from typing import Annotated
+
 import typer
 
+from reachdeck_desktop.cli.runner import run_command
+
 commands = typer.Typer()
+
+
+@commands.command("open")
+def open_url(url: Annotated[str, typer.Argument(help="An http or https address.")]) -> None:
+    """Open a page in the default browser, and offer it on your other devices."""
+    from reachdeck_desktop.cli.session import open_session
+    from reachdeck_desktop.handoff.pages import open_page, parse_address
+
+    async def run() -> None:
+        parsed_url = parse_address(url)
+        async with open_session() as session:
+            await open_page(session, parsed_url)
+
+    run_command(run())
