@@ -20,6 +20,27 @@ class Account(BaseModel):
     created_at: Annotated[AwareDatetime, Field(alias="createdAt", title="Createdat")]
 
 
+Diff = TypeAliasType("Diff", Annotated[str, Field(max_length=80000, title="Diff")])
+
+
+DurationMs = TypeAliasType(
+    "DurationMs", Annotated[int, Field(ge=0, lt=2147483648, title="Durationms")]
+)
+
+
+ImageRef = TypeAliasType(
+    "ImageRef",
+    Annotated[
+        str, Field(description="The screenshot's hub path.", max_length=200, title="Imageref")
+    ],
+)
+
+
+ImageAspectRatio = TypeAliasType(
+    "ImageAspectRatio", Annotated[float, Field(ge=0.01, le=100.0, title="Imageaspectratio")]
+)
+
+
 class Bookmark(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -236,6 +257,90 @@ class ImportedLink(BaseModel):
     url: Annotated[str, Field(max_length=5242880, title="Url")]
     title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
     folder: Annotated[Folder | None, Field(title="Folder")] = None
+
+
+ModelName = TypeAliasType("ModelName", Annotated[str, Field(max_length=200, title="Modelname")])
+
+
+class JobClaim(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    runner_id: Annotated[UUID, Field(alias="runnerId", title="Runnerid")]
+    model_name: Annotated[ModelName | None, Field(alias="modelName", title="Modelname")]
+
+
+class JobClickTarget(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    x: Annotated[float, Field(ge=0.0, le=1.0, title="X")]
+    y: Annotated[float, Field(ge=0.0, le=1.0, title="Y")]
+
+
+WorkDir = TypeAliasType(
+    "WorkDir", Annotated[str, Field(max_length=4096, min_length=1, title="Workdir")]
+)
+
+
+class JobCreation(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    request_id: Annotated[
+        UUID | None,
+        Field(
+            alias="requestId",
+            description="Repeating it returns the job that it first created.",
+            title="Requestid",
+        ),
+    ] = None
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    instruction: Annotated[str, Field(max_length=4000, min_length=1, title="Instruction")]
+    work_dir: Annotated[WorkDir | None, Field(alias="workDir", title="Workdir")] = None
+
+
+class JobFollowUp(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    text: Annotated[str, Field(max_length=4000, min_length=1, title="Text")]
+
+
+class JobReference(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+
+
+class JobRemoveContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobReference
+    result: Empty
+
+
+class JobReply(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    prompt_seq: Annotated[int, Field(alias="promptSeq", ge=1, le=500001, title="Promptseq")]
+    decision: Annotated[Literal["allow", "allow_everything", "deny"], Field(title="JobDecision")]
+    reason: Annotated[str, Field(max_length=4000, title="Reason")] = ""
+
+
+Image = TypeAliasType("Image", Annotated[bytes, Field(max_length=2000000, title="Image")])
+
+
+class JobSync(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    runner_id: Annotated[UUID, Field(alias="runnerId", title="Runnerid")]
 
 
 class LoginRequest(BaseModel):
@@ -691,6 +796,66 @@ class AccountSignInContract(BaseModel):
     result: Empty
 
 
+class AgentStep(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    seq: Annotated[int, Field(ge=1, le=500001, title="Seq")]
+    kind: Annotated[
+        Literal["thought", "action", "output", "screenshot", "message"], Field(title="JobStepKind")
+    ]
+    text: Annotated[str, Field(max_length=80000, title="Text")]
+    at: Annotated[AwareDatetime, Field(title="At")]
+    tool: (
+        Literal[
+            "list_directory",
+            "read_file",
+            "search_files",
+            "write_file",
+            "edit_file",
+            "run_command",
+            "take_screenshot",
+            "click",
+            "type_text",
+            "press_keys",
+            "ask_user",
+        ]
+        | None
+    ) = None
+    diff: Annotated[Diff | None, Field(title="Diff")] = None
+    click_target: Annotated[JobClickTarget | None, Field(alias="clickTarget")] = None
+    outcome: Annotated[
+        Literal["succeeded", "failed", "denied"] | None,
+        Field(description="Set on an action's last output step."),
+    ] = None
+    duration_ms: Annotated[DurationMs | None, Field(alias="durationMs", title="Durationms")] = None
+    follow_up_id: Annotated[
+        UUID | None,
+        Field(
+            alias="followUpId",
+            description="Set on a message that the user wrote.",
+            title="Followupid",
+        ),
+    ] = None
+    image_ref: Annotated[
+        ImageRef | None,
+        Field(alias="imageRef", description="The screenshot's hub path.", title="Imageref"),
+    ] = None
+    image_aspect_ratio: Annotated[
+        ImageAspectRatio | None, Field(alias="imageAspectRatio", title="Imageaspectratio")
+    ] = None
+
+
+class AgentStepPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[AgentStep], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
 class Device(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -828,6 +993,116 @@ class HistoryUpload(BaseModel):
     visits: Annotated[list[HistoryVisit], Field(max_length=100, title="Visits")]
 
 
+class JobControl(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    action: Annotated[
+        Literal["pause", "resume", "cancel", "followup", "reply"], Field(title="JobAction")
+    ]
+    follow_up: Annotated[JobFollowUp | None, Field(alias="followUp")] = None
+    reply: JobReply | None = None
+
+
+class JobFailure(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    code: Annotated[
+        Literal[
+            "model_error",
+            "step_limit",
+            "work_dir_missing",
+            "agent_unavailable",
+            "client_restarted",
+            "client_stopped",
+            "device_removed",
+            "hub_refused",
+            "internal_error",
+        ],
+        Field(title="JobFailureCode"),
+    ]
+    detail: Annotated[str, Field(max_length=1000, title="Detail")] = ""
+
+
+class JobFailureReport(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    failure: JobFailure
+
+
+class JobPrompt(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    kind: Annotated[Literal["approval", "question"], Field(title="JobPromptKind")]
+    seq: Annotated[int, Field(ge=1, le=500001, title="Seq")]
+
+
+class JobPromptReport(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    prompt: JobPrompt
+
+
+class JobStepEvent(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
+    seq: Annotated[int, Field(ge=1, le=500001, title="Seq")]
+    kind: Annotated[
+        Literal["thought", "action", "output", "screenshot", "message"], Field(title="JobStepKind")
+    ]
+    text: Annotated[str, Field(max_length=80000, title="Text")]
+    at: Annotated[AwareDatetime, Field(title="At")]
+    tool: (
+        Literal[
+            "list_directory",
+            "read_file",
+            "search_files",
+            "write_file",
+            "edit_file",
+            "run_command",
+            "take_screenshot",
+            "click",
+            "type_text",
+            "press_keys",
+            "ask_user",
+        ]
+        | None
+    ) = None
+    diff: Annotated[Diff | None, Field(title="Diff")] = None
+    click_target: Annotated[JobClickTarget | None, Field(alias="clickTarget")] = None
+    outcome: Annotated[
+        Literal["succeeded", "failed", "denied"] | None,
+        Field(description="Set on an action's last output step."),
+    ] = None
+    duration_ms: Annotated[DurationMs | None, Field(alias="durationMs", title="Durationms")] = None
+    follow_up_id: Annotated[
+        UUID | None,
+        Field(
+            alias="followUpId",
+            description="Set on a message that the user wrote.",
+            title="Followupid",
+        ),
+    ] = None
+    image_ref: Annotated[
+        ImageRef | None,
+        Field(alias="imageRef", description="The screenshot's hub path.", title="Imageref"),
+    ] = None
+    image_aspect_ratio: Annotated[
+        ImageAspectRatio | None, Field(alias="imageAspectRatio", title="Imageaspectratio")
+    ] = None
+    image: Annotated[Image | None, Field(title="Image")] = None
+
+
 class ScreenButtonAction(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -943,6 +1218,63 @@ class ScreenWindowsContract(BaseModel):
     result: ScreenWindowList
 
 
+class AgentJob(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    revision: Annotated[int, Field(title="Revision")]
+    user_id: Annotated[UUID, Field(alias="userId", title="Userid")]
+    device_id: Annotated[
+        UUID | None,
+        Field(
+            alias="deviceId",
+            description="Null once the computer has been removed.",
+            title="Deviceid",
+        ),
+    ]
+    device_name: Annotated[
+        str,
+        Field(
+            alias="deviceName",
+            description="The computer's name when the job was created.",
+            title="Devicename",
+        ),
+    ]
+    title: Annotated[str, Field(title="Title")]
+    instruction: Annotated[str, Field(title="Instruction")]
+    work_dir: Annotated[str | None, Field(alias="workDir", title="Workdir")]
+    model_name: Annotated[str | None, Field(alias="modelName", title="Modelname")]
+    state: Annotated[
+        Literal[
+            "queued", "running", "paused", "awaiting_input", "succeeded", "failed", "cancelled"
+        ],
+        Field(title="JobState"),
+    ]
+    prompt: JobPrompt | None
+    reply: Annotated[JobReply | None, Field(description="The user's latest decision.")]
+    allows_everything: Annotated[bool, Field(alias="allowsEverything", title="Allowseverything")]
+    follow_ups: Annotated[
+        list[JobFollowUp],
+        Field(
+            alias="followUps",
+            description="Those that the model has not seen yet.",
+            title="Followups",
+        ),
+    ]
+    failure: JobFailure | None
+    created_at: Annotated[AwareDatetime, Field(alias="createdAt", title="Createdat")]
+    finished_at: Annotated[AwareDatetime | None, Field(alias="finishedAt", title="Finishedat")]
+
+
+class AgentJobPage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[AgentJob], Field(title="Items")]
+    next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
+
+
 class DevicePingContract(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -957,6 +1289,72 @@ class DeviceRegisterContract(BaseModel):
     )
     payload: DeviceRegistration
     result: Device
+
+
+class JobClaimContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobClaim
+    result: AgentJob
+
+
+class JobControlContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobControl
+    result: AgentJob
+
+
+class JobFailContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobFailureReport
+    result: AgentJob
+
+
+class JobPromptContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobPromptReport
+    result: AgentJob
+
+
+class JobStepContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobStepEvent
+    result: Empty
+
+
+class JobSucceedContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobReference
+    result: AgentJob
+
+
+class JobSyncResult(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    active_jobs: Annotated[list[AgentJob], Field(alias="activeJobs", title="Activejobs")]
+    interrupted_job_ids: Annotated[
+        list[UUID], Field(alias="interruptedJobIds", title="Interruptedjobids")
+    ]
+
+
+class JobUpdateContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: AgentJob
+    result: Empty
 
 
 Layers = TypeAliasType("Layers", Annotated[list[ScreenLayer], Field(max_length=48, title="Layers")])
@@ -1016,6 +1414,14 @@ class ScreenInputContract(BaseModel):
     result: Empty
 
 
+class JobSyncContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: JobSync
+    result: JobSyncResult
+
+
 class SocketEvents(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -1051,5 +1457,14 @@ class SocketEvents(BaseModel):
     screen_write_clipboard: Annotated[
         ScreenWriteClipboardContract, Field(alias="screen:writeClipboard")
     ]
+    job_update: Annotated[JobUpdateContract, Field(alias="job:update")]
+    job_remove: Annotated[JobRemoveContract, Field(alias="job:remove")]
+    job_control: Annotated[JobControlContract, Field(alias="job:control")]
+    job_sync: Annotated[JobSyncContract, Field(alias="job:sync")]
+    job_claim: Annotated[JobClaimContract, Field(alias="job:claim")]
+    job_prompt: Annotated[JobPromptContract, Field(alias="job:prompt")]
+    job_succeed: Annotated[JobSucceedContract, Field(alias="job:succeed")]
+    job_fail: Annotated[JobFailContract, Field(alias="job:fail")]
+    job_step: Annotated[JobStepContract, Field(alias="job:step")]
     tabs_update: Annotated[TabsUpdateContract, Field(alias="tabs:update")]
     handoff_update: Annotated[HandoffUpdateContract, Field(alias="handoff:update")]

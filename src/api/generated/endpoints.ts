@@ -5,6 +5,7 @@ export const addTagTypes = [
   'auth',
   'account',
   'devices',
+  'jobs',
   'tabs',
   'bookmarks',
   'history',
@@ -128,6 +129,58 @@ const injectedRtkApi = api
           invalidatesTags: ['devices'],
         },
       ),
+      listJobs: build.query<ListJobsApiResponse, ListJobsApiArg>({
+        query: queryArg => ({
+          url: `/jobs`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['jobs'],
+      }),
+      createJob: build.mutation<CreateJobApiResponse, CreateJobApiArg>({
+        query: queryArg => ({
+          url: `/jobs`,
+          method: 'POST',
+          body: queryArg.jobCreation,
+        }),
+        invalidatesTags: ['jobs'],
+      }),
+      getJob: build.query<GetJobApiResponse, GetJobApiArg>({
+        query: queryArg => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}`,
+        }),
+        providesTags: ['jobs'],
+      }),
+      deleteJob: build.mutation<DeleteJobApiResponse, DeleteJobApiArg>({
+        query: queryArg => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['jobs'],
+      }),
+      listJobSteps: build.query<ListJobStepsApiResponse, ListJobStepsApiArg>({
+        query: queryArg => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}/steps`,
+          params: {
+            afterSeq: queryArg.afterSeq,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['jobs'],
+      }),
+      getJobStepImage: build.query<
+        GetJobStepImageApiResponse,
+        GetJobStepImageApiArg
+      >({
+        query: queryArg => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}/steps/${encodeURIComponent(String(queryArg.seq))}/image`,
+        }),
+        providesTags: ['jobs'],
+      }),
       listTabs: build.query<ListTabsApiResponse, ListTabsApiArg>({
         query: queryArg => ({
           url: `/tabs`,
@@ -343,6 +396,39 @@ export type DeleteDeviceApiResponse = unknown;
 export type DeleteDeviceApiArg = {
   deviceId: string;
 };
+export type ListJobsApiResponse =
+  /** status 200 Successful Response */ AgentJobPage;
+export type ListJobsApiArg = {
+  status?: ('active' | 'finished') | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateJobApiResponse =
+  /** status 201 Successful Response */ AgentJob;
+export type CreateJobApiArg = {
+  jobCreation: JobCreation;
+};
+export type GetJobApiResponse = /** status 200 Successful Response */ AgentJob;
+export type GetJobApiArg = {
+  jobId: string;
+};
+export type DeleteJobApiResponse = unknown;
+export type DeleteJobApiArg = {
+  jobId: string;
+};
+export type ListJobStepsApiResponse =
+  /** status 200 Successful Response */ AgentStepPage;
+export type ListJobStepsApiArg = {
+  jobId: string;
+  afterSeq?: number | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetJobStepImageApiResponse = unknown;
+export type GetJobStepImageApiArg = {
+  jobId: string;
+  seq: number;
+};
 export type ListTabsApiResponse =
   /** status 200 Successful Response */ BrowserTabPage;
 export type ListTabsApiArg = {
@@ -496,6 +582,119 @@ export type DevicePage = {
 export type DeviceRename = {
   name: string;
 };
+export type JobState =
+  | 'queued'
+  | 'running'
+  | 'paused'
+  | 'awaiting_input'
+  | 'succeeded'
+  | 'failed'
+  | 'cancelled';
+export type JobPromptKind = 'approval' | 'question';
+export type JobPrompt = {
+  kind: JobPromptKind;
+  seq: number;
+};
+export type JobDecision = 'allow' | 'allow_everything' | 'deny';
+export type JobReply = {
+  promptSeq: number;
+  decision: JobDecision;
+  reason?: string;
+};
+export type JobFollowUp = {
+  id: string;
+  text: string;
+};
+export type JobFailureCode =
+  | 'model_error'
+  | 'step_limit'
+  | 'work_dir_missing'
+  | 'agent_unavailable'
+  | 'client_restarted'
+  | 'client_stopped'
+  | 'device_removed'
+  | 'hub_refused'
+  | 'internal_error';
+export type JobFailure = {
+  code: JobFailureCode;
+  detail?: string;
+};
+export type AgentJob = {
+  id: string;
+  revision: number;
+  userId: string;
+  /** Null once the computer has been removed. */
+  deviceId: string | null;
+  /** The computer's name when the job was created. */
+  deviceName: string;
+  title: string;
+  instruction: string;
+  workDir: string | null;
+  modelName: string | null;
+  state: JobState;
+  prompt: JobPrompt | null;
+  /** The user's latest decision. */
+  reply: JobReply | null;
+  allowsEverything: boolean;
+  /** Those that the model has not seen yet. */
+  followUps: JobFollowUp[];
+  failure: JobFailure | null;
+  createdAt: string;
+  finishedAt: string | null;
+};
+export type AgentJobPage = {
+  items: AgentJob[];
+  nextCursor: string | null;
+};
+export type JobCreation = {
+  /** Repeating it returns the job that it first created. */
+  requestId?: string;
+  deviceId: string;
+  instruction: string;
+  workDir?: string | null;
+};
+export type JobStepKind =
+  'thought' | 'action' | 'output' | 'screenshot' | 'message';
+export type JobTool =
+  | 'list_directory'
+  | 'read_file'
+  | 'search_files'
+  | 'write_file'
+  | 'edit_file'
+  | 'run_command'
+  | 'take_screenshot'
+  | 'click'
+  | 'type_text'
+  | 'press_keys'
+  | 'ask_user';
+export type JobClickTarget = {
+  x: number;
+  y: number;
+};
+export type JobOutcome = 'succeeded' | 'failed' | 'denied';
+export type AgentStep = {
+  id: string;
+  jobId: string;
+  seq: number;
+  kind: JobStepKind;
+  text: string;
+  at: string;
+  tool?: JobTool | null;
+  diff?: string | null;
+  clickTarget?: JobClickTarget | null;
+  /** Set on an action's last output step. */
+  outcome?: JobOutcome | null;
+  durationMs?: number | null;
+  /** Set on a message that the user wrote. */
+  followUpId?: string | null;
+  /** The screenshot's hub path. */
+  imageRef?: string | null;
+  imageAspectRatio?: number | null;
+};
+export type AgentStepPage = {
+  items: AgentStep[];
+  nextCursor: string | null;
+};
 export type BrowserTab = {
   id: string;
   deviceId: string;
@@ -605,6 +804,16 @@ export const {
   useLazyListDevicesQuery,
   useRenameDeviceMutation,
   useDeleteDeviceMutation,
+  useListJobsQuery,
+  useLazyListJobsQuery,
+  useCreateJobMutation,
+  useGetJobQuery,
+  useLazyGetJobQuery,
+  useDeleteJobMutation,
+  useListJobStepsQuery,
+  useLazyListJobStepsQuery,
+  useGetJobStepImageQuery,
+  useLazyGetJobStepImageQuery,
   useListTabsQuery,
   useLazyListTabsQuery,
   useReplaceTabsMutation,

@@ -243,6 +243,88 @@ export interface paths {
     patch: operations['renameDevice'];
     trace?: never;
   };
+  '/jobs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Jobs
+     * @description Lists the newest jobs first.
+     */
+    get: operations['listJobs'];
+    put?: never;
+    /**
+     * Create Job
+     * @description Queues a job. A computer that is offline starts it when it reconnects.
+     */
+    post: operations['createJob'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/jobs/{jobId}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Job */
+    get: operations['getJob'];
+    put?: never;
+    post?: never;
+    /**
+     * Delete Job
+     * @description Deletes a finished job with its steps and screenshots.
+     */
+    delete: operations['deleteJob'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/jobs/{jobId}/steps': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Job Steps
+     * @description Lists the newest steps first, or with `afterSeq` the steps after it, oldest first.
+     */
+    get: operations['listJobSteps'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/jobs/{jobId}/steps/{seq}/image': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Job Step Image */
+    get: operations['getJobStepImage'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
   '/tabs': {
     parameters: {
       query?: never;
@@ -465,6 +547,121 @@ export interface components {
     AccountSignInContract: {
       payload: components['schemas']['SignInNotice'];
       result: components['schemas']['Empty'];
+    };
+    /**
+     * AgentJob
+     * @description A snapshot. Of two snapshots of one job, the one with the higher `revision` is current.
+     */
+    AgentJob: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Revision */
+      revision: number;
+      /**
+       * Userid
+       * Format: uuid
+       */
+      userId: string;
+      /**
+       * Deviceid
+       * @description Null once the computer has been removed.
+       */
+      deviceId: string | null;
+      /**
+       * Devicename
+       * @description The computer's name when the job was created.
+       */
+      deviceName: string;
+      /** Title */
+      title: string;
+      /** Instruction */
+      instruction: string;
+      /** Workdir */
+      workDir: string | null;
+      /** Modelname */
+      modelName: string | null;
+      state: components['schemas']['JobState'];
+      prompt: components['schemas']['JobPrompt'] | null;
+      /** @description The user's latest decision. */
+      reply: components['schemas']['JobReply'] | null;
+      /** Allowseverything */
+      allowsEverything: boolean;
+      /**
+       * Followups
+       * @description Those that the model has not seen yet.
+       */
+      followUps: components['schemas']['JobFollowUp'][];
+      failure: components['schemas']['JobFailure'] | null;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Finishedat */
+      finishedAt: string | null;
+    };
+    /** AgentJobPage */
+    AgentJobPage: {
+      /** Items */
+      items: components['schemas']['AgentJob'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /**
+     * AgentStep
+     * @description Output and screenshot steps belong to the latest action step before them.
+     */
+    AgentStep: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      /** Seq */
+      seq: number;
+      kind: components['schemas']['JobStepKind'];
+      /** Text */
+      text: string;
+      /**
+       * At
+       * Format: date-time
+       */
+      at: string;
+      tool?: components['schemas']['JobTool'] | null;
+      /** Diff */
+      diff?: string | null;
+      clickTarget?: components['schemas']['JobClickTarget'] | null;
+      /** @description Set on an action's last output step. */
+      outcome?: components['schemas']['JobOutcome'] | null;
+      /** Durationms */
+      durationMs?: number | null;
+      /**
+       * Followupid
+       * @description Set on a message that the user wrote.
+       */
+      followUpId?: string | null;
+      /**
+       * Imageref
+       * @description The screenshot's hub path.
+       */
+      imageRef?: string | null;
+      /** Imageaspectratio */
+      imageAspectRatio?: number | null;
+    };
+    /** AgentStepPage */
+    AgentStepPage: {
+      /** Items */
+      items: components['schemas']['AgentStep'][];
+      /** Nextcursor */
+      nextCursor: string | null;
     };
     /** Bookmark */
     Bookmark: {
@@ -928,6 +1125,354 @@ export interface components {
       title?: string;
       /** Folder */
       folder?: string | null;
+    };
+    /**
+     * JobAction
+     * @enum {string}
+     */
+    JobAction: 'pause' | 'resume' | 'cancel' | 'followup' | 'reply';
+    /** JobClaim */
+    JobClaim: {
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      /**
+       * Runnerid
+       * Format: uuid
+       */
+      runnerId: string;
+      /** Modelname */
+      modelName: string | null;
+    };
+    /**
+     * JobClaimContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobClaimContract: {
+      payload: components['schemas']['JobClaim'];
+      result: components['schemas']['AgentJob'];
+    };
+    /**
+     * JobClickTarget
+     * @description A point of the job's latest screenshot, as fractions of its width and height.
+     */
+    JobClickTarget: {
+      /** X */
+      x: number;
+      /** Y */
+      y: number;
+    };
+    /** JobControl */
+    JobControl: {
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      action: components['schemas']['JobAction'];
+      /** @default null */
+      followUp?: components['schemas']['JobFollowUp'] | null;
+      /** @default null */
+      reply?: components['schemas']['JobReply'] | null;
+    };
+    /**
+     * JobControlContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobControlContract: {
+      payload: components['schemas']['JobControl'];
+      result: components['schemas']['AgentJob'];
+    };
+    /** JobCreation */
+    JobCreation: {
+      /**
+       * Requestid
+       * Format: uuid
+       * @description Repeating it returns the job that it first created.
+       */
+      requestId?: string;
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** Instruction */
+      instruction: string;
+      /** Workdir */
+      workDir?: string | null;
+    };
+    /**
+     * JobDecision
+     * @enum {string}
+     */
+    JobDecision: 'allow' | 'allow_everything' | 'deny';
+    /**
+     * JobFailContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobFailContract: {
+      payload: components['schemas']['JobFailureReport'];
+      result: components['schemas']['AgentJob'];
+    };
+    /** JobFailure */
+    JobFailure: {
+      code: components['schemas']['JobFailureCode'];
+      /**
+       * Detail
+       * @default
+       */
+      detail?: string;
+    };
+    /**
+     * JobFailureCode
+     * @enum {string}
+     */
+    JobFailureCode:
+      | 'model_error'
+      | 'step_limit'
+      | 'work_dir_missing'
+      | 'agent_unavailable'
+      | 'client_restarted'
+      | 'client_stopped'
+      | 'device_removed'
+      | 'hub_refused'
+      | 'internal_error';
+    /** JobFailureReport */
+    JobFailureReport: {
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      failure: components['schemas']['JobFailure'];
+    };
+    /**
+     * JobFollowUp
+     * @description The sender picks `id`, and repeats it when it retries.
+     */
+    JobFollowUp: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Text */
+      text: string;
+    };
+    /**
+     * JobOutcome
+     * @enum {string}
+     */
+    JobOutcome: 'succeeded' | 'failed' | 'denied';
+    /**
+     * JobPrompt
+     * @description What the job waits for. The action step `seq` holds the command, diff or question.
+     */
+    JobPrompt: {
+      kind: components['schemas']['JobPromptKind'];
+      /** Seq */
+      seq: number;
+    };
+    /**
+     * JobPromptContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobPromptContract: {
+      payload: components['schemas']['JobPromptReport'];
+      result: components['schemas']['AgentJob'];
+    };
+    /**
+     * JobPromptKind
+     * @enum {string}
+     */
+    JobPromptKind: 'approval' | 'question';
+    /** JobPromptReport */
+    JobPromptReport: {
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      prompt: components['schemas']['JobPrompt'];
+    };
+    /** JobReference */
+    JobReference: {
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+    };
+    /**
+     * JobRemoveContract
+     * @description Sent by the hub only.
+     */
+    JobRemoveContract: {
+      payload: components['schemas']['JobReference'];
+      result: components['schemas']['Empty'];
+    };
+    /** JobReply */
+    JobReply: {
+      /** Promptseq */
+      promptSeq: number;
+      decision: components['schemas']['JobDecision'];
+      /**
+       * Reason
+       * @default
+       */
+      reason?: string;
+    };
+    /**
+     * JobState
+     * @enum {string}
+     */
+    JobState:
+      | 'queued'
+      | 'running'
+      | 'paused'
+      | 'awaiting_input'
+      | 'succeeded'
+      | 'failed'
+      | 'cancelled';
+    /**
+     * JobStepContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobStepContract: {
+      payload: components['schemas']['JobStepEvent'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * JobStepEvent
+     * @description The computer attaches a screenshot's JPEG. The hub passes on `imageRef` in its place.
+     */
+    JobStepEvent: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Jobid
+       * Format: uuid
+       */
+      jobId: string;
+      /** Seq */
+      seq: number;
+      kind: components['schemas']['JobStepKind'];
+      /** Text */
+      text: string;
+      /**
+       * At
+       * Format: date-time
+       */
+      at: string;
+      /** @default null */
+      tool?: components['schemas']['JobTool'] | null;
+      /**
+       * Diff
+       * @default null
+       */
+      diff?: string | null;
+      /** @default null */
+      clickTarget?: components['schemas']['JobClickTarget'] | null;
+      /**
+       * @description Set on an action's last output step.
+       * @default null
+       */
+      outcome?: components['schemas']['JobOutcome'] | null;
+      /**
+       * Durationms
+       * @default null
+       */
+      durationMs?: number | null;
+      /**
+       * Followupid
+       * @description Set on a message that the user wrote.
+       * @default null
+       */
+      followUpId?: string | null;
+      /**
+       * Imageref
+       * @description The screenshot's hub path.
+       * @default null
+       */
+      imageRef?: string | null;
+      /**
+       * Imageaspectratio
+       * @default null
+       */
+      imageAspectRatio?: number | null;
+      /**
+       * Image
+       * @default null
+       */
+      image?: ArrayBuffer | null;
+    };
+    /**
+     * JobStepKind
+     * @enum {string}
+     */
+    JobStepKind: 'thought' | 'action' | 'output' | 'screenshot' | 'message';
+    /**
+     * JobSucceedContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobSucceedContract: {
+      payload: components['schemas']['JobReference'];
+      result: components['schemas']['AgentJob'];
+    };
+    /**
+     * JobSync
+     * @description `runnerId` is new each time that the desktop client starts.
+     */
+    JobSync: {
+      /**
+       * Runnerid
+       * Format: uuid
+       */
+      runnerId: string;
+    };
+    /**
+     * JobSyncContract
+     * @description Handled by the hub, in the order sent.
+     */
+    JobSyncContract: {
+      payload: components['schemas']['JobSync'];
+      result: components['schemas']['JobSyncResult'];
+    };
+    /** JobSyncResult */
+    JobSyncResult: {
+      /** Activejobs */
+      activeJobs: components['schemas']['AgentJob'][];
+      /** Interruptedjobids */
+      interruptedJobIds: string[];
+    };
+    /**
+     * JobTool
+     * @enum {string}
+     */
+    JobTool:
+      | 'list_directory'
+      | 'read_file'
+      | 'search_files'
+      | 'write_file'
+      | 'edit_file'
+      | 'run_command'
+      | 'take_screenshot'
+      | 'click'
+      | 'type_text'
+      | 'press_keys'
+      | 'ask_user';
+    /**
+     * JobUpdateContract
+     * @description Sent by the hub only.
+     */
+    JobUpdateContract: {
+      payload: components['schemas']['AgentJob'];
+      result: components['schemas']['Empty'];
     };
     /**
      * LoginRequest
@@ -1742,6 +2287,15 @@ export interface components {
       'screen:raiseWindow': components['schemas']['ScreenRaiseWindowContract'];
       'screen:readClipboard': components['schemas']['ScreenReadClipboardContract'];
       'screen:writeClipboard': components['schemas']['ScreenWriteClipboardContract'];
+      'job:update': components['schemas']['JobUpdateContract'];
+      'job:remove': components['schemas']['JobRemoveContract'];
+      'job:control': components['schemas']['JobControlContract'];
+      'job:sync': components['schemas']['JobSyncContract'];
+      'job:claim': components['schemas']['JobClaimContract'];
+      'job:prompt': components['schemas']['JobPromptContract'];
+      'job:succeed': components['schemas']['JobSucceedContract'];
+      'job:fail': components['schemas']['JobFailContract'];
+      'job:step': components['schemas']['JobStepContract'];
       'tabs:update': components['schemas']['TabsUpdateContract'];
       'handoff:update': components['schemas']['HandoffUpdateContract'];
     };
@@ -1833,6 +2387,10 @@ export interface components {
 export type Account = components['schemas']['Account'];
 export type AccountSignInContract =
   components['schemas']['AccountSignInContract'];
+export type AgentJob = components['schemas']['AgentJob'];
+export type AgentJobPage = components['schemas']['AgentJobPage'];
+export type AgentStep = components['schemas']['AgentStep'];
+export type AgentStepPage = components['schemas']['AgentStepPage'];
 export type Bookmark = components['schemas']['Bookmark'];
 export type BookmarkFolder = components['schemas']['BookmarkFolder'];
 export type BookmarkFolderPage = components['schemas']['BookmarkFolderPage'];
@@ -1881,6 +2439,37 @@ export type HistoryUpload = components['schemas']['HistoryUpload'];
 export type HistoryVisit = components['schemas']['HistoryVisit'];
 export type IdentityProof = components['schemas']['IdentityProof'];
 export type ImportedLink = components['schemas']['ImportedLink'];
+export type JobAction = components['schemas']['JobAction'];
+export type JobClaim = components['schemas']['JobClaim'];
+export type JobClaimContract = components['schemas']['JobClaimContract'];
+export type JobClickTarget = components['schemas']['JobClickTarget'];
+export type JobControl = components['schemas']['JobControl'];
+export type JobControlContract = components['schemas']['JobControlContract'];
+export type JobCreation = components['schemas']['JobCreation'];
+export type JobDecision = components['schemas']['JobDecision'];
+export type JobFailContract = components['schemas']['JobFailContract'];
+export type JobFailure = components['schemas']['JobFailure'];
+export type JobFailureCode = components['schemas']['JobFailureCode'];
+export type JobFailureReport = components['schemas']['JobFailureReport'];
+export type JobFollowUp = components['schemas']['JobFollowUp'];
+export type JobOutcome = components['schemas']['JobOutcome'];
+export type JobPrompt = components['schemas']['JobPrompt'];
+export type JobPromptContract = components['schemas']['JobPromptContract'];
+export type JobPromptKind = components['schemas']['JobPromptKind'];
+export type JobPromptReport = components['schemas']['JobPromptReport'];
+export type JobReference = components['schemas']['JobReference'];
+export type JobRemoveContract = components['schemas']['JobRemoveContract'];
+export type JobReply = components['schemas']['JobReply'];
+export type JobState = components['schemas']['JobState'];
+export type JobStepContract = components['schemas']['JobStepContract'];
+export type JobStepEvent = components['schemas']['JobStepEvent'];
+export type JobStepKind = components['schemas']['JobStepKind'];
+export type JobSucceedContract = components['schemas']['JobSucceedContract'];
+export type JobSync = components['schemas']['JobSync'];
+export type JobSyncContract = components['schemas']['JobSyncContract'];
+export type JobSyncResult = components['schemas']['JobSyncResult'];
+export type JobTool = components['schemas']['JobTool'];
+export type JobUpdateContract = components['schemas']['JobUpdateContract'];
 export type LoginRequest = components['schemas']['LoginRequest'];
 export type PasswordChange = components['schemas']['PasswordChange'];
 export type RequestOrigin = components['schemas']['RequestOrigin'];
@@ -2402,6 +2991,199 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listJobs: {
+    parameters: {
+      query?: {
+        status?: ('active' | 'finished') | null;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AgentJobPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  createJob: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['JobCreation'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AgentJob'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  getJob: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        jobId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AgentJob'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  deleteJob: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        jobId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  listJobSteps: {
+    parameters: {
+      query?: {
+        afterSeq?: number | null;
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path: {
+        jobId: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AgentStepPage'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  getJobStepImage: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        jobId: string;
+        seq: number;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'image/jpeg': string;
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'image/jpeg': components['schemas']['ErrorBody'];
         };
       };
     };
