@@ -181,6 +181,223 @@ class ErrorBody(BaseModel):
     message: Annotated[str, Field(max_length=4000, title="Message")]
 
 
+class FileBreadcrumb(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    name: Annotated[str, Field(max_length=1024, min_length=1, title="Name")]
+    path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
+
+
+class FileChunk(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    data: Annotated[
+        bytes,
+        Field(
+            description="Shorter than `length` only at the end of the file.",
+            max_length=1048576,
+            title="Data",
+        ),
+    ]
+
+
+class FileDownloadProgress(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    download_id: Annotated[UUID, Field(alias="downloadId", title="Downloadid")]
+    offset: Annotated[
+        int,
+        Field(
+            description="Every byte before it has been received.",
+            ge=0,
+            le=9007199254740991,
+            title="Offset",
+        ),
+    ]
+
+
+FreeSize = TypeAliasType(
+    "FreeSize",
+    Annotated[
+        int, Field(description="Set for volumes only.", ge=0, le=9007199254740991, title="Freesize")
+    ],
+)
+
+
+class FileEntry(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
+    name: Annotated[str, Field(max_length=1024, min_length=1, title="Name")]
+    is_dir: Annotated[bool, Field(alias="isDir", title="Isdir")]
+    size: Annotated[
+        int,
+        Field(
+            description="For a volume its capacity, for other directories 0.",
+            ge=0,
+            le=9007199254740991,
+            title="Size",
+        ),
+    ]
+    modified_at: Annotated[AwareDatetime | None, Field(alias="modifiedAt", title="Modifiedat")]
+    mime: Annotated[str, Field(max_length=255, title="Mime")]
+    is_link: Annotated[bool, Field(alias="isLink", title="Islink")] = False
+    is_broken: Annotated[
+        bool,
+        Field(
+            alias="isBroken",
+            description="A link without a target, or a lost grant.",
+            title="Isbroken",
+        ),
+    ] = False
+    is_special: Annotated[
+        bool,
+        Field(
+            alias="isSpecial",
+            description="A FIFO, socket or device, which can't be read.",
+            title="Isspecial",
+        ),
+    ] = False
+    root_kind: Annotated[
+        Literal[
+            "home",
+            "desktop",
+            "documents",
+            "downloads",
+            "pictures",
+            "music",
+            "videos",
+            "volume",
+            "appDirectory",
+            "sharedDirectory",
+        ]
+        | None,
+        Field(alias="rootKind", description="Set in the list of roots only.", title="Rootkind"),
+    ] = None
+    free_size: Annotated[
+        FreeSize | None,
+        Field(alias="freeSize", description="Set for volumes only.", title="Freesize"),
+    ] = None
+
+
+Path = TypeAliasType(
+    "Path",
+    Annotated[
+        str,
+        Field(
+            description="Omitted to list the device's roots.",
+            max_length=8192,
+            min_length=1,
+            pattern="^[^\\x00]*$",
+            title="Path",
+        ),
+    ],
+)
+
+
+BasePath = TypeAliasType(
+    "BasePath",
+    Annotated[
+        str,
+        Field(
+            description="Where a relative `path` starts.",
+            max_length=8192,
+            min_length=1,
+            pattern="^[^\\x00]*$",
+            title="Basepath",
+        ),
+    ],
+)
+
+
+Cursor = TypeAliasType(
+    "Cursor", Annotated[str, Field(max_length=4096, min_length=1, title="Cursor")]
+)
+
+
+NextCursor = TypeAliasType(
+    "NextCursor", Annotated[str, Field(max_length=4096, min_length=1, title="Nextcursor")]
+)
+
+
+class FilePage(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    entry: Annotated[FileEntry | None, Field(description="What `path` names. A file has no items.")]
+    breadcrumbs: Annotated[
+        list[FileBreadcrumb],
+        Field(
+            description="The directories from a root down to `entry`'s directory.",
+            max_length=2048,
+            title="Breadcrumbs",
+        ),
+    ]
+    items: Annotated[
+        list[FileEntry], Field(description="Directories first.", max_length=1000, title="Items")
+    ]
+    next_cursor: Annotated[NextCursor | None, Field(alias="nextCursor", title="Nextcursor")]
+    total_count: Annotated[int, Field(alias="totalCount", ge=0, title="Totalcount")]
+
+
+Version = TypeAliasType(
+    "Version",
+    Annotated[
+        str,
+        Field(
+            description="Another version is `file_changed`.",
+            max_length=128,
+            min_length=1,
+            title="Version",
+        ),
+    ],
+)
+
+
+class FileStatus(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    entry: FileEntry
+    version: Annotated[
+        str,
+        Field(
+            description="Changes whenever the content may have changed.",
+            max_length=128,
+            min_length=1,
+            title="Version",
+        ),
+    ]
+
+
+class FileUploadStatus(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    offset: Annotated[
+        int,
+        Field(
+            description="How many bytes the host has stored.",
+            ge=0,
+            le=9007199254740991,
+            title="Offset",
+        ),
+    ]
+
+
+class FilesProgressContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileDownloadProgress
+    result: Empty
+
+
 class HandoffReport(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -958,6 +1175,201 @@ class ErrorAcknowledgement(BaseModel):
     error: ErrorBody
 
 
+class FileDownload(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    entry: FileEntry
+    version: Annotated[
+        str,
+        Field(
+            description="Changes whenever the content may have changed.",
+            max_length=128,
+            min_length=1,
+            title="Version",
+        ),
+    ]
+    download_id: Annotated[UUID, Field(alias="downloadId", title="Downloadid")]
+    url: Annotated[str, Field(description="To be appended to the hub's URL.", title="Url")]
+    expires_at: Annotated[AwareDatetime, Field(alias="expiresAt", title="Expiresat")]
+
+
+class FileListRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    path: Annotated[
+        Path | None, Field(description="Omitted to list the device's roots.", title="Path")
+    ] = None
+    base_path: Annotated[
+        BasePath | None,
+        Field(alias="basePath", description="Where a relative `path` starts.", title="Basepath"),
+    ] = None
+    cursor: Annotated[Cursor | None, Field(title="Cursor")] = None
+    limit: Annotated[int, Field(ge=1, le=1000, title="Limit")] = 200
+    sort_key: Annotated[
+        Literal["name", "size", "modifiedAt"], Field(alias="sortKey", title="Sortkey")
+    ] = "name"
+    descending: Annotated[bool, Field(title="Descending")] = False
+    query: Annotated[
+        str, Field(description="Keeps the names that contain it.", max_length=255, title="Query")
+    ] = ""
+    include_hidden: Annotated[bool, Field(alias="includeHidden", title="Includehidden")] = False
+    directories_only: Annotated[bool, Field(alias="directoriesOnly", title="Directoriesonly")] = (
+        False
+    )
+
+
+class FileReadRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
+    version: Annotated[
+        Version | None, Field(description="Another version is `file_changed`.", title="Version")
+    ] = None
+    offset: Annotated[int, Field(ge=0, le=9007199254740991, title="Offset")]
+    length: Annotated[int, Field(ge=1, le=1048576, title="Length")]
+
+
+class FileRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
+
+
+class FileUploadReference(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    upload_id: Annotated[
+        UUID,
+        Field(
+            alias="uploadId",
+            description="Chosen by the sender, and kept when it resumes.",
+            title="Uploadid",
+        ),
+    ]
+    directory: Annotated[
+        str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Directory")
+    ]
+
+
+class FileUploadRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    upload_id: Annotated[
+        UUID,
+        Field(
+            alias="uploadId",
+            description="Chosen by the sender, and kept when it resumes.",
+            title="Uploadid",
+        ),
+    ]
+    directory: Annotated[
+        str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Directory")
+    ]
+    name: Annotated[str, Field(max_length=1024, min_length=1, title="Name")]
+    size: Annotated[int, Field(ge=0, le=9007199254740991, title="Size")]
+
+
+class FileWriteRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    upload_id: Annotated[
+        UUID,
+        Field(
+            alias="uploadId",
+            description="Chosen by the sender, and kept when it resumes.",
+            title="Uploadid",
+        ),
+    ]
+    directory: Annotated[
+        str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Directory")
+    ]
+    offset: Annotated[int, Field(ge=0, le=9007199254740991, title="Offset")]
+    data: Annotated[bytes, Field(max_length=1048576, title="Data")]
+
+
+class FilesCommitContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileUploadRequest
+    result: FileEntry
+
+
+class FilesDiscardContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileUploadReference
+    result: Empty
+
+
+class FilesGetContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileRequest
+    result: FileDownload
+
+
+class FilesListContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileListRequest
+    result: FilePage
+
+
+class FilesPutContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileUploadRequest
+    result: FileUploadStatus
+
+
+class FilesReadContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileReadRequest
+    result: FileChunk
+
+
+class FilesStatContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileRequest
+    result: FileStatus
+
+
+class FilesWriteContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: FileWriteRequest
+    result: FileUploadStatus
+
+
 class Handoff(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -1457,6 +1869,15 @@ class SocketEvents(BaseModel):
     screen_write_clipboard: Annotated[
         ScreenWriteClipboardContract, Field(alias="screen:writeClipboard")
     ]
+    files_list: Annotated[FilesListContract, Field(alias="files:list")]
+    files_read: Annotated[FilesReadContract, Field(alias="files:read")]
+    files_put: Annotated[FilesPutContract, Field(alias="files:put")]
+    files_commit: Annotated[FilesCommitContract, Field(alias="files:commit")]
+    files_discard: Annotated[FilesDiscardContract, Field(alias="files:discard")]
+    files_stat: Annotated[FilesStatContract, Field(alias="files:stat")]
+    files_write: Annotated[FilesWriteContract, Field(alias="files:write")]
+    files_get: Annotated[FilesGetContract, Field(alias="files:get")]
+    files_progress: Annotated[FilesProgressContract, Field(alias="files:progress")]
     job_update: Annotated[JobUpdateContract, Field(alias="job:update")]
     job_remove: Annotated[JobRemoveContract, Field(alias="job:remove")]
     job_control: Annotated[JobControlContract, Field(alias="job:control")]

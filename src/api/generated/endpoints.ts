@@ -5,6 +5,7 @@ export const addTagTypes = [
   'auth',
   'account',
   'devices',
+  'files',
   'jobs',
   'tabs',
   'bookmarks',
@@ -129,6 +130,36 @@ const injectedRtkApi = api
           invalidatesTags: ['devices'],
         },
       ),
+      downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+        query: queryArg => ({
+          url: `/files/download`,
+          headers: {
+            Range: queryArg.range,
+          },
+          params: {
+            paced: queryArg.paced,
+            ticket: queryArg.ticket,
+          },
+        }),
+        providesTags: ['files'],
+      }),
+      uploadFileSegment: build.mutation<
+        UploadFileSegmentApiResponse,
+        UploadFileSegmentApiArg
+      >({
+        query: queryArg => ({
+          url: `/files/upload`,
+          method: 'PUT',
+          body: queryArg.body,
+          params: {
+            deviceId: queryArg.deviceId,
+            uploadId: queryArg.uploadId,
+            directory: queryArg.directory,
+            offset: queryArg.offset,
+          },
+        }),
+        invalidatesTags: ['files'],
+      }),
       listJobs: build.query<ListJobsApiResponse, ListJobsApiArg>({
         query: queryArg => ({
           url: `/jobs`,
@@ -396,6 +427,24 @@ export type DeleteDeviceApiResponse = unknown;
 export type DeleteDeviceApiArg = {
   deviceId: string;
 };
+export type DownloadFileApiResponse =
+  | /** status 200 Successful Response */ Blob
+  | /** status 206 Partial Content */ Blob;
+export type DownloadFileApiArg = {
+  /** `files:progress` reports will follow. */
+  paced?: boolean;
+  ticket?: string;
+  range?: string | null;
+};
+export type UploadFileSegmentApiResponse =
+  /** status 200 Successful Response */ FileUploadStatus;
+export type UploadFileSegmentApiArg = {
+  deviceId: string;
+  uploadId: string;
+  directory: string;
+  offset: number;
+  body: Blob;
+};
 export type ListJobsApiResponse =
   /** status 200 Successful Response */ AgentJobPage;
 export type ListJobsApiArg = {
@@ -581,6 +630,10 @@ export type DevicePage = {
 };
 export type DeviceRename = {
   name: string;
+};
+export type FileUploadStatus = {
+  /** How many bytes the host has stored. */
+  offset: number;
 };
 export type JobState =
   | 'queued'
@@ -804,6 +857,9 @@ export const {
   useLazyListDevicesQuery,
   useRenameDeviceMutation,
   useDeleteDeviceMutation,
+  useDownloadFileQuery,
+  useLazyDownloadFileQuery,
+  useUploadFileSegmentMutation,
   useListJobsQuery,
   useLazyListJobsQuery,
   useCreateJobMutation,

@@ -243,6 +243,46 @@ export interface paths {
     patch: operations['renameDevice'];
     trace?: never;
   };
+  '/files/download': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Download File
+     * @description Streams the file of a `files:get` URL from its host. The ticket is the only credential.
+     */
+    get: operations['downloadFile'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/files/upload': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /**
+     * Upload File Segment
+     * @description Appends the body to an upload that `files:put` began, and that holds `offset` bytes.
+     */
+    put: operations['uploadFileSegment'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
   '/jobs': {
     parameters: {
       query?: never;
@@ -967,6 +1007,390 @@ export interface components {
       code: string;
       /** Message */
       message: string;
+    };
+    /** FileBreadcrumb */
+    FileBreadcrumb: {
+      /** Name */
+      name: string;
+      /** Path */
+      path: string;
+    };
+    /** FileChunk */
+    FileChunk: {
+      /**
+       * Data
+       * Format: binary
+       * @description Shorter than `length` only at the end of the file.
+       */
+      data: ArrayBuffer;
+    };
+    /** FileDownload */
+    FileDownload: {
+      entry: components['schemas']['FileEntry'];
+      /**
+       * Version
+       * @description Changes whenever the content may have changed.
+       */
+      version: string;
+      /**
+       * Downloadid
+       * Format: uuid
+       */
+      downloadId: string;
+      /**
+       * Url
+       * @description To be appended to the hub's URL.
+       */
+      url: string;
+      /**
+       * Expiresat
+       * Format: date-time
+       */
+      expiresAt: string;
+    };
+    /** FileDownloadProgress */
+    FileDownloadProgress: {
+      /**
+       * Downloadid
+       * Format: uuid
+       */
+      downloadId: string;
+      /**
+       * Offset
+       * @description Every byte before it has been received.
+       */
+      offset: number;
+    };
+    /** FileEntry */
+    FileEntry: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** Path */
+      path: string;
+      /** Name */
+      name: string;
+      /** Isdir */
+      isDir: boolean;
+      /**
+       * Size
+       * @description For a volume its capacity, for other directories 0.
+       */
+      size: number;
+      /** Modifiedat */
+      modifiedAt: string | null;
+      /** Mime */
+      mime: string;
+      /**
+       * Islink
+       * @default false
+       */
+      isLink?: boolean;
+      /**
+       * Isbroken
+       * @description A link without a target, or a lost grant.
+       * @default false
+       */
+      isBroken?: boolean;
+      /**
+       * Isspecial
+       * @description A FIFO, socket or device, which can't be read.
+       * @default false
+       */
+      isSpecial?: boolean;
+      /**
+       * Rootkind
+       * @description Set in the list of roots only.
+       * @default null
+       */
+      rootKind?:
+        | (
+            | 'home'
+            | 'desktop'
+            | 'documents'
+            | 'downloads'
+            | 'pictures'
+            | 'music'
+            | 'videos'
+            | 'volume'
+            | 'appDirectory'
+            | 'sharedDirectory'
+          )
+        | null;
+      /**
+       * Freesize
+       * @description Set for volumes only.
+       * @default null
+       */
+      freeSize?: number | null;
+    };
+    /** FileListRequest */
+    FileListRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Path
+       * @description Omitted to list the device's roots.
+       * @default null
+       */
+      path?: string | null;
+      /**
+       * Basepath
+       * @description Where a relative `path` starts.
+       * @default null
+       */
+      basePath?: string | null;
+      /**
+       * Cursor
+       * @default null
+       */
+      cursor?: string | null;
+      /**
+       * Limit
+       * @default 200
+       */
+      limit?: number;
+      /**
+       * Sortkey
+       * @default name
+       * @enum {string}
+       */
+      sortKey?: 'name' | 'size' | 'modifiedAt';
+      /**
+       * Descending
+       * @default false
+       */
+      descending?: boolean;
+      /**
+       * Query
+       * @description Keeps the names that contain it.
+       * @default
+       */
+      query?: string;
+      /**
+       * Includehidden
+       * @default false
+       */
+      includeHidden?: boolean;
+      /**
+       * Directoriesonly
+       * @default false
+       */
+      directoriesOnly?: boolean;
+    };
+    /** FilePage */
+    FilePage: {
+      /** @description What `path` names. A file has no items. */
+      entry: components['schemas']['FileEntry'] | null;
+      /**
+       * Breadcrumbs
+       * @description The directories from a root down to `entry`'s directory.
+       */
+      breadcrumbs: components['schemas']['FileBreadcrumb'][];
+      /**
+       * Items
+       * @description Directories first.
+       */
+      items: components['schemas']['FileEntry'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+      /** Totalcount */
+      totalCount: number;
+    };
+    /** FileReadRequest */
+    FileReadRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /** Path */
+      path: string;
+      /**
+       * Version
+       * @description Another version is `file_changed`.
+       * @default null
+       */
+      version?: string | null;
+      /** Offset */
+      offset: number;
+      /** Length */
+      length: number;
+    };
+    /** FileRequest */
+    FileRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /** Path */
+      path: string;
+    };
+    /** FileStatus */
+    FileStatus: {
+      entry: components['schemas']['FileEntry'];
+      /**
+       * Version
+       * @description Changes whenever the content may have changed.
+       */
+      version: string;
+    };
+    /** FileUploadReference */
+    FileUploadReference: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Uploadid
+       * Format: uuid
+       * @description Chosen by the sender, and kept when it resumes.
+       */
+      uploadId: string;
+      /** Directory */
+      directory: string;
+    };
+    /** FileUploadRequest */
+    FileUploadRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Uploadid
+       * Format: uuid
+       * @description Chosen by the sender, and kept when it resumes.
+       */
+      uploadId: string;
+      /** Directory */
+      directory: string;
+      /** Name */
+      name: string;
+      /** Size */
+      size: number;
+    };
+    /** FileUploadStatus */
+    FileUploadStatus: {
+      /**
+       * Offset
+       * @description How many bytes the host has stored.
+       */
+      offset: number;
+    };
+    /** FileWriteRequest */
+    FileWriteRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Uploadid
+       * Format: uuid
+       * @description Chosen by the sender, and kept when it resumes.
+       */
+      uploadId: string;
+      /** Directory */
+      directory: string;
+      /** Offset */
+      offset: number;
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+    };
+    /**
+     * FilesCommitContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    FilesCommitContract: {
+      payload: components['schemas']['FileUploadRequest'];
+      result: components['schemas']['FileEntry'];
+    };
+    /**
+     * FilesDiscardContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    FilesDiscardContract: {
+      payload: components['schemas']['FileUploadReference'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * FilesGetContract
+     * @description Handled by the hub, without waiting for earlier events.
+     */
+    FilesGetContract: {
+      payload: components['schemas']['FileRequest'];
+      result: components['schemas']['FileDownload'];
+    };
+    /**
+     * FilesListContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    FilesListContract: {
+      payload: components['schemas']['FileListRequest'];
+      result: components['schemas']['FilePage'];
+    };
+    /**
+     * FilesProgressContract
+     * @description Handled by the hub, without waiting for earlier events.
+     */
+    FilesProgressContract: {
+      payload: components['schemas']['FileDownloadProgress'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * FilesPutContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    FilesPutContract: {
+      payload: components['schemas']['FileUploadRequest'];
+      result: components['schemas']['FileUploadStatus'];
+    };
+    /**
+     * FilesReadContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    FilesReadContract: {
+      payload: components['schemas']['FileReadRequest'];
+      result: components['schemas']['FileChunk'];
+    };
+    /**
+     * FilesStatContract
+     * @description Sent by the hub only.
+     */
+    FilesStatContract: {
+      payload: components['schemas']['FileRequest'];
+      result: components['schemas']['FileStatus'];
+    };
+    /**
+     * FilesWriteContract
+     * @description Sent by the hub only.
+     */
+    FilesWriteContract: {
+      payload: components['schemas']['FileWriteRequest'];
+      result: components['schemas']['FileUploadStatus'];
     };
     /** Handoff */
     Handoff: {
@@ -2287,6 +2711,15 @@ export interface components {
       'screen:raiseWindow': components['schemas']['ScreenRaiseWindowContract'];
       'screen:readClipboard': components['schemas']['ScreenReadClipboardContract'];
       'screen:writeClipboard': components['schemas']['ScreenWriteClipboardContract'];
+      'files:list': components['schemas']['FilesListContract'];
+      'files:read': components['schemas']['FilesReadContract'];
+      'files:put': components['schemas']['FilesPutContract'];
+      'files:commit': components['schemas']['FilesCommitContract'];
+      'files:discard': components['schemas']['FilesDiscardContract'];
+      'files:stat': components['schemas']['FilesStatContract'];
+      'files:write': components['schemas']['FilesWriteContract'];
+      'files:get': components['schemas']['FilesGetContract'];
+      'files:progress': components['schemas']['FilesProgressContract'];
       'job:update': components['schemas']['JobUpdateContract'];
       'job:remove': components['schemas']['JobRemoveContract'];
       'job:control': components['schemas']['JobControlContract'];
@@ -2425,6 +2858,32 @@ export type Empty = components['schemas']['Empty'];
 export type ErrorAcknowledgement =
   components['schemas']['ErrorAcknowledgement'];
 export type ErrorBody = components['schemas']['ErrorBody'];
+export type FileBreadcrumb = components['schemas']['FileBreadcrumb'];
+export type FileChunk = components['schemas']['FileChunk'];
+export type FileDownload = components['schemas']['FileDownload'];
+export type FileDownloadProgress =
+  components['schemas']['FileDownloadProgress'];
+export type FileEntry = components['schemas']['FileEntry'];
+export type FileListRequest = components['schemas']['FileListRequest'];
+export type FilePage = components['schemas']['FilePage'];
+export type FileReadRequest = components['schemas']['FileReadRequest'];
+export type FileRequest = components['schemas']['FileRequest'];
+export type FileStatus = components['schemas']['FileStatus'];
+export type FileUploadReference = components['schemas']['FileUploadReference'];
+export type FileUploadRequest = components['schemas']['FileUploadRequest'];
+export type FileUploadStatus = components['schemas']['FileUploadStatus'];
+export type FileWriteRequest = components['schemas']['FileWriteRequest'];
+export type FilesCommitContract = components['schemas']['FilesCommitContract'];
+export type FilesDiscardContract =
+  components['schemas']['FilesDiscardContract'];
+export type FilesGetContract = components['schemas']['FilesGetContract'];
+export type FilesListContract = components['schemas']['FilesListContract'];
+export type FilesProgressContract =
+  components['schemas']['FilesProgressContract'];
+export type FilesPutContract = components['schemas']['FilesPutContract'];
+export type FilesReadContract = components['schemas']['FilesReadContract'];
+export type FilesStatContract = components['schemas']['FilesStatContract'];
+export type FilesWriteContract = components['schemas']['FilesWriteContract'];
 export type Handoff = components['schemas']['Handoff'];
 export type HandoffKind = components['schemas']['HandoffKind'];
 export type HandoffPage = components['schemas']['HandoffPage'];
@@ -2982,6 +3441,88 @@ export interface operations {
         };
         content: {
           'application/json': components['schemas']['Device'];
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  downloadFile: {
+    parameters: {
+      query?: {
+        /** @description `files:progress` reports will follow. */
+        paced?: boolean;
+        ticket?: string;
+      };
+      header?: {
+        Range?: string | null;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/octet-stream': ArrayBuffer;
+        };
+      };
+      /** @description Partial Content */
+      206: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/octet-stream': ArrayBuffer;
+        };
+      };
+      /** @description A refusal */
+      default: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorBody'];
+        };
+      };
+    };
+  };
+  uploadFileSegment: {
+    parameters: {
+      query: {
+        deviceId: string;
+        uploadId: string;
+        directory: string;
+        offset: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: {
+      content: {
+        'application/octet-stream': ArrayBuffer;
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['FileUploadStatus'];
         };
       };
       /** @description A refusal */
