@@ -9,7 +9,9 @@ MIN_WINDOW_SIZE = 16 * 1024
 INITIAL_WINDOW_SIZE = 64 * 1024
 # Bounds the hub's memory per download.
 MAX_WINDOW_SIZE = 4 * MAX_CHUNK_SIZE
-CHUNKS_PER_WINDOW = 4
+MIN_CHUNK_SIZE = 2 * 1024
+INITIAL_CHUNK_SIZE = 16 * 1024
+MIN_CHUNKS_PER_WINDOW = 4
 
 
 @dataclass(frozen=True)
@@ -28,6 +30,7 @@ class DelayWindow:
 
     def __init__(self, offset: int, queue_delay: float) -> None:
         self.size = INITIAL_WINDOW_SIZE
+        self.chunk_size = INITIAL_CHUNK_SIZE
         self.sent_offset = offset
         self._acknowledged_offset = offset
         self._queue_delay = queue_delay
@@ -35,10 +38,6 @@ class DelayWindow:
         self._base_round_trip = float("inf")
         self._round_end_offset = offset + INITIAL_WINDOW_SIZE
         self._round_rate = 0.0
-
-    @property
-    def chunk_size(self) -> int:
-        return self.size // CHUNKS_PER_WINDOW
 
     @property
     def available_size(self) -> int:
@@ -65,5 +64,8 @@ class DelayWindow:
             self._base_round_trip = round_trip
         target_size = int(self._round_rate * (self._base_round_trip + self._queue_delay))
         self.size = max(MIN_WINDOW_SIZE, min(target_size, 4 * self.size, MAX_WINDOW_SIZE))
+        # The time that a chunk takes to transmit is measured as delay, so it gets half the budget.
+        chunk_size = int(self._round_rate * self._queue_delay / 2)
+        self.chunk_size = max(MIN_CHUNK_SIZE, min(chunk_size, self.size // MIN_CHUNKS_PER_WINDOW))
         self._round_end_offset = self.sent_offset + 1
         self._round_rate = 0.0
