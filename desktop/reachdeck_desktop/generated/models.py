@@ -994,6 +994,264 @@ class TabsUpdateContract(BaseModel):
     result: Empty
 
 
+class TerminalAck(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    offset: Annotated[
+        int,
+        Field(
+            description="Output before this offset has been parsed.",
+            ge=0,
+            le=9007199254740991,
+            title="Offset",
+        ),
+    ]
+
+
+class TerminalClose(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    terminal_id: Annotated[UUID, Field(alias="terminalId", title="Terminalid")]
+
+
+InflatedSize = TypeAliasType(
+    "InflatedSize",
+    Annotated[
+        int,
+        Field(description="Set if `data` is raw DEFLATE.", ge=1, le=65536, title="Inflatedsize"),
+    ],
+)
+
+
+class TerminalData(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    offset: Annotated[int, Field(ge=0, le=9007199254740991, title="Offset")]
+    data: Annotated[bytes, Field(max_length=65536, title="Data")]
+    inflated_size: Annotated[
+        InflatedSize | None,
+        Field(
+            alias="inflatedSize", description="Set if `data` is raw DEFLATE.", title="Inflatedsize"
+        ),
+    ] = None
+    cols: Annotated[
+        int,
+        Field(description="The size that this output was written for.", ge=2, le=500, title="Cols"),
+    ]
+    rows: Annotated[int, Field(ge=1, le=300, title="Rows")]
+    is_replay: Annotated[
+        bool,
+        Field(
+            alias="isReplay",
+            description="Written before the stream opened: has no side effects.",
+            title="Isreplay",
+        ),
+    ]
+    input_offset: Annotated[
+        int,
+        Field(
+            alias="inputOffset",
+            description="Input received when this message was sent.",
+            ge=0,
+            le=9007199254740991,
+            title="Inputoffset",
+        ),
+    ]
+
+
+class TerminalGap(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    offset: Annotated[
+        int,
+        Field(
+            description="Output resumes here. Earlier bytes were discarded.",
+            ge=0,
+            le=9007199254740991,
+            title="Offset",
+        ),
+    ]
+    modes: Annotated[
+        str,
+        Field(
+            description="Sequences that set the modes at `offset`.", max_length=1024, title="Modes"
+        ),
+    ]
+
+
+class TerminalInput(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    offset: Annotated[int, Field(ge=0, le=9007199254740991, title="Offset")]
+    data: Annotated[bytes, Field(max_length=65536, title="Data")]
+    sent_at_ms: Annotated[
+        float,
+        Field(
+            alias="sentAtMs",
+            description="On the host's clock. The host refuses stale input.",
+            title="Sentatms",
+        ),
+    ]
+
+
+class TerminalInputAck(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    offset: Annotated[
+        int,
+        Field(
+            description="Earlier input has arrived and had time to be echoed.",
+            ge=0,
+            le=9007199254740991,
+            title="Offset",
+        ),
+    ]
+
+
+class TerminalListRequest(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+
+
+WorkingDirectory = TypeAliasType(
+    "WorkingDirectory", Annotated[str, Field(max_length=4096, title="Workingdirectory")]
+)
+
+
+class TerminalOpen(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    origin: RequestOrigin | None = None
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    terminal_id: Annotated[
+        UUID,
+        Field(
+            alias="terminalId",
+            description="Chosen by the viewer, so a retry starts no new shell.",
+            title="Terminalid",
+        ),
+    ]
+    viewer_id: Annotated[
+        UUID,
+        Field(
+            alias="viewerId",
+            description="Identifies the input numbering across streams.",
+            title="Viewerid",
+        ),
+    ]
+    create: Annotated[
+        bool, Field(description="Start a shell if `terminalId` does not exist.", title="Create")
+    ]
+    cols: Annotated[int, Field(ge=2, le=500, title="Cols")]
+    rows: Annotated[int, Field(ge=1, le=300, title="Rows")]
+    working_directory: Annotated[
+        WorkingDirectory | None, Field(alias="workingDirectory", title="Workingdirectory")
+    ] = None
+    output_offset: Annotated[
+        int,
+        Field(
+            alias="outputOffset",
+            description="The first output byte that the viewer lacks.",
+            ge=0,
+            le=9007199254740991,
+            title="Outputoffset",
+        ),
+    ]
+
+
+class TerminalReply(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    data: Annotated[
+        bytes,
+        Field(
+            description="The emulator's answer to a query. Never resent.",
+            max_length=65536,
+            title="Data",
+        ),
+    ]
+
+
+class TerminalResize(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    cols: Annotated[int, Field(ge=2, le=500, title="Cols")]
+    rows: Annotated[int, Field(ge=1, le=300, title="Rows")]
+
+
+Command = TypeAliasType(
+    "Command",
+    Annotated[
+        str,
+        Field(
+            description="The foreground program. Null at the prompt.",
+            max_length=200,
+            title="Command",
+        ),
+    ],
+)
+
+
+class TerminalSession(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    id: Annotated[UUID, Field(title="Id")]
+    device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
+    state: Annotated[Literal["opening", "open", "closed"], Field(title="State")]
+    cols: Annotated[int, Field(ge=2, le=500, title="Cols")]
+    rows: Annotated[int, Field(ge=1, le=300, title="Rows")]
+    created_at: Annotated[AwareDatetime, Field(alias="createdAt", title="Createdat")]
+    command: Annotated[
+        Command | None,
+        Field(description="The foreground program. Null at the prompt.", title="Command"),
+    ] = None
+    working_directory: Annotated[
+        str, Field(alias="workingDirectory", max_length=4096, title="Workingdirectory")
+    ]
+    display_directory: Annotated[
+        str,
+        Field(
+            alias="displayDirectory",
+            description="With the home directory written as ~.",
+            max_length=4096,
+            title="Displaydirectory",
+        ),
+    ]
+    exit_code: Annotated[int | None, Field(alias="exitCode", title="Exitcode")] = None
+
+
+class TerminalStatus(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
+    session: TerminalSession
+    is_reading_secret: Annotated[bool, Field(alias="isReadingSecret", title="Isreadingsecret")]
+
+
 class UnavailableCapability(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -1630,6 +1888,110 @@ class ScreenWindowsContract(BaseModel):
     result: ScreenWindowList
 
 
+class TermAckContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalAck
+    result: Empty
+
+
+class TermCloseContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalClose
+    result: Empty
+
+
+class TermDataContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalData
+    result: Empty
+
+
+class TermGapContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalGap
+    result: Empty
+
+
+class TermInputAckContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalInputAck
+    result: Empty
+
+
+class TermInputContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalInput
+    result: Empty
+
+
+class TermReplyContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalReply
+    result: Empty
+
+
+class TermResizeContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalResize
+    result: Empty
+
+
+class TermStatusContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalStatus
+    result: Empty
+
+
+class TerminalList(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    items: Annotated[list[TerminalSession], Field(max_length=64, title="Items")]
+
+
+class TerminalOpened(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    session: TerminalSession
+    input_offset: Annotated[
+        int,
+        Field(
+            alias="inputOffset",
+            description="The first input byte that the host lacks.",
+            ge=0,
+            le=9007199254740991,
+            title="Inputoffset",
+        ),
+    ]
+    host_time_ms: Annotated[
+        float,
+        Field(
+            alias="hostTimeMs",
+            description="The host's clock, for `TerminalInput.sentAtMs`.",
+            title="Hosttimems",
+        ),
+    ]
+
+
 class AgentJob(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -1826,6 +2188,22 @@ class ScreenInputContract(BaseModel):
     result: Empty
 
 
+class TermListContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalListRequest
+    result: TerminalList
+
+
+class TermOpenContract(BaseModel):
+    model_config = ConfigDict(
+        populate_by_name=True,
+    )
+    payload: TerminalOpen
+    result: TerminalOpened
+
+
 class JobSyncContract(BaseModel):
     model_config = ConfigDict(
         populate_by_name=True,
@@ -1869,6 +2247,17 @@ class SocketEvents(BaseModel):
     screen_write_clipboard: Annotated[
         ScreenWriteClipboardContract, Field(alias="screen:writeClipboard")
     ]
+    term_list: Annotated[TermListContract, Field(alias="term:list")]
+    term_close: Annotated[TermCloseContract, Field(alias="term:close")]
+    term_open: Annotated[TermOpenContract, Field(alias="term:open")]
+    term_data: Annotated[TermDataContract, Field(alias="term:data")]
+    term_gap: Annotated[TermGapContract, Field(alias="term:gap")]
+    term_status: Annotated[TermStatusContract, Field(alias="term:status")]
+    term_input_ack: Annotated[TermInputAckContract, Field(alias="term:inputAck")]
+    term_input: Annotated[TermInputContract, Field(alias="term:input")]
+    term_reply: Annotated[TermReplyContract, Field(alias="term:reply")]
+    term_ack: Annotated[TermAckContract, Field(alias="term:ack")]
+    term_resize: Annotated[TermResizeContract, Field(alias="term:resize")]
     files_list: Annotated[FilesListContract, Field(alias="files:list")]
     files_read: Annotated[FilesReadContract, Field(alias="files:read")]
     files_put: Annotated[FilesPutContract, Field(alias="files:put")]

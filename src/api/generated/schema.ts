@@ -2711,6 +2711,17 @@ export interface components {
       'screen:raiseWindow': components['schemas']['ScreenRaiseWindowContract'];
       'screen:readClipboard': components['schemas']['ScreenReadClipboardContract'];
       'screen:writeClipboard': components['schemas']['ScreenWriteClipboardContract'];
+      'term:list': components['schemas']['TermListContract'];
+      'term:close': components['schemas']['TermCloseContract'];
+      'term:open': components['schemas']['TermOpenContract'];
+      'term:data': components['schemas']['TermDataContract'];
+      'term:gap': components['schemas']['TermGapContract'];
+      'term:status': components['schemas']['TermStatusContract'];
+      'term:inputAck': components['schemas']['TermInputAckContract'];
+      'term:input': components['schemas']['TermInputContract'];
+      'term:reply': components['schemas']['TermReplyContract'];
+      'term:ack': components['schemas']['TermAckContract'];
+      'term:resize': components['schemas']['TermResizeContract'];
       'files:list': components['schemas']['FilesListContract'];
       'files:read': components['schemas']['FilesReadContract'];
       'files:put': components['schemas']['FilesPutContract'];
@@ -2803,6 +2814,368 @@ export interface components {
     TabsUpdateContract: {
       payload: components['schemas']['TabsChange'];
       result: components['schemas']['Empty'];
+    };
+    /**
+     * TermAckContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermAckContract: {
+      payload: components['schemas']['TerminalAck'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermCloseContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    TermCloseContract: {
+      payload: components['schemas']['TerminalClose'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermDataContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermDataContract: {
+      payload: components['schemas']['TerminalData'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermGapContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermGapContract: {
+      payload: components['schemas']['TerminalGap'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermInputAckContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermInputAckContract: {
+      payload: components['schemas']['TerminalInputAck'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermInputContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermInputContract: {
+      payload: components['schemas']['TerminalInput'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermListContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    TermListContract: {
+      payload: components['schemas']['TerminalListRequest'];
+      result: components['schemas']['TerminalList'];
+    };
+    /**
+     * TermOpenContract
+     * @description Forwarded to the device `deviceId`, which acknowledges it.
+     */
+    TermOpenContract: {
+      payload: components['schemas']['TerminalOpen'];
+      result: components['schemas']['TerminalOpened'];
+    };
+    /**
+     * TermReplyContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermReplyContract: {
+      payload: components['schemas']['TerminalReply'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermResizeContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermResizeContract: {
+      payload: components['schemas']['TerminalResize'];
+      result: components['schemas']['Empty'];
+    };
+    /**
+     * TermStatusContract
+     * @description Relayed to the other end of the stream. The hub acknowledges it.
+     */
+    TermStatusContract: {
+      payload: components['schemas']['TerminalStatus'];
+      result: components['schemas']['Empty'];
+    };
+    /** TerminalAck */
+    TerminalAck: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Offset
+       * @description Output before this offset has been parsed.
+       */
+      offset: number;
+    };
+    /** TerminalClose */
+    TerminalClose: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Terminalid
+       * Format: uuid
+       */
+      terminalId: string;
+    };
+    /** TerminalData */
+    TerminalData: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Offset */
+      offset: number;
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+      /**
+       * Inflatedsize
+       * @description Set if `data` is raw DEFLATE.
+       * @default null
+       */
+      inflatedSize?: number | null;
+      /**
+       * Cols
+       * @description The size that this output was written for.
+       */
+      cols: number;
+      /** Rows */
+      rows: number;
+      /**
+       * Isreplay
+       * @description Written before the stream opened: has no side effects.
+       */
+      isReplay: boolean;
+      /**
+       * Inputoffset
+       * @description Input received when this message was sent.
+       */
+      inputOffset: number;
+    };
+    /** TerminalGap */
+    TerminalGap: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Offset
+       * @description Output resumes here. Earlier bytes were discarded.
+       */
+      offset: number;
+      /**
+       * Modes
+       * @description Sequences that set the modes at `offset`.
+       */
+      modes: string;
+    };
+    /** TerminalInput */
+    TerminalInput: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Offset */
+      offset: number;
+      /**
+       * Data
+       * Format: binary
+       */
+      data: ArrayBuffer;
+      /**
+       * Sentatms
+       * @description On the host's clock. The host refuses stale input.
+       */
+      sentAtMs: number;
+    };
+    /** TerminalInputAck */
+    TerminalInputAck: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Offset
+       * @description Earlier input has arrived and had time to be echoed.
+       */
+      offset: number;
+    };
+    /** TerminalList */
+    TerminalList: {
+      /** Items */
+      items: components['schemas']['TerminalSession'][];
+    };
+    /** TerminalListRequest */
+    TerminalListRequest: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+    };
+    /** TerminalOpen */
+    TerminalOpen: {
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /** @default null */
+      origin?: components['schemas']['RequestOrigin'] | null;
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Terminalid
+       * Format: uuid
+       * @description Chosen by the viewer, so a retry starts no new shell.
+       */
+      terminalId: string;
+      /**
+       * Viewerid
+       * Format: uuid
+       * @description Identifies the input numbering across streams.
+       */
+      viewerId: string;
+      /**
+       * Create
+       * @description Start a shell if `terminalId` does not exist.
+       */
+      create: boolean;
+      /** Cols */
+      cols: number;
+      /** Rows */
+      rows: number;
+      /**
+       * Workingdirectory
+       * @default null
+       */
+      workingDirectory?: string | null;
+      /**
+       * Outputoffset
+       * @description The first output byte that the viewer lacks.
+       */
+      outputOffset: number;
+    };
+    /** TerminalOpened */
+    TerminalOpened: {
+      session: components['schemas']['TerminalSession'];
+      /**
+       * Inputoffset
+       * @description The first input byte that the host lacks.
+       */
+      inputOffset: number;
+      /**
+       * Hosttimems
+       * @description The host's clock, for `TerminalInput.sentAtMs`.
+       */
+      hostTimeMs: number;
+    };
+    /** TerminalReply */
+    TerminalReply: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /**
+       * Data
+       * Format: binary
+       * @description The emulator's answer to a query. Never resent.
+       */
+      data: ArrayBuffer;
+    };
+    /** TerminalResize */
+    TerminalResize: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      /** Cols */
+      cols: number;
+      /** Rows */
+      rows: number;
+    };
+    /** TerminalSession */
+    TerminalSession: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Deviceid
+       * Format: uuid
+       */
+      deviceId: string;
+      /**
+       * State
+       * @enum {string}
+       */
+      state: 'opening' | 'open' | 'closed';
+      /** Cols */
+      cols: number;
+      /** Rows */
+      rows: number;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /**
+       * Command
+       * @description The foreground program. Null at the prompt.
+       * @default null
+       */
+      command?: string | null;
+      /** Workingdirectory */
+      workingDirectory: string;
+      /**
+       * Displaydirectory
+       * @description With the home directory written as ~.
+       */
+      displayDirectory: string;
+      /**
+       * Exitcode
+       * @default null
+       */
+      exitCode?: number | null;
+    };
+    /** TerminalStatus */
+    TerminalStatus: {
+      /**
+       * Streamid
+       * Format: uuid
+       */
+      streamId: string;
+      session: components['schemas']['TerminalSession'];
+      /** Isreadingsecret */
+      isReadingSecret: boolean;
     };
     /** UnavailableCapability */
     UnavailableCapability: {
@@ -3015,6 +3388,32 @@ export type TabInput = components['schemas']['TabInput'];
 export type TabList = components['schemas']['TabList'];
 export type TabsChange = components['schemas']['TabsChange'];
 export type TabsUpdateContract = components['schemas']['TabsUpdateContract'];
+export type TermAckContract = components['schemas']['TermAckContract'];
+export type TermCloseContract = components['schemas']['TermCloseContract'];
+export type TermDataContract = components['schemas']['TermDataContract'];
+export type TermGapContract = components['schemas']['TermGapContract'];
+export type TermInputAckContract =
+  components['schemas']['TermInputAckContract'];
+export type TermInputContract = components['schemas']['TermInputContract'];
+export type TermListContract = components['schemas']['TermListContract'];
+export type TermOpenContract = components['schemas']['TermOpenContract'];
+export type TermReplyContract = components['schemas']['TermReplyContract'];
+export type TermResizeContract = components['schemas']['TermResizeContract'];
+export type TermStatusContract = components['schemas']['TermStatusContract'];
+export type TerminalAck = components['schemas']['TerminalAck'];
+export type TerminalClose = components['schemas']['TerminalClose'];
+export type TerminalData = components['schemas']['TerminalData'];
+export type TerminalGap = components['schemas']['TerminalGap'];
+export type TerminalInput = components['schemas']['TerminalInput'];
+export type TerminalInputAck = components['schemas']['TerminalInputAck'];
+export type TerminalList = components['schemas']['TerminalList'];
+export type TerminalListRequest = components['schemas']['TerminalListRequest'];
+export type TerminalOpen = components['schemas']['TerminalOpen'];
+export type TerminalOpened = components['schemas']['TerminalOpened'];
+export type TerminalReply = components['schemas']['TerminalReply'];
+export type TerminalResize = components['schemas']['TerminalResize'];
+export type TerminalSession = components['schemas']['TerminalSession'];
+export type TerminalStatus = components['schemas']['TerminalStatus'];
 export type UnavailableCapability =
   components['schemas']['UnavailableCapability'];
 export type $defs = Record<string, never>;

@@ -141,7 +141,7 @@ class PosixPty:
         self._wake_waiters()
         # After a normal exit the remaining jobs were left on purpose, as with `nohup`.
         processes = [] if self._exit.done() else await asyncio.to_thread(self._list_processes)
-        # Closing the master sends SIGHUP to the shell, which saves its history and signals its jobs.
+        # Closing the master sends SIGHUP to the shell, so that it can save its history.
         os.close(self._master_fd)
         os.close(self._slave_fd)
         await asyncio.wait([self._exit], timeout=HANGUP_TIMEOUT_SECONDS)

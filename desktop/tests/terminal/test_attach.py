@@ -1,0 +1,72 @@
+import contextlib
+import os
+import termios
+
+import pytest
+
+from tests.support.wait import wait_until
+
+
+class LocalTerminal:
+    def __init__(self):
+        self.master_fd, self.slave_fd = os.openpty()
+        os.set_blocking(self.master_fd, False)
+        termios.tcsetwinsize(self.slave_fd, (30, 100))
+        self._output = b""
+
+    async def start_command(self, cli, *args):
+        return await cli.start(*args, **dict.fromkeys(("stdin", "stdout", "stderr"), self.slave_fd))
+
+    def type_text(self, data):
+        os.write(self.master_fd, data)
+
+    async def wait_for_output(self, expected):
+        await wait_until(lambda: expected in self._read_output())
+
+    def _read_output(self):
+        with contextlib.suppress(BlockingIOError):
+            self._output += os.read(self.master_fd, 65536)
+        return self._output
+
+
+@pytest.fixture
+def local_terminal():
+    terminal = LocalTerminal()
+    yield terminal
+    os.close(terminal.master_fd)
+    os.close(terminal.slave_fd)
+
+
+@pytest.fixture
+async def command(local_terminal, cli, client):
+    process = await local_terminal.start_command(cli, "shell")
+    await local_terminal.wait_for_output(b"ready$ ")
+    return process
+
+
+async def test_phone_continues_a_shell_that_was_left_running(command, local_terminal, client):
+    local_terminal.type_text(b"value=$((6 * 7)); echo set$value\r")
+    await local_terminal.wait_for_output(b"set42")
+    local_terminal.type_text(b"\x1d")
+    await command.wait()
+
+    [session] = await client.list_sessions()
+    stream = await client.open_stream(terminal_id=session.id)
+
+    assert b"is 42" in await stream.run_command("echo is $value")
+
+
+async def test_exit_restores_the_local_terminal(command, local_terminal, client):
+    local_terminal.type_text(b"exit 3\r")
+
+    await local_terminal.wait_for_output(b"The shell exited with status 3.")
+    await command.wait()
+
+    assert termios.tcgetattr(local_terminal.slave_fd)[3] & termios.ECHO
+    assert await client.list_sessions() == []
+
+
+async def test_refuses_to_run_without_a_terminal(cli, client):
+    result = await cli.run("shell")
+
+    assert (result.exit_code, result.stderr) == (1, "Run this command in a terminal.\n")
