@@ -1,45 +1,21 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { AppRoot } from './src/navigation/AppRoot';
+import type { Services } from './src/services';
+import { startRuntime } from './src/store/runtime';
+import type { Runtime } from './src/store/types';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: Services;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
+/** The entry point supplies `services` and the safe area's insets. */
+export function App({ services }: AppProps): ReactElement | null {
+  const [runtime, setRuntime] = useState<Runtime>();
+  useEffect(() => {
+    const startup = startRuntime(services);
+    void startup.then(setRuntime);
+    return () => void startup.then(({ stop }) => stop());
+  }, [services]);
+  return runtime ? <AppRoot runtime={runtime} /> : null;
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -1,9 +1,21 @@
-/**
- * @format
- */
-
+import './global.css';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeServices } from './src/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -5,3 +5,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 15_000,
+});

@@ -13,6 +13,7 @@ const VARIANT_CLASSES = {
   detail: 'text-[13px] leading-[18px]',
   label: 'text-[13px] leading-[18px] font-semibold uppercase',
   caption: 'text-[12px] leading-[16px] font-semibold',
+  tab: 'text-[11px] leading-[14px] font-medium',
   code: 'text-[13px] leading-[19px]',
 };
 

@@ -48,11 +48,20 @@ export interface KeepAwakeService {
 /** The part of a Socket.IO client that `HubSocket` uses. */
 export type SocketTransport = Pick<
   Socket,
-  'connected' | 'on' | 'onAny' | 'emit' | 'timeout' | 'connect' | 'disconnect'
+  | 'active'
+  | 'connected'
+  | 'on'
+  | 'onAny'
+  | 'emit'
+  | 'timeout'
+  | 'connect'
+  | 'disconnect'
 >;
 
 export interface NetworkService {
   fetch(request: Request): Promise<Response>;
+  /** Whether a request to `url` fails on its TLS certificate, where the platform says. */
+  hasCertificateError(url: string): Promise<boolean>;
   /** Returns a socket that is not yet connected. */
   createSocket(hubUrl: string, auth: object): SocketTransport;
 }

@@ -36,3 +36,10 @@ export type ReadonlyValue<Value> = Pick<
   ObservableValue<Value>,
   'get' | 'subscribe'
 >;
+
+/** Returns one function that ends all of `subscriptions`. */
+export function combineSubscriptions(
+  ...subscriptions: Unsubscribe[]
+): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

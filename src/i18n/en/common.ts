@@ -17,6 +17,7 @@ export const commonStrings = {
   'common.save': 'Save',
   'common.share': 'Share',
   'common.showPassword': 'Show password',
+  'common.tabBadge': '{{label}}, {{count}} waiting',
 
   'error.title': 'Something went wrong',
   'error.unknown': 'Something went wrong. Try again.',
@@ -26,7 +27,7 @@ export const commonStrings = {
   'error.not_found': 'This no longer exists.',
   'error.internal_error': 'Something went wrong. Try again.',
   'error.crash': 'Reachdeck could not show this screen. Your data is safe.',
-  'error.restart': 'Back to Devices',
+  'error.restart': 'Start over',
 
   'offline.title': 'You’re offline',
   'offline.savedAt': 'Showing what was saved {{time}}',

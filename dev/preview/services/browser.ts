@@ -1,0 +1,5 @@
+import type { BrowserServices } from '../../../src/services/browser';
+
+export function createBrowserServices(): BrowserServices {
+  return {};
+}

@@ -1,0 +1,15 @@
+/** Each stand-in adds its controls to this interface by declaration merging. */
+declare global {
+  interface PreviewControls {
+    setForeground(isForeground: boolean): void;
+  }
+
+  interface Window {
+    /** Lets end-to-end tests and the browser console act as the phone's system. */
+    preview: PreviewControls;
+  }
+}
+
+export function exposeControls(controls: Partial<PreviewControls>): void {
+  window.preview = { ...window.preview, ...controls };
+}

@@ -1,0 +1,5 @@
+import type { FilesServices } from '../../../src/services/files';
+
+export function createFilesServices(): FilesServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FilesServices } from '../services/files';
+
+export function createFilesServices(): FilesServices {
+  return {};
+}

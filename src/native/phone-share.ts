@@ -1,0 +1,5 @@
+import type { PhoneShareServices } from '../services/phone-share';
+
+export function createPhoneShareServices(): PhoneShareServices {
+  return {};
+}

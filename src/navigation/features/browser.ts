@@ -1,0 +1,5 @@
+import type { FeatureUi } from '../types';
+
+export type BrowserParams = {};
+
+export const browserUi: FeatureUi = {};

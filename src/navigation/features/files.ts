@@ -1,0 +1,7 @@
+import type { FeatureUi } from '../types';
+
+export type FilesParams = {
+  Files: { deviceId: string; path?: string };
+};
+
+export const filesUi: FeatureUi = {};

@@ -1,0 +1,3 @@
+import type { FeatureUi } from '../types';
+
+export const handoffUi: FeatureUi = {};

@@ -1,0 +1,7 @@
+import type { FeatureUi } from '../types';
+
+export type PhoneShareParams = {
+  SharePhone: undefined;
+};
+
+export const phoneShareUi: FeatureUi = {};

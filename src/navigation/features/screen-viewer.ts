@@ -1,0 +1,7 @@
+import type { FeatureUi } from '../types';
+
+export type ScreenViewerParams = {
+  ScreenViewer: { deviceId: string };
+};
+
+export const screenViewerUi: FeatureUi = {};

@@ -1,0 +1,5 @@
+import type { FeatureUi } from '../types';
+
+export type SettingsParams = {};
+
+export const settingsUi: FeatureUi = {};

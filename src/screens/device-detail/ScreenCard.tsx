@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Device } from '../../api/types';
+import { Icon, Row } from '../../components';
+import { useUnavailableReason } from '../../devices/useDevice';
+import { FEATURE_UIS } from '../../navigation/features';
+import type { DeviceAction } from '../devices/useDeviceActions';
+import { ScreenIllustration } from './ScreenIllustration';
+
+interface ScreenCardProps {
+  device: Device;
+  action: DeviceAction;
+}
+
+export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
+  const { t } = useTranslation();
+  const viewOnlyReason = useUnavailableReason(device.id, 'screenControl');
+  const isDisabled = action.disabledReason !== undefined;
+
+  function getDetail(): string {
+    if (device.kind === 'phone') {
+      return [action.disabledReason, viewOnlyReason].filter(Boolean).join('\n');
+    }
+    return (
+      action.disabledReason ??
+      (viewOnlyReason === undefined
+        ? t('devices.detail.control')
+        : t('devices.detail.viewOnly', { reason: viewOnlyReason }))
+    );
+  }
+
+  const detail = getDetail();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${action.title}, ${detail}`}
+      disabled={isDisabled}
+      onPress={action.onPress}
+      className="overflow-hidden rounded-card bg-card active:opacity-80"
+    >
+      <View className="h-[200px]">
+        <ScreenIllustration kind={device.kind} isDisabled={isDisabled} />
+        <View className="absolute inset-0">
+          {!isDisabled &&
+            FEATURE_UIS.map(
+              (ui, index) =>
+                ui.DeviceThumbnail && (
+                  <ui.DeviceThumbnail key={index} device={device} />
+                ),
+            )}
+        </View>
+      </View>
+      <Row
+        title={action.title}
+        detail={detail}
+        disabled={isDisabled}
+        accessory={
+          <Icon
+            icon={isDisabled ? Info : ChevronRight}
+            color="muted"
+            size={18}
+          />
+        }
+      />
+    </Pressable>
+  );
+}

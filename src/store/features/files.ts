@@ -1,0 +1,5 @@
+import type { StoreFeature } from '../types';
+
+export const filesReducers = {};
+
+export const filesFeature: StoreFeature = {};

@@ -1,0 +1,5 @@
+import type { StoreFeature } from '../types';
+
+export const screenViewerReducers = {};
+
+export const screenViewerFeature: StoreFeature = {};

@@ -1,0 +1,5 @@
+import type { StoreFeature } from '../types';
+
+export const terminalReducers = {};
+
+export const terminalFeature: StoreFeature = {};

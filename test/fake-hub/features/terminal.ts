@@ -1,0 +1,3 @@
+import type { FakeHub } from '../fake-hub';
+
+export function installTerminal(_hub: FakeHub) {}

@@ -1,0 +1,5 @@
+import type { PhoneShareServices } from '../../src/services/phone-share';
+
+export function createPhoneShareServices(): PhoneShareServices {
+  return {};
+}
