@@ -1,0 +1,28 @@
+"""What the host remembers of a viewer between the streams of one session."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+MAX_SESSION_COUNT = 64
+
+
+@dataclass(slots=True)
+class ViewerSession:
+    input_sequence: int = 0
+    # The mode that the computer's user was last told about, and when its last stream ended.
+    announced_mode: str | None = None
+    closed_at: float | None = None
+
+
+class ViewerSessions:
+    """The most recently opened sessions."""
+
+    def __init__(self) -> None:
+        self._sessions: dict[tuple[UUID | None, UUID], ViewerSession] = {}
+
+    def get_or_create(self, device_id: UUID | None, session_id: UUID) -> ViewerSession:
+        key = device_id, session_id
+        session = self._sessions[key] = self._sessions.pop(key, ViewerSession())
+        if len(self._sessions) > MAX_SESSION_COUNT:
+            del self._sessions[next(iter(self._sessions))]
+        return session
