@@ -1,0 +1,182 @@
+import type { Point, Rect } from './geometry';
+import { ObservableValue } from '../utils/emitter';
+import {
+  countImages,
+  MAX_IMAGE_COUNT,
+  type Scene,
+  type SceneImage,
+} from './scene';
+
+/** Scenes that decode at once. More than one hides the decoder's delay from the frame rate. */
+const MAX_LOADING_SCENE_COUNT = 3;
+
+export interface MountedImage {
+  key: string;
+  image: SceneImage;
+  /** False while the image decodes for a scene that is not shown yet. */
+  isVisible: boolean;
+}
+
+export interface MountedLayer {
+  key: string;
+  clip: Rect;
+  offset: Point;
+  images: MountedImage[];
+}
+
+export interface Presentation {
+  /** The scene that the visible images form, or null before the first one has decoded. */
+  scene: Scene | null;
+  layers: MountedLayer[];
+}
+
+export function mountScene(scene: Scene, isVisible: boolean): MountedLayer[] {
+  return scene.layers.map(({ id, clip, offset, images }) => {
+    const key = `${scene.streamId}/${id}`;
+    return {
+      key,
+      clip,
+      offset,
+      images: images.map(image => ({
+        key: `${key}/${image.id}`,
+        image,
+        isVisible,
+      })),
+    };
+  });
+}
+
+/** Inserts the missing items of `additions` where they will finally be, so that no view has to move. */
+function mergeByKey<Item extends { key: string }>(
+  items: Item[],
+  additions: Item[],
+): Item[] {
+  const merged = [...items];
+  let insertionIndex = merged.length;
+  for (const addition of [...additions].reverse()) {
+    const index = merged.findIndex(item => item.key === addition.key);
+    if (index === -1) {
+      merged.splice(insertionIndex, 0, addition);
+    } else {
+      insertionIndex = index;
+    }
+  }
+  return merged;
+}
+
+function mergeLayers(
+  layers: MountedLayer[],
+  additions: MountedLayer[],
+): MountedLayer[] {
+  return mergeByKey(layers, additions).map(layer => {
+    const addition = additions.find(candidate => candidate.key === layer.key);
+    return addition
+      ? { ...layer, images: mergeByKey(layer.images, addition.images) }
+      : layer;
+  });
+}
+
+function getImageKeys(layers: MountedLayer[]): string[] {
+  return layers.flatMap(layer => layer.images.map(image => image.key));
+}
+
+/**
+ * Makes frames atomic, although `Image`s decode one by one and are blank until they have.
+ * A scene's new images are mounted invisibly, and the scene replaces the shown one in a single
+ * render when the last of them has loaded. Scenes that a slow phone cannot keep up with are skipped.
+ */
+export class ScenePresenter {
+  readonly presentation = new ObservableValue<Presentation>({
+    scene: null,
+    layers: [],
+  });
+  private shown: Scene | null = null;
+  private loading: { scene: Scene; layers: MountedLayer[] }[] = [];
+  private queued: Scene | null = null;
+  private loadedKeys = new Set<string>();
+
+  /** `onDecodeError` is told the newest scene that was discarded. */
+  constructor(private readonly onDecodeError: (scene: Scene) => void) {}
+
+  present = (scene: Scene): void => {
+    this.queued = scene;
+    this.advance();
+  };
+
+  markLoaded = (key: string): void => {
+    this.loadedKeys.add(key);
+    this.advance();
+  };
+
+  markFailed = (key: string): void => {
+    if (
+      !this.loading.some(({ layers }) => getImageKeys(layers).includes(key))
+    ) {
+      return;
+    }
+    const newest = this.queued ?? this.loading[this.loading.length - 1].scene;
+    this.loading = [];
+    this.queued = null;
+    this.publish();
+    this.onDecodeError(newest);
+  };
+
+  private advance(): void {
+    let hasChanged = false;
+    while (this.showLoadedScene() || this.startQueuedScene()) {
+      hasChanged = true;
+    }
+    if (hasChanged) {
+      this.publish();
+    }
+  }
+
+  private showLoadedScene(): boolean {
+    const index = this.loading
+      .map(({ layers }) =>
+        getImageKeys(layers).every(key => this.loadedKeys.has(key)),
+      )
+      .lastIndexOf(true);
+    if (index === -1) {
+      return false;
+    }
+    this.shown = this.loading[index].scene;
+    this.loading = this.loading.slice(index + 1);
+    return true;
+  }
+
+  private startQueuedScene(): boolean {
+    if (
+      this.queued === null ||
+      this.loading.length >= MAX_LOADING_SCENE_COUNT
+    ) {
+      return false;
+    }
+    const layers = mountScene(this.queued, false);
+    if (
+      this.loading.length > 0 &&
+      countImages(mergeLayers(this.getMountedLayers(), layers)) >
+        MAX_IMAGE_COUNT
+    ) {
+      return false;
+    }
+    this.loading.push({ scene: this.queued, layers });
+    this.queued = null;
+    return true;
+  }
+
+  private getMountedLayers(): MountedLayer[] {
+    return this.loading.reduce(
+      (merged, { layers }) => mergeLayers(merged, layers),
+      this.shown ? mountScene(this.shown, true) : [],
+    );
+  }
+
+  private publish(): void {
+    const layers = this.getMountedLayers();
+    this.loadedKeys = new Set(
+      getImageKeys(layers).filter(key => this.loadedKeys.has(key)),
+    );
+    this.presentation.set({ scene: this.shown, layers });
+  }
+}
