@@ -67,3 +67,25 @@ export function getFitScale(content: Size, container: Size): number {
     container.height / content.height,
   );
 }
+
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const width = Math.min(first.x + first.width, second.x + second.width) - x;
+  const height = Math.min(first.y + first.height, second.y + second.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+type Placement = [{ translateX: number }, { translateY: number }, { scaleX: number }, { scaleY: number }];
+
+/** Returns the transform that stretches a view of `size`, laid out at the origin, over `target`. */
+export function getPlacement(size: Size, target: Rect): Placement {
+  'worklet';
+  // A view scales around its centre.
+  return [
+    { translateX: target.x + (target.width - size.width) / 2 },
+    { translateY: target.y + (target.height - size.height) / 2 },
+    { scaleX: target.width / size.width },
+    { scaleY: target.height / size.height },
+  ];
+}

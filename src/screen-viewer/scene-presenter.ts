@@ -1,4 +1,4 @@
-import type { Point, Rect } from './geometry';
+import { intersectRects, type Point, type Rect } from './geometry';
 import { ObservableValue } from '../utils/emitter';
 import {
   countImages,
@@ -43,6 +43,18 @@ export function mountScene(scene: Scene, isVisible: boolean): MountedLayer[] {
         isVisible,
       })),
     };
+  });
+}
+
+/** Keeps the images that show inside `region` of the display. */
+export function cropLayers(layers: MountedLayer[], region: Rect): MountedLayer[] {
+  return layers.flatMap(layer => {
+    const area = intersectRects(layer.clip, region);
+    if (area === null) {
+      return [];
+    }
+    const layerArea = { ...area, x: area.x - layer.offset.x, y: area.y - layer.offset.y };
+    return { ...layer, images: layer.images.filter(({ image }) => intersectRects(image, layerArea)) };
   });
 }
 

@@ -21,7 +21,6 @@ export type ShortcutName =
   | 'showDesktop'
   | 'taskManager'
   | 'launcher'
-  | 'terminalCopy'
   | 'terminalPaste';
 
 export interface Shortcut {
@@ -87,7 +86,6 @@ export function getShortcuts(platform: DevicePlatform): Shortcut[] {
         }),
         ...PC_WINDOW_SHORTCUTS,
         { name: 'launcher', modifiers: [], key: 'Meta' },
-        { name: 'terminalCopy', modifiers: ['Control', 'Shift'], key: 'c' },
         { name: 'terminalPaste', modifiers: ['Control', 'Shift'], key: 'v' },
       ];
   }

@@ -6,10 +6,11 @@ import {
   type Rect,
   type Size,
 } from './geometry';
+import type { ScreenViewport } from './screen-types';
 
 /**
  * Maps the remote display onto the view: view = display * scale + (x, y).
- * Every function here is a worklet, so zoom and pan never wait for the JavaScript thread.
+ * The functions that gestures use are worklets, so zoom and pan never wait for the JavaScript thread.
  */
 export interface Viewport {
   view: Size;
@@ -181,4 +182,15 @@ export function getVisibleRegion(viewport: Viewport): Rect {
     width: clamp(Math.round(end.x) - x, 1, display.width - x),
     height: clamp(Math.round(end.y) - y, 1, display.height - y),
   };
+}
+
+/** Describes the view to the host, which encodes the visible region at the view's physical pixels. */
+export function toScreenViewport(viewport: Viewport, pixelRatio: number): ScreenViewport {
+  const toPixels = (length: number): number => Math.max(Math.round(length * pixelRatio), 1);
+  const { view, scale } = viewport;
+  if (!isZoomed(viewport)) {
+    return { pixelWidth: toPixels(view.width), pixelHeight: toPixels(view.height) };
+  }
+  const region = getVisibleRegion(viewport);
+  return { pixelWidth: toPixels(region.width * scale), pixelHeight: toPixels(region.height * scale), region };
 }

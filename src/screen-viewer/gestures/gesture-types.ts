@@ -1,7 +1,10 @@
 import type { Point } from '../geometry';
 
+export const INPUT_MODES = ['touch', 'trackpad'] as const;
+export type InputMode = (typeof INPUT_MODES)[number];
+
 /** `view` applies while the session takes no input: gestures then only move the picture. */
-export type GestureMode = 'touch' | 'trackpad' | 'view';
+export type GestureMode = InputMode | 'view';
 
 /** `press` is a whole click. */
 export interface ButtonAction {
