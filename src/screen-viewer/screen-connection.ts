@@ -1,5 +1,5 @@
 import type { EventPayload, EventResult } from '../api/types';
-import { HubError } from '../realtime/hub-error';
+import { HubError } from '../api/hub-error';
 import type { HubSocket } from '../realtime/hub-socket';
 import type { HubStream } from '../realtime/hub-stream';
 import { ObservableValue, type Unsubscribe } from '../utils/emitter';
@@ -99,7 +99,7 @@ export class ScreenConnection {
     stream.on('screen:failure', ({ code, message }) =>
       this.finish({ state: 'failed', error: new HubError(code, message) }),
     );
-    stream.onClose(({ reason }) => {
+    stream.onClose(({ reason = 'closed' }) => {
       if (this.stream === stream) {
         this.handleClose(reason);
       }

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import { HubError } from '../realtime/hub-error';
+import { HubError } from '../api/hub-error';
 import type { HubSocket } from '../realtime/hub-socket';
 import type { HubStream } from '../realtime/hub-stream';
 import { Emitter, ObservableValue, type ReadonlyValue } from '../utils/emitter';
