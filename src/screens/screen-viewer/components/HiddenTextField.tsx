@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import type { RemoteInput } from '../../../screen-viewer/remote-input';
 import { isPadding } from '../../../screen-viewer/text-field-tracker';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 interface HiddenTextFieldProps {
   input: RemoteInput;

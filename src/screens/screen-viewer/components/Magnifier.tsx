@@ -6,7 +6,7 @@ import { clamp, getPlacement, type Rect, type Size } from '../../../screen-viewe
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
 import { cropLayers, type ScenePresenter } from '../../../screen-viewer/scene-presenter';
 import { toViewPoint } from '../../../screen-viewer/viewport';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 import { SceneLayers } from './SceneLayers';
 
 const LENS_RADIUS = 56;

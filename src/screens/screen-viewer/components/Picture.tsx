@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 import { SceneLayers } from './SceneLayers';
 
 interface PictureProps {

@@ -9,7 +9,7 @@ import type { ScreenPointerShape } from '../../../screen-viewer/screen-types';
 import { toViewPoint } from '../../../screen-viewer/viewport';
 import { useColors } from '../../../theme';
 import { createDataUri } from '../../../utils/bytes';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 /** The pointer keeps one size at every zoom, of at most this many points. */
 const MAX_POINTER_SIZE = 28;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { StatusDot, Text } from '../../../components';
 import type { ScreenSession } from '../../../screen-viewer/screen-session';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 const TONES = { requested: 'muted', live: 'success', slow: 'warning', reconnecting: 'warning', ended: 'muted', failed: 'danger' } as const;
 

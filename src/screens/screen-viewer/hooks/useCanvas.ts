@@ -6,7 +6,7 @@ import { getCenter, type Rect, type Size } from '../../../screen-viewer/geometry
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { createViewport, fitRegion, resizeView, toScreenViewport, type Viewport } from '../../../screen-viewer/viewport';
-import { useObservable } from './useObservable';
+import { useObservable } from '../../../store/hooks';
 
 /** The host is told the viewport when it has rested this long. Until then its coarse picture fills in. */
 const VIEWPORT_SETTLE_MS = 100;

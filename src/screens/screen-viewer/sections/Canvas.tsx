@@ -11,7 +11,7 @@ import { Picture } from '../components/Picture';
 import { Pointer } from '../components/Pointer';
 import { DEFAULT_DISPLAY_SIZE, type CanvasController } from '../hooks/useCanvas';
 import { useCanvasGesture } from '../hooks/useCanvasGesture';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 interface CanvasProps {
   viewer: ScreenViewer;

@@ -7,7 +7,7 @@ import { KeyCap } from '../../../components';
 import { describeKey } from '../../../screen-viewer/key-names';
 import { MODIFIERS } from '../../../screen-viewer/sticky-modifiers';
 import { RemoteKey, type KeyboardProps } from '../components/RemoteKey';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 const LEADING_KEYS = ['Escape', 'Tab'];
 const ARROW_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];

@@ -6,7 +6,7 @@ import { EmptyState, ErrorState, Skeleton, Text } from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { useColors } from '../../../theme';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 interface StatusOverlayProps {
   viewer: ScreenViewer;

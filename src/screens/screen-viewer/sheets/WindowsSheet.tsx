@@ -9,7 +9,7 @@ import type { ScreenWindow } from '../../../screen-viewer/screen-types';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { ActionRow } from '../components/ActionRow';
 import type { CanvasController } from '../hooks/useCanvas';
-import { useObservable } from '../hooks/useObservable';
+import { useObservable } from '../../../store/hooks';
 
 interface WindowsSheetProps {
   viewer: ScreenViewer;

@@ -1,0 +1,115 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Device } from '../../../api/types';
+import { useBackHandler, useToast } from '../../../components';
+import { getUnavailableReason } from '../../../devices/device-availability';
+import { useObservable } from '../../../store/hooks';
+import { HiddenTextField } from '../components/HiddenTextField';
+import { useCanvas } from '../hooks/useCanvas';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useScreenPreferences } from '../hooks/useScreenPreferences';
+import { useScreenViewer } from '../hooks/useScreenViewer';
+import { useShareScreenshot } from '../hooks/useShareScreenshot';
+import { ClipboardSheet } from '../sheets/ClipboardSheet';
+import { GesturesSheet } from '../sheets/GesturesSheet';
+import { OptionsSheet } from '../sheets/OptionsSheet';
+import { WindowsSheet } from '../sheets/WindowsSheet';
+import { Canvas } from './Canvas';
+import { KeyBar } from './KeyBar';
+import { KeyPanel } from './KeyPanel';
+import { Toolbar, type SheetName } from './Toolbar';
+import { ViewerLayout } from './ViewerLayout';
+
+/** What is open at the bottom of the screen. Opening one closes the other. */
+type Overlay = SheetName | 'keyboard' | 'keyPanel' | null;
+
+interface ComputerViewerProps {
+  device: Device;
+}
+
+export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isLandscape = useIsLandscape();
+  const [preferences, changePreferences] = useScreenPreferences();
+  const [hasChosenViewOnly, setHasChosenViewOnly] = useState(false);
+  const canControl = device.capabilities.includes('screenControl');
+  const isViewOnly = hasChosenViewOnly || !canControl;
+
+  const viewer = useScreenViewer(device.id, isViewOnly ? 'view' : 'control', preferences.quality);
+  const canvas = useCanvas(viewer);
+  const shareScreenshot = useShareScreenshot(viewer, false);
+  const isLive = useObservable(viewer.session.status).state === 'live';
+  const hasInput = isLive && !isViewOnly;
+
+  const [overlay, setOverlay] = useState<Overlay>(null);
+  const closeOverlay = useCallback(() => setOverlay(null), []);
+  const closeKeyboard = useCallback(() => setOverlay(current => (current === 'keyboard' ? null : current)), []);
+  const toggleOverlay = (name: Overlay): void => setOverlay(overlay === name ? null : name);
+  const isTyping = overlay === 'keyboard' && hasInput;
+  const isPanelOpen = overlay === 'keyPanel' && hasInput;
+  useBackHandler(closeOverlay, isPanelOpen);
+
+  function handleToggleTrackpad(): void {
+    const inputMode = preferences.inputMode === 'touch' ? 'trackpad' : 'touch';
+    changePreferences({ inputMode });
+    showToast(t(`screen.mode.${inputMode}.hint`));
+  }
+
+  const keyboard = { input: viewer.input, platform: device.platform, disabled: !hasInput };
+  const hasKeyBar = !isViewOnly && (!isLandscape || isTyping || isPanelOpen);
+  return (
+    <>
+      <ViewerLayout
+        viewer={viewer}
+        deviceName={device.name}
+        keys={
+          <>
+            {hasKeyBar && <KeyBar {...keyboard} isPanelOpen={isPanelOpen} onTogglePanel={() => toggleOverlay('keyPanel')} />}
+            {isPanelOpen && <KeyPanel {...keyboard} />}
+            {isTyping && <HiddenTextField input={viewer.input} hasAutocorrect={preferences.hasAutocorrect} onDismiss={closeKeyboard} />}
+          </>
+        }
+        toolbar={
+          <Toolbar
+            isVertical={isLandscape}
+            isLive={isLive}
+            canControl={canControl}
+            isViewOnly={isViewOnly}
+            isTyping={isTyping}
+            isTrackpad={preferences.inputMode === 'trackpad'}
+            onToggleKeyboard={() => toggleOverlay('keyboard')}
+            onToggleTrackpad={handleToggleTrackpad}
+            onTakeControl={() => setHasChosenViewOnly(false)}
+            onOpenSheet={setOverlay}
+          />
+        }
+      >
+        <Canvas viewer={viewer} controller={canvas} mode={hasInput ? preferences.inputMode : 'view'} hasPointer label={t('screen.picture', { name: device.name })} />
+      </ViewerLayout>
+      {overlay === 'windows' && <WindowsSheet viewer={viewer} canvas={canvas} isViewOnly={isViewOnly} onClose={closeOverlay} />}
+      {overlay === 'clipboard' && <ClipboardSheet viewer={viewer} platform={device.platform} onClose={closeOverlay} />}
+      {overlay === 'options' && (
+        <OptionsSheet
+          isLive={isLive}
+          controlUnavailableReason={canControl ? undefined : getUnavailableReason(device, 'screenControl', 'online')}
+          isViewOnly={isViewOnly}
+          onChangeViewOnly={setHasChosenViewOnly}
+          onShareScreenshot={shareScreenshot}
+          onShowGestures={() => setOverlay('gestures')}
+          onClose={closeOverlay}
+        />
+      )}
+      {(overlay === 'gestures' || (hasInput && !preferences.hasSeenGestures)) && (
+        <GesturesSheet
+          mode={preferences.inputMode}
+          onChangeMode={inputMode => changePreferences({ inputMode })}
+          onClose={() => {
+            changePreferences({ hasSeenGestures: true });
+            closeOverlay();
+          }}
+        />
+      )}
+    </>
+  );
+}
