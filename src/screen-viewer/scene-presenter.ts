@@ -104,14 +104,15 @@ export class ScenePresenter {
   });
   private shown: Scene | null = null;
   private loading: { scene: Scene; layers: MountedLayer[] }[] = [];
-  private queued: Scene | null = null;
+  /** Oldest first. The host's credit window bounds its length. */
+private queued: Scene[] = [];
   private loadedKeys = new Set<string>();
 
   /** `onDecodeError` is told the newest scene that was discarded. */
   constructor(private readonly onDecodeError: (scene: Scene) => void) {}
 
   present = (scene: Scene): void => {
-    this.queued = scene;
+    this.queued.push(scene);
     this.advance();
   };
 
@@ -126,11 +127,11 @@ export class ScenePresenter {
     ) {
       return;
     }
-    const newest = this.queued ?? this.loading[this.loading.length - 1].scene;
+    const discarded = [...this.loading.map(({ scene }) => scene), ...this.queued];
     this.loading = [];
-    this.queued = null;
+    this.queued = [];
     this.publish();
-    this.onDecodeError(newest);
+    this.onDecodeError(discarded[discarded.length - 1]);
   };
 
   private advance(): void {
@@ -157,24 +158,23 @@ export class ScenePresenter {
     return true;
   }
 
+  /** Starts the newest scene that fits in the image limit, and skips the older ones. */
   private startQueuedScene(): boolean {
-    if (
-      this.queued === null ||
-      this.loading.length >= MAX_LOADING_SCENE_COUNT
-    ) {
+    if (this.queued.length === 0 || this.loading.length >= MAX_LOADING_SCENE_COUNT) {
       return false;
     }
-    const layers = mountScene(this.queued, false);
-    if (
-      this.loading.length > 0 &&
-      countImages(mergeLayers(this.getMountedLayers(), layers)) >
-        MAX_IMAGE_COUNT
-    ) {
-      return false;
+    const mountedLayers = this.getMountedLayers();
+    for (let index = this.queued.length - 1; index >= 0; index -= 1) {
+      const scene = this.queued[index];
+      const layers = mountScene(scene, false);
+      const isLastResort = index === 0 && this.loading.length === 0;
+      if (isLastResort || countImages(mergeLayers(mountedLayers, layers)) <= MAX_IMAGE_COUNT) {
+        this.loading.push({ scene, layers });
+        this.queued = this.queued.slice(index + 1);
+        return true;
+      }
     }
-    this.loading.push({ scene: this.queued, layers });
-    this.queued = null;
-    return true;
+    return false;
   }
 
   private getMountedLayers(): MountedLayer[] {
