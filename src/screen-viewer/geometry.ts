@@ -76,7 +76,12 @@ export function intersectRects(first: Rect, second: Rect): Rect | null {
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
-type Placement = [{ translateX: number }, { translateY: number }, { scaleX: number }, { scaleY: number }];
+type Placement = [
+  { translateX: number },
+  { translateY: number },
+  { scaleX: number },
+  { scaleY: number },
+];
 
 /** Returns the transform that stretches a view of `size`, laid out at the origin, over `target`. */
 export function getPlacement(size: Size, target: Rect): Placement {

@@ -2,4 +2,6 @@ import { ObservableValue } from '../utils/emitter';
 import type { Scene } from './scene';
 
 /** Each device's picture from when its viewer closed, by device id. It is never written to storage. */
-export const lastPictures = new ObservableValue<Record<string, Scene | undefined>>({});
+export const lastPictures = new ObservableValue<
+  Record<string, Scene | undefined>
+>({});

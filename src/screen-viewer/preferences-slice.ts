@@ -10,13 +10,21 @@ export interface ScreenPreferences {
   hasSeenGestures: boolean;
 }
 
-const initialState: ScreenPreferences = { inputMode: 'touch', quality: 'auto', hasAutocorrect: false, hasSeenGestures: false };
+const initialState: ScreenPreferences = {
+  inputMode: 'touch',
+  quality: 'auto',
+  hasAutocorrect: false,
+  hasSeenGestures: false,
+};
 
 export const screenPreferencesSlice = createSlice({
   name: 'screenPreferences',
   initialState,
   reducers: {
-    screenPreferencesChanged(state, action: PayloadAction<Partial<ScreenPreferences>>) {
+    screenPreferencesChanged(
+      state,
+      action: PayloadAction<Partial<ScreenPreferences>>,
+    ) {
       Object.assign(state, action.payload);
     },
   },

@@ -8,7 +8,8 @@ function createPresenter() {
   const presenter = new ScenePresenter(onDecodeError);
   let scene: Scene | null = null;
   const knownIds = new Set<number>();
-  const getImages = () => presenter.presentation.get().layers.flatMap(layer => layer.images);
+  const getImages = () =>
+    presenter.presentation.get().layers.flatMap(layer => layer.images);
   return {
     presenter,
     onDecodeError,
@@ -16,12 +17,21 @@ function createPresenter() {
     present(imageIds: number[], offsetY = 0) {
       const newIds = imageIds.filter(id => !knownIds.has(id));
       newIds.forEach(id => knownIds.add(id));
-      scene = applyFrame(scene, createFrame((scene?.sequence ?? 0) + 1, newIds, { layers: [{ id: 0, offsetY, imageIds }] }));
+      scene = applyFrame(
+        scene,
+        createFrame((scene?.sequence ?? 0) + 1, newIds, {
+          layers: [{ id: 0, offsetY, imageIds }],
+        }),
+      );
       presenter.present(scene);
     },
-    load: (...ids: number[]) => ids.forEach(id => presenter.markLoaded(`stream/0/${id}`)),
+    load: (...ids: number[]) =>
+      ids.forEach(id => presenter.markLoaded(`stream/0/${id}`)),
     getMountedIds: () => getImages().map(({ image }) => image.id),
-    getVisibleIds: () => getImages().filter(({ isVisible }) => isVisible).map(({ image }) => image.id),
+    getVisibleIds: () =>
+      getImages()
+        .filter(({ isVisible }) => isVisible)
+        .map(({ image }) => image.id),
   };
 }
 
@@ -79,46 +89,78 @@ test('a slow decoder skips to the newest picture', () => {
 });
 
 test('an image that cannot be decoded keeps the last picture and is reported', () => {
-  const { presenter, present, load, getMountedIds, onDecodeError } = createPresenter();
+  const { presenter, present, load, getMountedIds, onDecodeError } =
+    createPresenter();
   present([1]);
   load(1);
   present([2]);
   presenter.markFailed('stream/0/2');
   expect(getMountedIds()).toEqual([1]);
-  expect(onDecodeError).toHaveBeenCalledWith(expect.objectContaining({ sequence: 2 }));
+  expect(onDecodeError).toHaveBeenCalledWith(
+    expect.objectContaining({ sequence: 2 }),
+  );
 });
 
 test('cropping keeps the images that a scrolled layer shows in the region', () => {
-  const scene = applyFrame(null, createFrame(1, [1, 2, 3], { layers: [{ id: 0, offsetX: -100, imageIds: [1, 2, 3] }] }));
-  const [layer] = cropLayers(mountScene(scene, true), { x: 10, y: 10, width: 50, height: 50 });
+  const scene = applyFrame(
+    null,
+    createFrame(1, [1, 2, 3], {
+      layers: [{ id: 0, offsetX: -100, imageIds: [1, 2, 3] }],
+    }),
+  );
+  const [layer] = cropLayers(mountScene(scene, true), {
+    x: 10,
+    y: 10,
+    width: 50,
+    height: 50,
+  });
   expect(layer.images.map(({ image }) => image.id)).toEqual([2]);
 });
 
 test('in any order of frames and loads, only whole decoded scenes show, within the image limit', () => {
   const steps = fc.array(
     fc.oneof(
-      fc.record({ addCount: fc.integer({ min: 1, max: 18 }), removeCount: fc.nat(30) }),
+      fc.record({
+        addCount: fc.integer({ min: 1, max: 18 }),
+        removeCount: fc.nat(30),
+      }),
       fc.record({ loadCount: fc.nat(30), isReversed: fc.boolean() }),
     ),
     { maxLength: 60, size: 'max' },
   );
   fc.assert(
     fc.property(steps, stepList => {
-      const { presenter, present, load, getMountedIds, getVisibleIds } = createPresenter();
+      const { presenter, present, load, getMountedIds, getVisibleIds } =
+        createPresenter();
       const decodedIds = new Set<number>();
-      const getPendingIds = () => getMountedIds().filter(id => !decodedIds.has(id));
-      const decode = (ids: number[]) => ids.forEach(id => { decodedIds.add(id); load(id); });
+      const getPendingIds = () =>
+        getMountedIds().filter(id => !decodedIds.has(id));
+      const decode = (ids: number[]) =>
+        ids.forEach(id => {
+          decodedIds.add(id);
+          load(id);
+        });
       let sceneIds: number[] = [];
       let nextId = 0;
       for (const step of stepList) {
         if ('addCount' in step) {
           const newIds = Array.from({ length: step.addCount }, () => nextId++);
-          sceneIds = [...sceneIds.slice(step.removeCount), ...newIds].slice(-30);
+          sceneIds = [...sceneIds.slice(step.removeCount), ...newIds].slice(
+            -30,
+          );
           present(sceneIds);
         } else {
-          decode((step.isReversed ? getPendingIds().reverse() : getPendingIds()).slice(0, step.loadCount));
+          decode(
+            (step.isReversed
+              ? getPendingIds().reverse()
+              : getPendingIds()
+            ).slice(0, step.loadCount),
+          );
         }
-        const shownIds = presenter.presentation.get().scene?.layers[0].images.map(image => image.id) ?? [];
+        const shownIds =
+          presenter.presentation
+            .get()
+            .scene?.layers[0].images.map(image => image.id) ?? [];
         expect(getVisibleIds()).toEqual(shownIds);
         expect(shownIds.every(id => decodedIds.has(id))).toBe(true);
         expect(getMountedIds().length).toBeLessThanOrEqual(MAX_IMAGE_COUNT);

@@ -47,14 +47,26 @@ export function mountScene(scene: Scene, isVisible: boolean): MountedLayer[] {
 }
 
 /** Keeps the images that show inside `region` of the display. */
-export function cropLayers(layers: MountedLayer[], region: Rect): MountedLayer[] {
+export function cropLayers(
+  layers: MountedLayer[],
+  region: Rect,
+): MountedLayer[] {
   return layers.flatMap(layer => {
     const area = intersectRects(layer.clip, region);
     if (area === null) {
       return [];
     }
-    const layerArea = { ...area, x: area.x - layer.offset.x, y: area.y - layer.offset.y };
-    return { ...layer, images: layer.images.filter(({ image }) => intersectRects(image, layerArea)) };
+    const layerArea = {
+      ...area,
+      x: area.x - layer.offset.x,
+      y: area.y - layer.offset.y,
+    };
+    return {
+      ...layer,
+      images: layer.images.filter(({ image }) =>
+        intersectRects(image, layerArea),
+      ),
+    };
   });
 }
 
@@ -105,7 +117,7 @@ export class ScenePresenter {
   private shown: Scene | null = null;
   private loading: { scene: Scene; layers: MountedLayer[] }[] = [];
   /** Oldest first. The host's credit window bounds its length. */
-private queued: Scene[] = [];
+  private queued: Scene[] = [];
   private loadedKeys = new Set<string>();
 
   /** `onDecodeError` is told the newest scene that was discarded. */
@@ -127,7 +139,10 @@ private queued: Scene[] = [];
     ) {
       return;
     }
-    const discarded = [...this.loading.map(({ scene }) => scene), ...this.queued];
+    const discarded = [
+      ...this.loading.map(({ scene }) => scene),
+      ...this.queued,
+    ];
     this.loading = [];
     this.queued = [];
     this.publish();
@@ -160,7 +175,10 @@ private queued: Scene[] = [];
 
   /** Starts the newest scene that fits in the image limit, and skips the older ones. */
   private startQueuedScene(): boolean {
-    if (this.queued.length === 0 || this.loading.length >= MAX_LOADING_SCENE_COUNT) {
+    if (
+      this.queued.length === 0 ||
+      this.loading.length >= MAX_LOADING_SCENE_COUNT
+    ) {
       return false;
     }
     const mountedLayers = this.getMountedLayers();
@@ -168,7 +186,10 @@ private queued: Scene[] = [];
       const scene = this.queued[index];
       const layers = mountScene(scene, false);
       const isLastResort = index === 0 && this.loading.length === 0;
-      if (isLastResort || countImages(mergeLayers(mountedLayers, layers)) <= MAX_IMAGE_COUNT) {
+      if (
+        isLastResort ||
+        countImages(mergeLayers(mountedLayers, layers)) <= MAX_IMAGE_COUNT
+      ) {
         this.loading.push({ scene, layers });
         this.queued = this.queued.slice(index + 1);
         return true;

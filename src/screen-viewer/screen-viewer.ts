@@ -19,14 +19,28 @@ export class ScreenViewer {
   readonly display = new ObservableValue<ShownDisplay | null>(null);
 
   /** `lastScene` is shown until the first new picture has arrived. */
-  constructor(socket: HubSocket, deviceId: string, settings: ScreenSettings, lastScene?: Scene) {
+  constructor(
+    socket: HubSocket,
+    deviceId: string,
+    settings: ScreenSettings,
+    lastScene?: Scene,
+  ) {
     this.session = new ScreenSession(socket, deviceId, settings);
     this.session.scenes.subscribe(this.presenter.present);
     this.session.status.subscribe(() => this.input.reset());
     this.presenter.presentation.subscribe(({ scene }) => {
       const display = this.display.get();
-      if (scene && (scene.displayId !== display?.id || scene.width !== display.width || scene.height !== display.height)) {
-        this.display.set({ id: scene.displayId, width: scene.width, height: scene.height });
+      if (
+        scene &&
+        (scene.displayId !== display?.id ||
+          scene.width !== display.width ||
+          scene.height !== display.height)
+      ) {
+        this.display.set({
+          id: scene.displayId,
+          width: scene.width,
+          height: scene.height,
+        });
       }
     });
     if (lastScene) {

@@ -185,12 +185,23 @@ export function getVisibleRegion(viewport: Viewport): Rect {
 }
 
 /** Describes the view to the host, which encodes the visible region at the view's physical pixels. */
-export function toScreenViewport(viewport: Viewport, pixelRatio: number): ScreenViewport {
-  const toPixels = (length: number): number => Math.max(Math.round(length * pixelRatio), 1);
+export function toScreenViewport(
+  viewport: Viewport,
+  pixelRatio: number,
+): ScreenViewport {
+  const toPixels = (length: number): number =>
+    Math.max(Math.round(length * pixelRatio), 1);
   const { view, scale } = viewport;
   if (!isZoomed(viewport)) {
-    return { pixelWidth: toPixels(view.width), pixelHeight: toPixels(view.height) };
+    return {
+      pixelWidth: toPixels(view.width),
+      pixelHeight: toPixels(view.height),
+    };
   }
   const region = getVisibleRegion(viewport);
-  return { pixelWidth: toPixels(region.width * scale), pixelHeight: toPixels(region.height * scale), region };
+  return {
+    pixelWidth: toPixels(region.width * scale),
+    pixelHeight: toPixels(region.height * scale),
+    region,
+  };
 }

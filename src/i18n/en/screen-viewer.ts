@@ -1,9 +1,5 @@
 export const screenViewerStrings = {
   'screen.title': 'Screen',
-  'screen.card.control': 'View and control',
-  'screen.card.view': 'View only',
-  'screen.card.displays_one': '{{count}} display',
-  'screen.card.displays_other': '{{count}} displays',
   'screen.card.lastPicture': 'Last picture of the screen',
 
   'screen.picture': 'Screen of {{name}}',
@@ -43,12 +39,15 @@ export const screenViewerStrings = {
   'screen.windows.minimized': 'Minimized',
   'screen.windows.untitled': 'Untitled window',
   'screen.windows.empty': 'No open windows',
-  'screen.windows.empty.detail': 'Open an app on the computer and it shows up here.',
+  'screen.windows.empty.detail':
+    'Open an app on the computer and it shows up here.',
 
   'screen.clipboard': 'Clipboard',
-  'screen.clipboard.footer': 'Clipboard text moves only when you tap one of these.',
+  'screen.clipboard.footer':
+    'Clipboard text moves only when you tap one of these.',
   'screen.clipboard.paste': 'Paste from this phone',
-  'screen.clipboard.paste.detail': 'Puts what you copied at the computer’s cursor',
+  'screen.clipboard.paste.detail':
+    'Puts what you copied at the computer’s cursor',
   'screen.clipboard.send': 'Send to the computer',
   'screen.clipboard.send.detail': 'Replaces its clipboard without pasting',
   'screen.clipboard.fetch': 'Copy from the computer',
@@ -57,7 +56,8 @@ export const screenViewerStrings = {
   'screen.clipboard.sent': 'Sent to the computer’s clipboard',
   'screen.clipboard.fetched': 'Copied to this phone',
   'screen.clipboard.phoneEmpty': 'There’s no text on this phone’s clipboard',
-  'screen.clipboard.computerEmpty': 'There’s no text on the computer’s clipboard',
+  'screen.clipboard.computerEmpty':
+    'There’s no text on the computer’s clipboard',
   'screen.clipboard.tooLong': 'That text is too long for the clipboard',
 
   'screen.options': 'Options',
@@ -65,13 +65,17 @@ export const screenViewerStrings = {
   'screen.quality.auto': 'Auto',
   'screen.quality.sharp': 'Sharp',
   'screen.quality.dataSaver': 'Data saver',
-  'screen.quality.auto.detail': 'Smooth in motion, and sharp as soon as the picture is still.',
-  'screen.quality.sharp.detail': 'Always sharp. Motion can be choppy on a slow connection.',
-  'screen.quality.dataSaver.detail': 'Fewer and softer pictures, for mobile data.',
+  'screen.quality.auto.detail':
+    'Smooth in motion, and sharp as soon as the picture is still.',
+  'screen.quality.sharp.detail':
+    'Always sharp. Motion can be choppy on a slow connection.',
+  'screen.quality.dataSaver.detail':
+    'Fewer and softer pictures, for mobile data.',
   'screen.options.viewOnly': 'View only',
   'screen.options.viewOnly.detail': 'Look around without clicking or typing',
   'screen.options.autocorrect': 'Autocorrect',
-  'screen.options.autocorrect.detail': 'Leave it off for passwords and commands',
+  'screen.options.autocorrect.detail':
+    'Leave it off for passwords and commands',
   'screen.options.screenshot': 'Save or share a screenshot',
   'screen.options.gestures': 'Gestures',
 
@@ -166,11 +170,13 @@ export const screenViewerStrings = {
   'screen.shortcut.launcher': 'Launcher',
   'screen.shortcut.terminalPaste': 'Terminal paste',
 
-  'error.capture_failed': 'The computer could not capture its screen. Check that it is unlocked and allows screen recording.',
+  'error.capture_failed':
+    'The computer could not capture its screen. Check that it is unlocked and allows screen recording.',
   'error.no_picture': 'No picture arrived. Check the connection and try again.',
   'error.out_of_range': 'That spot is outside the screen.',
   'error.unknown_key': 'The computer doesn’t have that key.',
   'error.view_only': 'This screen is view-only.',
   'error.input_failed': 'The computer did not accept that tap or key.',
-  'error.input_expired': 'Your last taps and typing may not have reached the computer.',
+  'error.input_expired':
+    'Your last taps and typing may not have reached the computer.',
 } as const;

@@ -7,7 +7,9 @@ import { DarkScope } from '../../theme';
 import { ComputerViewer } from './sections/ComputerViewer';
 import { PhoneViewer } from './sections/PhoneViewer';
 
-export function ScreenViewerScreen({ route }: ScreenProps<'ScreenViewer'>): ReactElement {
+export function ScreenViewerScreen({
+  route,
+}: ScreenProps<'ScreenViewer'>): ReactElement {
   const { t } = useTranslation();
   const device = useDevice(route.params.deviceId);
   const Viewer = device?.kind === 'phone' ? PhoneViewer : ComputerViewer;
@@ -17,7 +19,10 @@ export function ScreenViewerScreen({ route }: ScreenProps<'ScreenViewer'>): Reac
         <Viewer key={device.id} device={device} />
       ) : (
         <Screen header={<BackHeader title={t('screen.title')} />}>
-          <ErrorState title={t('screen.failed')} message={t('devices.reason.removed')} />
+          <ErrorState
+            title={t('screen.failed')}
+            message={t('devices.reason.removed')}
+          />
         </Screen>
       )}
     </DarkScope>

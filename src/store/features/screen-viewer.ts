@@ -1,5 +1,13 @@
+import { lastPictures } from '../../screen-viewer/last-pictures';
+import { screenPreferencesSlice } from '../../screen-viewer/preferences-slice';
 import type { StoreFeature } from '../types';
 
-export const screenViewerReducers = {};
+export const screenViewerReducers = {
+  screenPreferences: screenPreferencesSlice.reducer,
+};
 
-export const screenViewerFeature: StoreFeature = {};
+export const screenViewerFeature: StoreFeature = {
+  persistedKeys: ['screenPreferences'],
+  retainedKeys: ['screenPreferences'],
+  clear: async () => lastPictures.set({}),
+};

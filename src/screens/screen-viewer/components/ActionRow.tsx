@@ -9,8 +9,17 @@ interface ActionRowProps extends ComponentProps<typeof Row> {
 }
 
 /** A row that runs a request and shows its progress. */
-export function ActionRow({ onPress, ...rowProps }: ActionRowProps): ReactElement {
+export function ActionRow({
+  onPress,
+  ...rowProps
+}: ActionRowProps): ReactElement {
   const colors = useColors();
   const [handlePress, isPending] = useRequestAction(onPress);
-  return <Row {...rowProps} onPress={handlePress} accessory={isPending ? <ActivityIndicator color={colors.muted} /> : null} />;
+  return (
+    <Row
+      {...rowProps}
+      onPress={handlePress}
+      accessory={isPending ? <ActivityIndicator color={colors.muted} /> : null}
+    />
+  );
 }

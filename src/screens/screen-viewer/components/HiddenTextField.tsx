@@ -13,7 +13,11 @@ interface HiddenTextFieldProps {
 }
 
 /** Keeps the phone's keyboard open while it is mounted, and sends what is typed to the computer. */
-export function HiddenTextField({ input, hasAutocorrect, onDismiss }: HiddenTextFieldProps): ReactElement {
+export function HiddenTextField({
+  input,
+  hasAutocorrect,
+  onDismiss,
+}: HiddenTextFieldProps): ReactElement {
   const { t } = useTranslation();
   const text = useObservable(input.fieldText);
   useEffect(() => {
@@ -27,7 +31,9 @@ export function HiddenTextField({ input, hasAutocorrect, onDismiss }: HiddenText
       autoFocus
       value={text}
       // Once there is typed text the selection belongs to the IME.
-      selection={isPadding(text) ? { start: text.length, end: text.length } : undefined}
+      selection={
+        isPadding(text) ? { start: text.length, end: text.length } : undefined
+      }
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={hasAutocorrect}
@@ -48,5 +54,12 @@ export function HiddenTextField({ input, hasAutocorrect, onDismiss }: HiddenText
 }
 
 const styles = StyleSheet.create({
-  field: { position: 'absolute', left: 0, top: 0, width: 1, height: 1, opacity: 0 },
+  field: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: 1,
+    height: 1,
+    opacity: 0,
+  },
 });

@@ -18,8 +18,16 @@ export function Picture({ viewer }: PictureProps): ReactElement {
     }
   }, [scene, session]);
   return (
-    <View testID="screen-picture" nativeID={`frame-${scene?.sequence ?? 0}`} className="absolute inset-0">
-      <SceneLayers layers={layers} onLoad={presenter.markLoaded} onError={presenter.markFailed} />
+    <View
+      testID="screen-picture"
+      nativeID={`frame-${scene?.sequence ?? 0}`}
+      className="absolute inset-0"
+    >
+      <SceneLayers
+        layers={layers}
+        onLoad={presenter.markLoaded}
+        onError={presenter.markFailed}
+      />
     </View>
   );
 }

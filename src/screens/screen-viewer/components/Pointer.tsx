@@ -1,6 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { containsPoint } from '../../../screen-viewer/geometry';
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
@@ -18,7 +21,13 @@ function DefaultArrow(): ReactElement {
   const colors = useColors();
   return (
     <Svg width={22} height={22} viewBox="-2 -2 22 22" style={styles.arrow}>
-      <Path d="M0 0 18 7.2 10.2 10.2 7.2 18Z" fill={colors.white} stroke={colors.black} strokeWidth={1.5} strokeLinejoin="round" />
+      <Path
+        d="M0 0 18 7.2 10.2 10.2 7.2 18Z"
+        fill={colors.white}
+        stroke={colors.black}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }
@@ -28,13 +37,24 @@ interface ShapeImageProps {
 }
 
 function ShapeImage({ shape }: ShapeImageProps): ReactElement {
-  const source = useMemo(() => ({ uri: createDataUri('image/png', shape.data) }), [shape]);
-  const scale = Math.min(1, MAX_POINTER_SIZE / Math.max(shape.width, shape.height));
+  const source = useMemo(
+    () => ({ uri: createDataUri('image/png', shape.data) }),
+    [shape],
+  );
+  const scale = Math.min(
+    1,
+    MAX_POINTER_SIZE / Math.max(shape.width, shape.height),
+  );
   return (
     <Image
       source={source}
       fadeDuration={0}
-      style={{ left: -shape.hotspotX * scale, top: -shape.hotspotY * scale, width: shape.width * scale, height: shape.height * scale }}
+      style={{
+        left: -shape.hotspotX * scale,
+        top: -shape.hotspotY * scale,
+        width: shape.width * scale,
+        height: shape.height * scale,
+      }}
     />
   );
 }
@@ -56,7 +76,10 @@ export function Pointer({ session, canvas }: PointerProps): ReactElement {
     };
   });
   return (
-    <Animated.View testID="screen-pointer" style={[styles.pointer, positionStyle]}>
+    <Animated.View
+      testID="screen-pointer"
+      style={[styles.pointer, positionStyle]}
+    >
       {shape ? <ShapeImage shape={shape} /> : <DefaultArrow />}
     </Animated.View>
   );

@@ -11,7 +11,14 @@ import { describeKey } from '../../../screen-viewer/key-names';
 import type { RemoteInput } from '../../../screen-viewer/remote-input';
 import type { DevicePlatform } from '../../../screen-viewer/screen-types';
 
-const ICONS: Record<string, LucideIcon | undefined> = { ArrowLeft, ArrowRight, ArrowUp, ArrowDown, Backspace: Delete, Enter: CornerDownLeft };
+const ICONS: Record<string, LucideIcon | undefined> = {
+  ArrowLeft,
+  ArrowRight,
+  ArrowUp,
+  ArrowDown,
+  Backspace: Delete,
+  Enter: CornerDownLeft,
+};
 const REPEATING_KEY = /^(Arrow|Page|Backspace|Delete)/;
 
 export interface KeyboardProps {
@@ -26,9 +33,23 @@ interface RemoteKeyProps extends KeyboardProps {
 }
 
 /** A key that presses the computer's key of the same `name`. */
-export function RemoteKey({ name, input, platform, disabled, className }: RemoteKeyProps): ReactElement {
+export function RemoteKey({
+  name,
+  input,
+  platform,
+  disabled,
+  className,
+}: RemoteKeyProps): ReactElement {
   const { label, legend } = describeKey(name, platform);
   return (
-    <KeyCap label={label} text={legend} icon={ICONS[name]} repeat={REPEATING_KEY.test(name)} disabled={disabled} className={className} onPress={() => input.pressKey(name)} />
+    <KeyCap
+      label={label}
+      text={legend}
+      icon={ICONS[name]}
+      repeat={REPEATING_KEY.test(name)}
+      disabled={disabled}
+      className={className}
+      onPress={() => input.pressKey(name)}
+    />
   );
 }

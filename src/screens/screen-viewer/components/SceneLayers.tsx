@@ -20,7 +20,9 @@ interface LayerImageProps extends LoadHandlers {
 const sources = new WeakMap<SceneImage, { uri: string }>();
 
 function getSource(image: SceneImage): { uri: string } {
-  const source = sources.get(image) ?? { uri: createDataUri('image/jpeg', image.jpeg) };
+  const source = sources.get(image) ?? {
+    uri: createDataUri('image/jpeg', image.jpeg),
+  };
   sources.set(image, source);
   return source;
 }
@@ -30,7 +32,13 @@ function getSource(image: SceneImage): { uri: string } {
  * at the JPEG's size, because iOS decodes at the layout size, and is placed by a transform, which
  * the layout engine does not round.
  */
-const LayerImage = memo(function LayerImageContent({ imageKey, image, isVisible, onLoad, onError }: LayerImageProps): ReactElement {
+const LayerImage = memo(function LayerImageContent({
+  imageKey,
+  image,
+  isVisible,
+  onLoad,
+  onError,
+}: LayerImageProps): ReactElement {
   const placement = useMemo(() => {
     const size = { width: image.pixelWidth, height: image.pixelHeight };
     return { ...size, transform: getPlacement(size, image) };
@@ -55,17 +63,47 @@ interface SceneLayersProps extends LoadHandlers {
 }
 
 /** Draws a scene at one point per display pixel. The parent scales it. */
-export function SceneLayers({ layers, onLoad, onError }: SceneLayersProps): ReactElement {
+export function SceneLayers({
+  layers,
+  onLoad,
+  onError,
+}: SceneLayersProps): ReactElement {
   return (
     <>
       {layers.map(({ key, clip, offset, images }) => (
-        <View key={key} style={[styles.clip, { left: clip.x, top: clip.y, width: clip.width, height: clip.height }]}>
+        <View
+          key={key}
+          style={[
+            styles.clip,
+            {
+              left: clip.x,
+              top: clip.y,
+              width: clip.width,
+              height: clip.height,
+            },
+          ]}
+        >
           <View
             collapsable={false}
-            style={[StyleSheet.absoluteFill, { transform: [{ translateX: offset.x - clip.x }, { translateY: offset.y - clip.y }] }]}
+            style={[
+              StyleSheet.absoluteFill,
+              {
+                transform: [
+                  { translateX: offset.x - clip.x },
+                  { translateY: offset.y - clip.y },
+                ],
+              },
+            ]}
           >
             {images.map(({ key: imageKey, image, isVisible }) => (
-              <LayerImage key={imageKey} imageKey={imageKey} image={image} isVisible={isVisible} onLoad={onLoad} onError={onError} />
+              <LayerImage
+                key={imageKey}
+                imageKey={imageKey}
+                image={image}
+                isVisible={isVisible}
+                onLoad={onLoad}
+                onError={onError}
+              />
             ))}
           </View>
         </View>

@@ -1,11 +1,25 @@
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { PixelRatio, useWindowDimensions } from 'react-native';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getCenter, type Rect, type Size } from '../../../screen-viewer/geometry';
+import {
+  getCenter,
+  type Rect,
+  type Size,
+} from '../../../screen-viewer/geometry';
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
-import { createViewport, fitRegion, resizeView, toScreenViewport, type Viewport } from '../../../screen-viewer/viewport';
+import {
+  createViewport,
+  fitRegion,
+  resizeView,
+  toScreenViewport,
+  type Viewport,
+} from '../../../screen-viewer/viewport';
 import { useObservable } from '../../../store/hooks';
 
 /** The host is told the viewport when it has rested this long. Until then its coarse picture fills in. */
@@ -43,7 +57,10 @@ export function useCanvas(viewer: ScreenViewer): CanvasController {
         if (!region) {
           return { ...canvas, viewport };
         }
-        const pointer = { x: region.x + region.width / 2, y: region.y + region.height / 2 };
+        const pointer = {
+          x: region.x + region.width / 2,
+          y: region.y + region.height / 2,
+        };
         return { ...canvas, viewport: fitRegion(viewport, region), pointer };
       }),
     [state],
@@ -51,7 +68,10 @@ export function useCanvas(viewer: ScreenViewer): CanvasController {
 
   useLayoutEffect(() => {
     if (display) {
-      fitDisplay({ width: display.width, height: display.height }, requestedRegion.current);
+      fitDisplay(
+        { width: display.width, height: display.height },
+        requestedRegion.current,
+      );
       requestedRegion.current = undefined;
     }
   }, [display, fitDisplay]);
@@ -71,7 +91,10 @@ export function useCanvas(viewer: ScreenViewer): CanvasController {
     (viewport: Viewport) => {
       clearTimeout(settleTimer.current);
       settleTimer.current = setTimeout(
-        () => session.configure({ viewport: toScreenViewport(viewport, PixelRatio.get()) }),
+        () =>
+          session.configure({
+            viewport: toScreenViewport(viewport, PixelRatio.get()),
+          }),
         VIEWPORT_SETTLE_MS,
       );
     },
@@ -92,7 +115,10 @@ export function useCanvas(viewer: ScreenViewer): CanvasController {
     resize: view =>
       state.modify(canvas => {
         'worklet';
-        return { ...canvas, viewport: resizeView(canvas.viewport, view, canvas.pointer) };
+        return {
+          ...canvas,
+          viewport: resizeView(canvas.viewport, view, canvas.pointer),
+        };
       }),
     showRegion: (displayId, region) => {
       if (displayId === display?.id) {
@@ -104,7 +130,13 @@ export function useCanvas(viewer: ScreenViewer): CanvasController {
       session.configure(
         displayId === display?.id
           ? { displayId }
-          : { displayId, viewport: toScreenViewport(createViewport(view, size), PixelRatio.get()) },
+          : {
+              displayId,
+              viewport: toScreenViewport(
+                createViewport(view, size),
+                PixelRatio.get(),
+              ),
+            },
       );
     },
   };

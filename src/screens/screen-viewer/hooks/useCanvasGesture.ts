@@ -1,10 +1,24 @@
 import { useCallback, useEffect } from 'react';
-import { GestureStateManager, useManualGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import {
+  GestureStateManager,
+  useManualGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { applyGestureAction, type CanvasState, type PointerCommand } from '../../../screen-viewer/gestures/canvas-state';
-import { IDLE_GESTURE, recognizeGesture } from '../../../screen-viewer/gestures/gesture-recognizer';
-import type { GestureMode, TouchInput } from '../../../screen-viewer/gestures/gesture-types';
+import {
+  applyGestureAction,
+  type CanvasState,
+  type PointerCommand,
+} from '../../../screen-viewer/gestures/canvas-state';
+import {
+  IDLE_GESTURE,
+  recognizeGesture,
+} from '../../../screen-viewer/gestures/gesture-recognizer';
+import type {
+  GestureMode,
+  TouchInput,
+} from '../../../screen-viewer/gestures/gesture-types';
 import type { RemoteInput } from '../../../screen-viewer/remote-input';
 import { useServices } from '../../../services';
 
@@ -16,14 +30,24 @@ export function useCanvasGesture(
 ): ReturnType<typeof useManualGesture> {
   const { haptics } = useServices();
   const gestureState = useSharedValue(IDLE_GESTURE);
-  const sendCommand = useCallback((command: PointerCommand) => input.sendPointerCommand(command), [input]);
+  const sendCommand = useCallback(
+    (command: PointerCommand) => input.sendPointerCommand(command),
+    [input],
+  );
   const beginTouch = useCallback(() => input.beginTouch(), [input]);
-  const signalLongPress = useCallback(() => haptics.trigger('impact'), [haptics]);
+  const signalLongPress = useCallback(
+    () => haptics.trigger('impact'),
+    [haptics],
+  );
 
   const applyInput = useCallback(
     (touchInput: TouchInput) => {
       'worklet';
-      const { state, actions } = recognizeGesture(gestureState.get(), touchInput, mode);
+      const { state, actions } = recognizeGesture(
+        gestureState.get(),
+        touchInput,
+        mode,
+      );
       gestureState.set(state);
       for (const action of actions) {
         const step = applyGestureAction(canvas.get(), action);
@@ -54,7 +78,9 @@ export function useCanvasGesture(
     'worklet';
     const time = Date.now();
     const previousDeadline = gestureState.get().deadline;
-    const points = [...touches].sort((first, second) => first.id - second.id).map(({ x, y }) => ({ x, y }));
+    const points = [...touches]
+      .sort((first, second) => first.id - second.id)
+      .map(({ x, y }) => ({ x, y }));
     applyInput({ type: 'touches', points, time });
     const { deadline } = gestureState.get();
     if (deadline !== null && deadline !== previousDeadline) {
@@ -81,7 +107,9 @@ export function useCanvasGesture(
     onTouchesUp: event => {
       'worklet';
       // `allTouches` can still list the fingers that lifted.
-      const remaining = event.allTouches.filter(touch => !event.changedTouches.some(({ id }) => id === touch.id));
+      const remaining = event.allTouches.filter(
+        touch => !event.changedTouches.some(({ id }) => id === touch.id),
+      );
       applyTouches(remaining);
       if (remaining.length === 0) {
         GestureStateManager.fail(event.handlerTag);

@@ -4,12 +4,19 @@ import { PixelRatio, useWindowDimensions } from 'react-native';
 import { useToast } from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
 import { lastPictures } from '../../../screen-viewer/last-pictures';
-import type { ScreenMode, ScreenQuality } from '../../../screen-viewer/screen-types';
+import type {
+  ScreenMode,
+  ScreenQuality,
+} from '../../../screen-viewer/screen-types';
 import { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { useObservable, useRuntime } from '../../../store/hooks';
 
 /** Streams the device's screen while this screen is focused and the app is in the foreground. */
-export function useScreenViewer(deviceId: string, mode: ScreenMode, quality: ScreenQuality): ScreenViewer {
+export function useScreenViewer(
+  deviceId: string,
+  mode: ScreenMode,
+  quality: ScreenQuality,
+): ScreenViewer {
   const { socket, services, store } = useRuntime();
   const showToast = useToast();
   const { width, height } = useWindowDimensions();
@@ -19,7 +26,12 @@ export function useScreenViewer(deviceId: string, mode: ScreenMode, quality: Scr
       pixelHeight: PixelRatio.getPixelSizeForLayoutSize(height),
     };
     const lastScene = lastPictures.get()[deviceId];
-    return new ScreenViewer(socket, deviceId, { mode, quality, viewport, displayId: lastScene?.displayId }, lastScene);
+    return new ScreenViewer(
+      socket,
+      deviceId,
+      { mode, quality, viewport, displayId: lastScene?.displayId },
+      lastScene,
+    );
   });
   const { session, presenter } = viewer;
   const isFocused = useIsFocused();
@@ -27,9 +39,18 @@ export function useScreenViewer(deviceId: string, mode: ScreenMode, quality: Scr
   const { state } = useObservable(session.status);
   const isRunning = isVisible && state !== 'ended' && state !== 'failed';
 
-  useEffect(() => session.configure({ mode, quality }), [session, mode, quality]);
+  useEffect(
+    () => session.configure({ mode, quality }),
+    [session, mode, quality],
+  );
 
-  useEffect(() => session.inputErrors.subscribe(error => showToast(getErrorMessage(error), 'danger')), [session, showToast]);
+  useEffect(
+    () =>
+      session.inputErrors.subscribe(error =>
+        showToast(getErrorMessage(error), 'danger'),
+      ),
+    [session, showToast],
+  );
 
   useEffect(() => {
     if (!isVisible) {

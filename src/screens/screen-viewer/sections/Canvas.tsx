@@ -9,7 +9,10 @@ import { Magnifier } from '../components/Magnifier';
 import { OverviewMap } from '../components/OverviewMap';
 import { Picture } from '../components/Picture';
 import { Pointer } from '../components/Pointer';
-import { DEFAULT_DISPLAY_SIZE, type CanvasController } from '../hooks/useCanvas';
+import {
+  DEFAULT_DISPLAY_SIZE,
+  type CanvasController,
+} from '../hooks/useCanvas';
 import { useCanvasGesture } from '../hooks/useCanvasGesture';
 import { useObservable } from '../../../store/hooks';
 
@@ -22,14 +25,25 @@ interface CanvasProps {
 }
 
 /** The remote picture with everything that is drawn over it, and the surface for gestures. */
-export function Canvas({ viewer, controller, mode, hasPointer, label }: CanvasProps): ReactElement {
+export function Canvas({
+  viewer,
+  controller,
+  mode,
+  hasPointer,
+  label,
+}: CanvasProps): ReactElement {
   const canvas = controller.state;
   const gesture = useCanvasGesture(canvas, viewer.input, mode);
   const display = useObservable(viewer.display);
   const { width, height } = display ?? DEFAULT_DISPLAY_SIZE;
   const pictureStyle = useAnimatedStyle(() => {
     const { x, y, scale } = canvas.get().viewport;
-    return { transform: getPlacement({ width, height }, { x, y, width: width * scale, height: height * scale }) };
+    return {
+      transform: getPlacement(
+        { width, height },
+        { x, y, width: width * scale, height: height * scale },
+      ),
+    };
   });
   return (
     <GestureDetector gesture={gesture}>
@@ -47,14 +61,22 @@ export function Canvas({ viewer, controller, mode, hasPointer, label }: CanvasPr
         }}
       >
         <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.picture, { width, height }, pictureStyle]}>
+          <Animated.View
+            style={[styles.picture, { width, height }, pictureStyle]}
+          >
             <Picture viewer={viewer} />
           </Animated.View>
           {display && (
             <>
               <OverviewMap canvas={canvas} display={display} />
-              {hasPointer && <Pointer session={viewer.session} canvas={canvas} />}
-              <Magnifier presenter={viewer.presenter} canvas={canvas} display={display} />
+              {hasPointer && (
+                <Pointer session={viewer.session} canvas={canvas} />
+              )}
+              <Magnifier
+                presenter={viewer.presenter}
+                canvas={canvas}
+                display={display}
+              />
             </>
           )}
         </View>

@@ -36,7 +36,11 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
   const canControl = device.capabilities.includes('screenControl');
   const isViewOnly = hasChosenViewOnly || !canControl;
 
-  const viewer = useScreenViewer(device.id, isViewOnly ? 'view' : 'control', preferences.quality);
+  const viewer = useScreenViewer(
+    device.id,
+    isViewOnly ? 'view' : 'control',
+    preferences.quality,
+  );
   const canvas = useCanvas(viewer);
   const shareScreenshot = useShareScreenshot(viewer, false);
   const isLive = useObservable(viewer.session.status).state === 'live';
@@ -44,8 +48,12 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
 
   const [overlay, setOverlay] = useState<Overlay>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
-  const closeKeyboard = useCallback(() => setOverlay(current => (current === 'keyboard' ? null : current)), []);
-  const toggleOverlay = (name: Overlay): void => setOverlay(overlay === name ? null : name);
+  const closeKeyboard = useCallback(
+    () => setOverlay(current => (current === 'keyboard' ? null : current)),
+    [],
+  );
+  const toggleOverlay = (name: Overlay): void =>
+    setOverlay(overlay === name ? null : name);
   const isTyping = overlay === 'keyboard' && hasInput;
   const isPanelOpen = overlay === 'keyPanel' && hasInput;
   useBackHandler(closeOverlay, isPanelOpen);
@@ -56,18 +64,34 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     showToast(t(`screen.mode.${inputMode}.hint`));
   }
 
-  const keyboard = { input: viewer.input, platform: device.platform, disabled: !hasInput };
+  const keyboard = {
+    input: viewer.input,
+    platform: device.platform,
+    disabled: !hasInput,
+  };
   const hasKeyBar = !isViewOnly && (!isLandscape || isTyping || isPanelOpen);
   return (
     <>
       <ViewerLayout
         viewer={viewer}
-        deviceName={device.name}
+        device={device}
         keys={
           <>
-            {hasKeyBar && <KeyBar {...keyboard} isPanelOpen={isPanelOpen} onTogglePanel={() => toggleOverlay('keyPanel')} />}
+            {hasKeyBar && (
+              <KeyBar
+                {...keyboard}
+                isPanelOpen={isPanelOpen}
+                onTogglePanel={() => toggleOverlay('keyPanel')}
+              />
+            )}
             {isPanelOpen && <KeyPanel {...keyboard} />}
-            {isTyping && <HiddenTextField input={viewer.input} hasAutocorrect={preferences.hasAutocorrect} onDismiss={closeKeyboard} />}
+            {isTyping && (
+              <HiddenTextField
+                input={viewer.input}
+                hasAutocorrect={preferences.hasAutocorrect}
+                onDismiss={closeKeyboard}
+              />
+            )}
           </>
         }
         toolbar={
@@ -85,14 +109,37 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
           />
         }
       >
-        <Canvas viewer={viewer} controller={canvas} mode={hasInput ? preferences.inputMode : 'view'} hasPointer label={t('screen.picture', { name: device.name })} />
+        <Canvas
+          viewer={viewer}
+          controller={canvas}
+          mode={hasInput ? preferences.inputMode : 'view'}
+          hasPointer
+          label={t('screen.picture', { name: device.name })}
+        />
       </ViewerLayout>
-      {overlay === 'windows' && <WindowsSheet viewer={viewer} canvas={canvas} isViewOnly={isViewOnly} onClose={closeOverlay} />}
-      {overlay === 'clipboard' && <ClipboardSheet viewer={viewer} platform={device.platform} onClose={closeOverlay} />}
+      {overlay === 'windows' && (
+        <WindowsSheet
+          viewer={viewer}
+          canvas={canvas}
+          isViewOnly={isViewOnly}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'clipboard' && (
+        <ClipboardSheet
+          viewer={viewer}
+          platform={device.platform}
+          onClose={closeOverlay}
+        />
+      )}
       {overlay === 'options' && (
         <OptionsSheet
           isLive={isLive}
-          controlUnavailableReason={canControl ? undefined : getUnavailableReason(device, 'screenControl', 'online')}
+          controlUnavailableReason={
+            canControl
+              ? undefined
+              : getUnavailableReason(device, 'screenControl', 'online')
+          }
           isViewOnly={isViewOnly}
           onChangeViewOnly={setHasChosenViewOnly}
           onShareScreenshot={shareScreenshot}
@@ -100,7 +147,8 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
           onClose={closeOverlay}
         />
       )}
-      {(overlay === 'gestures' || (hasInput && !preferences.hasSeenGestures)) && (
+      {(overlay === 'gestures' ||
+        (hasInput && !preferences.hasSeenGestures)) && (
         <GesturesSheet
           mode={preferences.inputMode}
           onChangeMode={inputMode => changePreferences({ inputMode })}

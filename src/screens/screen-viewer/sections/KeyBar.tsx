@@ -19,19 +19,39 @@ interface KeyBarProps extends KeyboardProps {
 }
 
 /** The keys that a phone's keyboard lacks. The row scrolls where it is wider than the phone. */
-export function KeyBar({ isPanelOpen, onTogglePanel, ...keyboard }: KeyBarProps): ReactElement {
+export function KeyBar({
+  isPanelOpen,
+  onTogglePanel,
+  ...keyboard
+}: KeyBarProps): ReactElement {
   const { t } = useTranslation();
   const { input, platform, disabled } = keyboard;
   const modifiers = useObservable(input.modifiers);
-  const renderKey = (name: string): ReactElement => <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />;
+  const renderKey = (name: string): ReactElement => (
+    <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
+  );
   return (
     <View className="flex-row pt-1">
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} className="flex-1" contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        className="flex-1"
+        contentContainerClassName="grow"
+      >
         {LEADING_KEYS.map(renderKey)}
         {MODIFIERS.map(modifier => {
           const { label, legend } = describeKey(modifier, platform);
           return (
-            <KeyCap key={modifier} label={label} text={legend} sticky={modifiers[modifier]} disabled={disabled} className={KEY_CLASS} onPress={() => input.toggleModifier(modifier)} />
+            <KeyCap
+              key={modifier}
+              label={label}
+              text={legend}
+              sticky={modifiers[modifier]}
+              disabled={disabled}
+              className={KEY_CLASS}
+              onPress={() => input.toggleModifier(modifier)}
+            />
           );
         })}
         {ARROW_KEYS.map(renderKey)}

@@ -21,7 +21,12 @@ interface ShortcutButtonProps extends KeyboardProps {
   shortcut: Shortcut;
 }
 
-function ShortcutButton({ shortcut, input, platform, disabled }: ShortcutButtonProps): ReactElement {
+function ShortcutButton({
+  shortcut,
+  input,
+  platform,
+  disabled,
+}: ShortcutButtonProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { name, key, modifiers } = shortcut;
@@ -35,13 +40,24 @@ function ShortcutButton({ shortcut, input, platform, disabled }: ShortcutButtonP
         haptics.trigger('selection');
         input.pressKey(key, modifiers);
       }}
-      className={clsx('min-h-11 grow basis-[30%] items-center justify-center rounded-lg bg-card px-1 active:bg-input', disabled && 'opacity-40')}
+      className={clsx(
+        'min-h-11 grow basis-[30%] items-center justify-center rounded-lg bg-card px-1 active:bg-input',
+        disabled && 'opacity-40',
+      )}
     >
-      <Text variant="detail" color="foreground" numberOfLines={1} maxFontSizeMultiplier={1.2} className="font-semibold">
+      <Text
+        variant="detail"
+        color="foreground"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="font-semibold"
+      >
         {title}
       </Text>
       <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {[...modifiers, key].map(part => describeKey(part, platform).legend).join(' ')}
+        {[...modifiers, key]
+          .map(part => describeKey(part, platform).legend)
+          .join(' ')}
       </Text>
     </Pressable>
   );
@@ -54,18 +70,32 @@ export function KeyPanel(keyboard: KeyboardProps): ReactElement {
   return (
     <View className="h-[308px] max-h-[50%]">
       <ScrollView contentContainerClassName="gap-1.5 px-2 pt-1.5">
-        <SegmentedControl values={PAGES} value={page} getLabel={option => t(`screen.keys.${option}`)} onChange={setPage} />
+        <SegmentedControl
+          values={PAGES}
+          value={page}
+          getLabel={option => t(`screen.keys.${option}`)}
+          onChange={setPage}
+        />
         {page === 'shortcuts' ? (
           <View className="flex-row flex-wrap gap-1.5">
             {getShortcuts(keyboard.platform).map(shortcut => (
-              <ShortcutButton key={shortcut.name} shortcut={shortcut} {...keyboard} />
+              <ShortcutButton
+                key={shortcut.name}
+                shortcut={shortcut}
+                {...keyboard}
+              />
             ))}
           </View>
         ) : (
           KEY_ROWS.map(row => (
             <View key={row[0]} className="flex-row gap-1.5">
               {row.map(name => (
-                <RemoteKey key={name} name={name} className="flex-1 bg-card" {...keyboard} />
+                <RemoteKey
+                  key={name}
+                  name={name}
+                  className="flex-1 bg-card"
+                  {...keyboard}
+                />
               ))}
             </View>
           ))

@@ -23,14 +23,31 @@ export function PhoneViewer({ device }: PhoneViewerProps): ReactElement {
   const viewer = useScreenViewer(device.id, 'view', quality);
   const canvas = useCanvas(viewer);
   const isLive = useObservable(viewer.session.status).state === 'live';
-  const [handleScreenshot, isSharing] = useRequestAction(useShareScreenshot(viewer, true));
+  const [handleScreenshot, isSharing] = useRequestAction(
+    useShareScreenshot(viewer, true),
+  );
   return (
     <ViewerLayout
       viewer={viewer}
-      deviceName={device.name}
-      action={<IconButton icon={Camera} label={t('screen.options.screenshot')} color="foreground" busy={isSharing} disabled={!isLive} onPress={handleScreenshot} />}
+      device={device}
+      action={
+        <IconButton
+          icon={Camera}
+          label={t('screen.options.screenshot')}
+          color="foreground"
+          busy={isSharing}
+          disabled={!isLive}
+          onPress={handleScreenshot}
+        />
+      }
     >
-      <Canvas viewer={viewer} controller={canvas} mode="view" hasPointer={false} label={t('screen.picture', { name: device.name })} />
+      <Canvas
+        viewer={viewer}
+        controller={canvas}
+        mode="view"
+        hasPointer={false}
+        label={t('screen.picture', { name: device.name })}
+      />
     </ViewerLayout>
   );
 }

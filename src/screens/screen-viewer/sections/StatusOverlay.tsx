@@ -14,7 +14,10 @@ interface StatusOverlayProps {
 }
 
 /** Covers the canvas in every state but `live`. */
-export function StatusOverlay({ viewer, deviceName: name }: StatusOverlayProps): ReactElement | null {
+export function StatusOverlay({
+  viewer,
+  deviceName: name,
+}: StatusOverlayProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   const status = useObservable(viewer.session.status);
@@ -26,23 +29,50 @@ export function StatusOverlay({ viewer, deviceName: name }: StatusOverlayProps):
   }
   if (status.state === 'failed' || status.state === 'ended') {
     return (
-      <ScrollView className="absolute inset-0 bg-black" contentContainerClassName="grow">
+      <ScrollView
+        className="absolute inset-0 bg-black"
+        contentContainerClassName="grow"
+      >
         {status.state === 'failed' ? (
-          <ErrorState title={t('screen.failed')} message={getErrorMessage(status.error)} onRetry={handleRetry} />
+          <ErrorState
+            title={t('screen.failed')}
+            message={getErrorMessage(status.error)}
+            onRetry={handleRetry}
+          />
         ) : (
-          <EmptyState icon={MonitorOff} tone="muted" title={t('screen.ended')} message={t('screen.ended.detail', { name })} action={{ label: t('screen.connectAgain'), onPress: handleRetry }} />
+          <EmptyState
+            icon={MonitorOff}
+            tone="muted"
+            title={t('screen.ended')}
+            message={t('screen.ended.detail', { name })}
+            action={{ label: t('screen.connectAgain'), onPress: handleRetry }}
+          />
         )}
       </ScrollView>
     );
   }
   const isReconnecting = status.state === 'reconnecting';
   return (
-    <View testID="screen-dimmer" pointerEvents="none" className="absolute inset-0 items-center justify-center bg-black/60">
-      {!hasPicture && <Skeleton className="absolute aspect-video max-h-full w-full opacity-50" />}
-      <View className={`mx-6 items-center gap-1 rounded-card px-5 py-4 ${hasPicture ? 'bg-card' : 'bg-transparent'}`}>
+    <View
+      testID="screen-dimmer"
+      pointerEvents="none"
+      className="absolute inset-0 items-center justify-center bg-black/60"
+    >
+      {!hasPicture && (
+        <Skeleton className="absolute aspect-video max-h-full w-full opacity-50" />
+      )}
+      <View
+        className={`mx-6 items-center gap-1 rounded-card px-5 py-4 ${hasPicture ? 'bg-card' : 'bg-transparent'}`}
+      >
         <ActivityIndicator color={colors.foreground} />
-        <Text variant="rowTitle" numberOfLines={2} className="mt-1.5 text-center">
-          {t(isReconnecting ? 'screen.reconnecting' : 'screen.connecting', { name })}
+        <Text
+          variant="rowTitle"
+          numberOfLines={2}
+          className="mt-1.5 text-center"
+        >
+          {t(isReconnecting ? 'screen.reconnecting' : 'screen.connecting', {
+            name,
+          })}
         </Text>
         {isReconnecting && (
           <Text variant="detail" className="text-center">

@@ -13,7 +13,13 @@ import { IconButton } from '../../../components';
 export type SheetName = 'windows' | 'clipboard' | 'options' | 'gestures';
 
 function ToolButton(props: ComponentProps<typeof IconButton>): ReactElement {
-  return <IconButton variant={props.selected ? 'primary' : 'plain'} color="foreground" {...props} />;
+  return (
+    <IconButton
+      variant={props.selected ? 'primary' : 'plain'}
+      color="foreground"
+      {...props}
+    />
+  );
 }
 
 interface ToolbarProps {
@@ -29,21 +35,77 @@ interface ToolbarProps {
   onOpenSheet: (sheet: SheetName) => void;
 }
 
-export function Toolbar({ isVertical, isLive, canControl, isViewOnly, isTyping, isTrackpad, onToggleKeyboard, onToggleTrackpad, onTakeControl, onOpenSheet }: ToolbarProps): ReactElement {
+export function Toolbar({
+  isVertical,
+  isLive,
+  canControl,
+  isViewOnly,
+  isTyping,
+  isTrackpad,
+  onToggleKeyboard,
+  onToggleTrackpad,
+  onTakeControl,
+  onOpenSheet,
+}: ToolbarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="toolbar" className={clsx('self-center rounded-full bg-card', isVertical ? 'flex-col gap-1 p-1' : 'flex-row gap-2 px-2 py-1.5')}>
+    <View
+      role="toolbar"
+      className={clsx(
+        'self-center rounded-full bg-card',
+        isVertical ? 'flex-col gap-1 p-1' : 'flex-row gap-2 px-2 py-1.5',
+      )}
+    >
       {isViewOnly ? (
-        canControl && <ToolButton icon={Eye} label={t('screen.toolbar.takeControl')} selected onPress={onTakeControl} />
+        canControl && (
+          <ToolButton
+            icon={Eye}
+            label={t('screen.toolbar.takeControl')}
+            selected
+            onPress={onTakeControl}
+          />
+        )
       ) : (
         <>
-          <ToolButton icon={Keyboard} label={t(isTyping ? 'screen.toolbar.hideKeyboard' : 'screen.toolbar.showKeyboard')} selected={isTyping} disabled={!isLive} onPress={onToggleKeyboard} />
-          <ToolButton icon={MousePointer} label={t('screen.toolbar.trackpad')} selected={isTrackpad} disabled={!isLive} onPress={onToggleTrackpad} />
+          <ToolButton
+            icon={Keyboard}
+            label={t(
+              isTyping
+                ? 'screen.toolbar.hideKeyboard'
+                : 'screen.toolbar.showKeyboard',
+            )}
+            selected={isTyping}
+            disabled={!isLive}
+            onPress={onToggleKeyboard}
+          />
+          <ToolButton
+            icon={MousePointer}
+            label={t('screen.toolbar.trackpad')}
+            selected={isTrackpad}
+            disabled={!isLive}
+            onPress={onToggleTrackpad}
+          />
         </>
       )}
-      <ToolButton icon={AppWindow} label={t('screen.windows')} disabled={!isLive} onPress={() => onOpenSheet('windows')} />
-      {!isViewOnly && <ToolButton icon={Clipboard} label={t('screen.clipboard')} disabled={!isLive} onPress={() => onOpenSheet('clipboard')} />}
-      <ToolButton icon={SlidersHorizontal} label={t('screen.options')} onPress={() => onOpenSheet('options')} />
+      <ToolButton
+        icon={AppWindow}
+        label={t('screen.windows')}
+        disabled={!isLive}
+        onPress={() => onOpenSheet('windows')}
+      />
+      {!isViewOnly && (
+        <ToolButton
+          icon={Clipboard}
+          label={t('screen.clipboard')}
+          disabled={!isLive}
+          onPress={() => onOpenSheet('clipboard')}
+        />
+      )}
+      <ToolButton
+        icon={SlidersHorizontal}
+        label={t('screen.options')}
+        onPress={() => onOpenSheet('options')}
+      />
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { Device } from '../../../api/types';
 import { Screen } from '../../../components';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { useObservable } from '../../../store/hooks';
 import { StatusChip } from '../components/StatusChip';
 import { StopButton } from '../components/StopButton';
 import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useStopViewing } from '../hooks/useStopViewing';
 import { StatusOverlay } from './StatusOverlay';
 
 interface ViewerLayoutProps {
   viewer: ScreenViewer;
-  deviceName: string;
+  device: Device;
   /** A button beside Stop. */
   action?: ReactNode;
   keys?: ReactNode;
@@ -25,13 +26,22 @@ interface ViewerLayoutProps {
  * In portrait the controls are above and below the picture. In landscape they form a rail, and the
  * picture gets the full height. The canvas keeps its place in the tree, so a rotation remounts no image.
  */
-export function ViewerLayout({ viewer, deviceName, action, keys, toolbar, children }: ViewerLayoutProps): ReactElement {
-  const navigation = useNavigation();
+export function ViewerLayout({
+  viewer,
+  device,
+  action,
+  keys,
+  toolbar,
+  children,
+}: ViewerLayoutProps): ReactElement {
+  const handleStop = useStopViewing(device.id);
   const isLandscape = useIsLandscape();
   const { state } = useObservable(viewer.session.status);
   const isFinished = state === 'ended' || state === 'failed';
   const status = <StatusChip session={viewer.session} />;
-  const stopButton = <StopButton isFinished={isFinished} onPress={() => navigation.goBack()} />;
+  const stopButton = (
+    <StopButton isFinished={isFinished} onPress={handleStop} />
+  );
   return (
     <Screen scroll={false} background="black">
       <View className={clsx('flex-1', isLandscape ? 'flex-row' : 'flex-col')}>
@@ -39,14 +49,19 @@ export function ViewerLayout({ viewer, deviceName, action, keys, toolbar, childr
           {!isLandscape && (
             <View className="flex-row items-center gap-2 px-4 py-1">
               {status}
-              <View className="grow" />{action}{stopButton}
+              <View className="grow" />
+              {action}
+              {stopButton}
             </View>
           )}
           <View className="flex-1">
             {children}
-<StatusOverlay viewer={viewer} deviceName={deviceName} />
+            <StatusOverlay viewer={viewer} deviceName={device.name} />
             {isLandscape && (
-              <View pointerEvents="none" className="absolute left-2 top-2 flex-row">
+              <View
+                pointerEvents="none"
+                className="absolute left-2 top-2 flex-row"
+              >
                 {status}
               </View>
             )}
@@ -54,12 +69,21 @@ export function ViewerLayout({ viewer, deviceName, action, keys, toolbar, childr
           {!isFinished && keys}
         </View>
         {isLandscape ? (
-          <ScrollView keyboardShouldPersistTaps="always" showsVerticalScrollIndicator={false} className="grow-0" contentContainerClassName="grow items-center gap-1 px-2 py-1">
-            {stopButton}{action}
-            <View className="grow justify-center">{!isFinished && toolbar}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            showsVerticalScrollIndicator={false}
+            className="grow-0"
+            contentContainerClassName="grow items-center gap-1 px-2 py-1"
+          >
+            {stopButton}
+            {action}
+            <View className="grow justify-center">
+              {!isFinished && toolbar}
+            </View>
           </ScrollView>
         ) : (
-          toolbar && !isFinished && <View className="pb-2 pt-1.5">{toolbar}</View>
+          toolbar &&
+          !isFinished && <View className="pb-2 pt-1.5">{toolbar}</View>
         )}
       </View>
     </Screen>

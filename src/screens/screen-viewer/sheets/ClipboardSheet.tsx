@@ -19,7 +19,11 @@ interface ClipboardSheetProps {
   onClose: () => void;
 }
 
-export function ClipboardSheet({ viewer, platform, onClose }: ClipboardSheetProps): ReactElement {
+export function ClipboardSheet({
+  viewer,
+  platform,
+  onClose,
+}: ClipboardSheetProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useToast();
@@ -27,7 +31,13 @@ export function ClipboardSheet({ viewer, platform, onClose }: ClipboardSheetProp
   async function sendClipboard(shouldPaste: boolean): Promise<void> {
     const text = await clipboard.getText();
     if (text === '' || text.length > MAX_CLIPBOARD_LENGTH) {
-      showToast(t(text === '' ? 'screen.clipboard.phoneEmpty' : 'screen.clipboard.tooLong'));
+      showToast(
+        t(
+          text === ''
+            ? 'screen.clipboard.phoneEmpty'
+            : 'screen.clipboard.tooLong',
+        ),
+      );
       return;
     }
     await viewer.session.getStream().request('screen:writeClipboard', { text });
@@ -35,12 +45,17 @@ export function ClipboardSheet({ viewer, platform, onClose }: ClipboardSheetProp
       const { key, modifiers } = getPasteShortcut(platform);
       viewer.input.pressKey(key, modifiers);
     }
-    showToast(t(shouldPaste ? 'screen.clipboard.pasted' : 'screen.clipboard.sent'), 'success');
+    showToast(
+      t(shouldPaste ? 'screen.clipboard.pasted' : 'screen.clipboard.sent'),
+      'success',
+    );
     onClose();
   }
 
   async function fetchClipboard(): Promise<void> {
-    const { text } = await viewer.session.getStream().request('screen:readClipboard', {});
+    const { text } = await viewer.session
+      .getStream()
+      .request('screen:readClipboard', {});
     if (text === '') {
       showToast(t('screen.clipboard.computerEmpty'));
       return;
@@ -53,9 +68,25 @@ export function ClipboardSheet({ viewer, platform, onClose }: ClipboardSheetProp
   return (
     <Sheet visible title={t('screen.clipboard')} onClose={onClose}>
       <Section footer={t('screen.clipboard.footer')}>
-        <ActionRow icon={ClipboardPaste} title={t('screen.clipboard.paste')} detail={t('screen.clipboard.paste.detail')} onPress={() => sendClipboard(true)} />
-        <ActionRow icon={MonitorUp} title={t('screen.clipboard.send')} detail={t('screen.clipboard.send.detail')} onPress={() => sendClipboard(false)} />
-        <ActionRow icon={ClipboardCopy} tone="success" title={t('screen.clipboard.fetch')} detail={t('screen.clipboard.fetch.detail')} onPress={fetchClipboard} />
+        <ActionRow
+          icon={ClipboardPaste}
+          title={t('screen.clipboard.paste')}
+          detail={t('screen.clipboard.paste.detail')}
+          onPress={() => sendClipboard(true)}
+        />
+        <ActionRow
+          icon={MonitorUp}
+          title={t('screen.clipboard.send')}
+          detail={t('screen.clipboard.send.detail')}
+          onPress={() => sendClipboard(false)}
+        />
+        <ActionRow
+          icon={ClipboardCopy}
+          tone="success"
+          title={t('screen.clipboard.fetch')}
+          detail={t('screen.clipboard.fetch.detail')}
+          onPress={fetchClipboard}
+        />
       </Section>
     </Sheet>
   );

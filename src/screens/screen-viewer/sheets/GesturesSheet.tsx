@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '../../../components';
-import { INPUT_MODES, type InputMode } from '../../../screen-viewer/gestures/gesture-types';
+import {
+  INPUT_MODES,
+  type InputMode,
+} from '../../../screen-viewer/gestures/gesture-types';
 import { GestureGlyph } from '../components/GestureGlyph';
 import { SegmentedControl } from '../components/SegmentedControl';
 
@@ -32,16 +35,36 @@ interface GesturesSheetProps {
 }
 
 /** Teaches the gestures of each input mode, and selects one. */
-export function GesturesSheet({ mode, onChangeMode, onClose }: GesturesSheetProps): ReactElement {
+export function GesturesSheet({
+  mode,
+  onChangeMode,
+  onClose,
+}: GesturesSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet visible title={t('screen.options.gestures')} onClose={onClose} footer={<Button label={t('screen.gestures.done')} onPress={onClose} />}>
-      <SegmentedControl values={INPUT_MODES} value={mode} getLabel={option => t(`screen.mode.${option}`)} onChange={onChangeMode} />
+    <Sheet
+      visible
+      title={t('screen.options.gestures')}
+      onClose={onClose}
+      footer={<Button label={t('screen.gestures.done')} onPress={onClose} />}
+    >
+      <SegmentedControl
+        values={INPUT_MODES}
+        value={mode}
+        getLabel={option => t(`screen.mode.${option}`)}
+        onChange={onChangeMode}
+      />
       <View className="flex-row flex-wrap gap-2">
         {LESSONS[mode].map(({ result, gesture, glyph }) => (
-          <View key={result} accessible className="grow basis-[30%] items-center rounded-card bg-card px-1 pb-3 pt-3">
+          <View
+            key={result}
+            accessible
+            className="grow basis-[30%] items-center rounded-card bg-card px-1 pb-3 pt-3"
+          >
             <GestureGlyph name={glyph} />
-            <Text className="mt-1.5 text-center font-semibold">{t(`screen.gestures.${result}`)}</Text>
+            <Text className="mt-1.5 text-center font-semibold">
+              {t(`screen.gestures.${result}`)}
+            </Text>
             <Text variant="detail" className="text-center">
               {t(`screen.gestures.${gesture}`)}
             </Text>

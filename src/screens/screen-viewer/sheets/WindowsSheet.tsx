@@ -3,7 +3,16 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ChoiceRow, EmptyState, ErrorState, Section, SectionLabel, Sheet, SkeletonRows } from '../../../components';
+import {
+  Card,
+  ChoiceRow,
+  EmptyState,
+  ErrorState,
+  Section,
+  SectionLabel,
+  Sheet,
+  SkeletonRows,
+} from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
 import type { ScreenWindow } from '../../../screen-viewer/screen-types';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
@@ -18,9 +27,16 @@ interface WindowsSheetProps {
   onClose: () => void;
 }
 
-function WindowList({ viewer: { session }, canvas, isViewOnly, onClose }: WindowsSheetProps): ReactElement {
+function WindowList({
+  viewer: { session },
+  canvas,
+  isViewOnly,
+  onClose,
+}: WindowsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [result, setResult] = useState<{ windows: ScreenWindow[] } | { error: unknown }>();
+  const [result, setResult] = useState<
+    { windows: ScreenWindow[] } | { error: unknown }
+  >();
   const loadWindows = useCallback(async () => {
     try {
       setResult(await session.getStream().request('screen:windows', {}));
@@ -32,7 +48,11 @@ function WindowList({ viewer: { session }, canvas, isViewOnly, onClose }: Window
 
   async function showWindow(remoteWindow: ScreenWindow): Promise<void> {
     // Raising a window changes the computer, so a view-only session only zooms to it.
-    const { displayId, bounds } = isViewOnly ? remoteWindow : await session.getStream().request('screen:raiseWindow', { windowId: remoteWindow.id });
+    const { displayId, bounds } = isViewOnly
+      ? remoteWindow
+      : await session
+          .getStream()
+          .request('screen:raiseWindow', { windowId: remoteWindow.id });
     canvas.showRegion(displayId, bounds);
     onClose();
   }
@@ -41,10 +61,21 @@ function WindowList({ viewer: { session }, canvas, isViewOnly, onClose }: Window
     return <SkeletonRows />;
   }
   if ('error' in result) {
-    return <ErrorState message={getErrorMessage(result.error)} onRetry={loadWindows} />;
+    return (
+      <ErrorState
+        message={getErrorMessage(result.error)}
+        onRetry={loadWindows}
+      />
+    );
   }
   if (result.windows.length === 0) {
-    return <EmptyState icon={AppWindow} title={t('screen.windows.empty')} message={t('screen.windows.empty.detail')} />;
+    return (
+      <EmptyState
+        icon={AppWindow}
+        title={t('screen.windows.empty')}
+        message={t('screen.windows.empty.detail')}
+      />
+    );
   }
   return (
     <Card dividers="tile">
@@ -56,7 +87,11 @@ function WindowList({ viewer: { session }, canvas, isViewOnly, onClose }: Window
             icon={AppWindow}
             tone={isMinimized ? 'muted' : 'agent'}
             title={title || t('screen.windows.untitled')}
-            detail={[application, isMinimized && t('screen.windows.minimized')].filter(Boolean).join(' · ') || undefined}
+            detail={
+              [application, isMinimized && t('screen.windows.minimized')]
+                .filter(Boolean)
+                .join(' · ') || undefined
+            }
             disabled={isViewOnly && isMinimized}
             onPress={() => showWindow(remoteWindow)}
           />
@@ -81,7 +116,11 @@ export function WindowsSheet(props: WindowsSheetProps): ReactElement {
               key={id}
               icon={Monitor}
               title={name}
-              detail={isPrimary && displays.length > 1 ? t('screen.windows.primary', { size }) : size}
+              detail={
+                isPrimary && displays.length > 1
+                  ? t('screen.windows.primary', { size })
+                  : size
+              }
               checked={id === shownDisplay?.id}
               onPress={() => {
                 canvas.showRegion(id);
