@@ -16,7 +16,7 @@ from reachdeck_hub.browser.schemas import (
     ImportedLink,
     WebUrl,
 )
-from reachdeck_hub.browser.search import SearchQuery, build_search_filters
+from reachdeck_hub.browser.search import SearchQuery, prepare_search
 from reachdeck_hub.browser.urls import hash_url
 from reachdeck_hub.dependencies import CurrentSession, DatabaseSession
 from reachdeck_hub.errors import ConflictError
@@ -45,7 +45,7 @@ async def list_bookmarks(
     """Lists bookmarks, oldest first. An empty `folder` is the top level, and none means all."""
     statement = select(BookmarkRecord).where(
         BookmarkRecord.user_id == session.user_id,
-        *build_search_filters(BookmarkRecord.search_text, query),
+        *await prepare_search(database, BookmarkRecord.search_text, query),
     )
     if folder is not None:
         statement = statement.where(BookmarkRecord.folder == folder)

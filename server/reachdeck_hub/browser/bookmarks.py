@@ -2,11 +2,11 @@
 
 import asyncio
 from collections.abc import Iterable, Sequence
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, exists, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reachdeck_hub.browser import limits
@@ -21,7 +21,13 @@ FOLDER_SEPARATOR = " / "
 # Each statement is prepared on the event loop, which also relays every stream.
 INSERT_BATCH_SIZE = 500
 
-Row = dict[str, Any]
+
+class BookmarkRow(NamedTuple):
+    url: str
+    url_hash: bytes
+    title: str
+    folder: str
+    search_text: str
 
 
 def list_ancestor_paths(path: str) -> list[str]:
@@ -33,19 +39,31 @@ def list_ancestor_paths(path: str) -> list[str]:
     return paths
 
 
-def build_bookmark_rows(user_id: UUID, links: Sequence[BookmarkInput | ImportedLink]) -> list[Row]:
+def build_bookmark_rows(links: Sequence[BookmarkInput | ImportedLink]) -> list[BookmarkRow]:
     return [
-        {
-            "user_id": user_id,
-            "url": url,
-            "url_hash": hash_url(url),
-            "title": link.title,
-            "folder": link.folder or ROOT_FOLDER,
-            "search_text": build_search_text(link.title, url),
-        }
+        BookmarkRow(
+            url,
+            hash_url(url),
+            link.title,
+            link.folder or ROOT_FOLDER,
+            build_search_text(link.title, url),
+        )
         for link in links
         if (url := parse_web_url(link.url)) is not None
     ]
+
+
+async def insert_rows(database: AsyncSession, user_id: UUID, rows: list[BookmarkRow]) -> list[str]:
+    """Returns the folder of each new row. One array per column binds far faster than VALUES."""
+    arrays = [
+        literal(list(values), ARRAY(BookmarkRecord.__table__.c[name].type))
+        for name, values in zip(BookmarkRow._fields, zip(*rows, strict=True), strict=True)
+    ]
+    source = select(func.gen_random_uuid(), literal(user_id), *map(func.unnest, arrays))
+    statement = insert(BookmarkRecord).from_select(["id", "user_id", *BookmarkRow._fields], source)
+    return list(
+        await database.scalars(statement.on_conflict_do_nothing().returning(BookmarkRecord.folder))
+    )
 
 
 async def insert_folders(database: AsyncSession, usage: BrowserUsage, paths: Iterable[str]) -> None:
@@ -77,13 +95,13 @@ async def insert_bookmarks(
     database: AsyncSession, user_id: UUID, links: Sequence[BookmarkInput | ImportedLink]
 ) -> int:
     """Returns how many of `links` were new web URLs. The first link with a given URL wins."""
-    rows = await asyncio.to_thread(build_bookmark_rows, user_id, links)
+    rows = await asyncio.to_thread(build_bookmark_rows, links)
     usage = await lock_usage(database, user_id)
     previous_count = usage.bookmark_count
-    statement = insert(BookmarkRecord).on_conflict_do_nothing().returning(BookmarkRecord.folder)
     for offset in range(0, len(rows), INSERT_BATCH_SIZE):
-        batch = rows[offset : offset + INSERT_BATCH_SIZE]
-        folder_paths = (await database.scalars(statement, batch)).all()
+        folder_paths = await insert_rows(
+            database, user_id, rows[offset : offset + INSERT_BATCH_SIZE]
+        )
         usage.bookmark_count += len(folder_paths)
         await insert_folders(database, usage, folder_paths)
         check_limits(usage)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reachdeck_hub.browser import limits
 from reachdeck_hub.browser.models import BrowserUsage, HistoryRecord
 from reachdeck_hub.browser.schemas import HistoryPage, HistoryUpload, HistoryVisit
-from reachdeck_hub.browser.search import SearchQuery, build_search_filters, build_search_text
+from reachdeck_hub.browser.search import SearchQuery, build_search_text, prepare_search
 from reachdeck_hub.browser.urls import hash_url
 from reachdeck_hub.browser.usage import lock_usage
 from reachdeck_hub.database import get_current_time
@@ -68,7 +68,7 @@ async def list_history(
     """Lists the latest visit to each URL, newest first."""
     statement = select(HistoryRecord).where(
         HistoryRecord.user_id == session.user_id,
-        *build_search_filters(HistoryRecord.search_text, query),
+        *await prepare_search(database, HistoryRecord.search_text, query),
     )
     items, next_cursor = await fetch_page(database, statement, page, SORT_KEY, descending=True)
     return HistoryPage(items=items, next_cursor=next_cursor)
