@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
+import { cleanTitle } from './clean-title';
 
 export const MAX_TAB_COUNT = 20;
 
@@ -70,10 +71,12 @@ export const tabsSlice = createSlice({
       },
     ),
     tabUpdated: create.reducer(
-      (state, action: PayloadAction<Pick<Tab, 'id'> & Partial<Tab>>) => {
-        const tab = findTab(state, action.payload.id);
+      (state, { payload }: PayloadAction<Pick<Tab, 'id'> & Partial<Tab>>) => {
+        const tab = findTab(state, payload.id);
         if (tab !== undefined) {
-          Object.assign(tab, action.payload);
+          tab.url = payload.url ?? tab.url;
+          tab.title = cleanTitle(payload.title ?? tab.title);
+          tab.isDesktopSite = payload.isDesktopSite ?? tab.isDesktopSite;
         }
       },
     ),

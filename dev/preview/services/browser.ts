@@ -1,5 +1,7 @@
 import type { BrowserServices } from '../../../src/services/browser';
+import { FrameWebPage } from './FrameWebPage';
+import { pickTextFile } from './pick-text-file';
 
 export function createBrowserServices(): BrowserServices {
-  return {};
+  return { WebPage: FrameWebPage, pickTextFile };
 }

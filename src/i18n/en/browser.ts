@@ -1,1 +1,107 @@
-export const browserStrings = {} as const;
+export const browserStrings = {
+  'browser.title': 'Browser',
+  'browser.address': 'Address',
+  'browser.addressPlaceholder': 'Search or enter address',
+  'browser.back': 'Previous page',
+  'browser.forward': 'Next page',
+  'browser.reload': 'Reload',
+  'browser.stop': 'Stop loading',
+  'browser.menu': 'Browser menu',
+  'browser.loadingPage': 'Loading page',
+  'browser.secure': 'Secure connection',
+  'browser.notSecure': 'Not secure',
+  'browser.unsupportedUrl': 'Only http and https addresses open here',
+  'browser.copyAddress': 'Copy address',
+  'browser.desktopSite': 'Desktop site',
+
+  'browser.newTab': 'New tab',
+  'browser.openTabs': 'Open tabs',
+  'browser.showTabs': 'Show tabs, {{count}} open',
+  'browser.tabCount_one': '{{count}} tab',
+  'browser.tabCount_other': '{{count}} tabs',
+  'browser.closeTab': 'Close {{title}}',
+  'browser.closeAll': 'Close all tabs',
+  'browser.closeAll.title': 'Close {{count}} tabs?',
+  'browser.closeAll.message':
+    'Anything you typed into these pages will be lost.',
+  'browser.onDevice': 'On {{device}}',
+  'browser.removeTab': 'Remove {{title}} from this list',
+  'browser.retryOtherTabs': 'Other devices’ tabs didn’t load. Retry',
+  'browser.limit.title': 'You have {{count}} tabs open',
+  'browser.limit.closeToOpen': 'Close one to open {{host}}.',
+  'browser.limit.closeToAdd': 'Close one to open a new tab.',
+
+  'browser.start.title': 'Where to?',
+  'browser.start.message':
+    'Pages you open here can be continued on your other devices.',
+  'browser.recent': 'Recently visited',
+  'browser.suggestions': 'Bookmarks and history',
+  'browser.openAddress': 'Open this address',
+  'browser.searchWeb': 'Search the web',
+  'browser.searchWith': 'Search with {{engine}}',
+  'browser.engine.title': 'Choose a search engine',
+  'browser.engine.footer':
+    'It sees only the searches you send, never what you are still typing.',
+
+  'browser.page.errorTitle': 'Can’t open this page',
+  'browser.page.errorMessage':
+    '{{host}} didn’t load. Check the address and your connection.',
+  'browser.page.crashed': 'The page stopped working.',
+
+  'browser.results': 'Results',
+  'browser.loadMore': 'Show more',
+  'browser.deleteItem': 'Delete {{title}}',
+  'browser.noResults.title': 'No results',
+  'browser.noResults.message': 'No title or address contains “{{query}}”.',
+  'browser.noResults.clear': 'Clear search',
+
+  'bookmarks.title': 'Bookmarks',
+  'bookmarks.search': 'Search all bookmarks',
+  'bookmarks.folders': 'Folders',
+  'bookmarks.pages': 'Pages',
+  'bookmarks.empty.title': 'No bookmarks here yet',
+  'bookmarks.empty.message':
+    'Export your bookmarks from another browser as an HTML file, then import it.',
+  'bookmarks.add': 'Add bookmark',
+  'bookmarks.added': 'Bookmark added',
+  'bookmarks.remove': 'Remove bookmark',
+  'bookmarks.deleted': 'Bookmark removed',
+  'bookmarks.delete.title': 'Delete this bookmark?',
+  'bookmarks.delete.message':
+    '“{{title}}” will be removed from all your devices.',
+  'bookmarks.field.title': 'Title',
+  'bookmarks.field.folder': 'Folder',
+  'bookmarks.field.folderHint':
+    'Optional. Write “Work / Docs” for a folder inside a folder.',
+  'bookmarks.invalidAddress': 'Enter a web address, such as example.com',
+  'bookmarks.import': 'Import bookmarks',
+  'bookmarks.import.chooseFile': 'Choose a file',
+  'bookmarks.import.parsing': 'Reading the file',
+  'bookmarks.import.saving_one': 'Saving {{value}} link',
+  'bookmarks.import.saving_other': 'Saving {{value}} links',
+  'bookmarks.import.hide': 'Keep browsing',
+  'bookmarks.import.result': '{{added}} added, {{skipped}} skipped',
+  'bookmarks.import.skippedReason':
+    'Duplicates and links that aren’t web pages are skipped.',
+  'bookmarks.import.show': 'Show bookmarks',
+  'bookmarks.import.failed': 'Couldn’t import',
+  'bookmarks.import.tooLarge': 'This file is too large. The limit is 5 MB.',
+  'bookmarks.import.noBookmarks':
+    'This file holds no bookmarks. Choose the HTML file that your browser exports.',
+  'bookmarks.import.unreadable': 'This file could not be read.',
+  'error.bookmark_exists': 'This page is already in your bookmarks',
+
+  'history.title': 'History',
+  'history.search': 'Search history',
+  'history.today': 'Today',
+  'history.empty.title': 'No history',
+  'history.empty.message':
+    'Pages you visit are saved to your hub, and nowhere else.',
+  'history.empty.action': 'Start browsing',
+  'history.clearAll': 'Clear all',
+  'history.clear.title': 'Clear browsing history?',
+  'history.clear.message':
+    'Every visited page will be removed from your hub and all your devices. Bookmarks and open tabs stay.',
+  'history.clear.confirm': 'Clear history',
+  'history.cleared': 'History cleared',
+} as const;

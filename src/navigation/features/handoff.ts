@@ -1,3 +1,4 @@
+import { ContinueBanner } from '../../handoff/ContinueBanner';
 import type { FeatureUi } from '../types';
 
-export const handoffUi: FeatureUi = {};
+export const handoffUi: FeatureUi = { TabBanner: ContinueBanner };

@@ -1,5 +1,16 @@
+import { startBrowserSync } from '../../browser/browser-sync';
+import { historyQueueSlice } from '../../browser/history-slice';
+import { searchEngineSlice } from '../../browser/search-engine-slice';
+import { tabsSlice } from '../../browser/tabs-slice';
 import type { StoreFeature } from '../types';
 
-export const browserReducers = {};
+export const browserReducers = {
+  browserTabs: tabsSlice.reducer,
+  historyQueue: historyQueueSlice.reducer,
+  searchEngine: searchEngineSlice.reducer,
+};
 
-export const browserFeature: StoreFeature = {};
+export const browserFeature: StoreFeature = {
+  persistedKeys: ['browserTabs', 'historyQueue', 'searchEngine'],
+  start: startBrowserSync,
+};
