@@ -4,7 +4,7 @@ from typing import Annotated
 
 import typer
 
-from reachdeck_desktop.cli import account, devices, files, handoff, jobs, serve, view
+from reachdeck_desktop.cli import account, devices, files, handoff, jobs, serve, shell, view
 
 app = typer.Typer(
     no_args_is_help=True,
@@ -13,7 +13,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 
-for module in (account, serve, devices, files, view, handoff, jobs):
+for module in (account, serve, devices, files, shell, view, handoff, jobs):
     app.add_typer(module.commands)
 
 

@@ -44,9 +44,14 @@ async def _serve_until_stopped() -> None:
     from reachdeck_desktop.feature_registry import create_features
     from reachdeck_desktop.host import Host
     from reachdeck_desktop.instance import lock_instance
+    from reachdeck_desktop.platforms.selection import request_screen_permissions
+    from reachdeck_desktop.settings import load_settings
 
     with lock_instance("Reachdeck is already running on this computer."):
         account, token = load_credentials()
+        switches = load_settings().capabilities
+        if switches.screen_view:
+            request_screen_permissions(include_control=switches.screen_control)
         serving = asyncio.create_task(Host(account, token, create_features()).run())
         for signal_number in _get_stop_signals():
             signal.signal(
