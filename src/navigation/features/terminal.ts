@@ -1,6 +1,9 @@
+import { OpenTerminalsSection } from '../../screens/terminal/OpenTerminalsSection';
+import { TerminalScreen } from '../../screens/terminal/TerminalScreen';
 import type { FeatureUi } from '../types';
 
 export type TerminalParams = {
+  /** Without `terminalId`, starts a shell in `workingDirectory` or in the home directory. */
   Terminal: {
     deviceId: string;
     terminalId?: string;
@@ -8,4 +11,7 @@ export type TerminalParams = {
   };
 };
 
-export const terminalUi: FeatureUi = {};
+export const terminalUi: FeatureUi = {
+  fullScreenRoutes: [{ name: 'Terminal', getComponent: () => TerminalScreen }],
+  DeviceSection: OpenTerminalsSection,
+};

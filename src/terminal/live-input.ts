@@ -1,0 +1,42 @@
+import { diffText } from '../screen-viewer/text-field-diff';
+import type { TextEdit } from '../screen-viewer/text-field-diff';
+import { undoSmartPunctuation } from './keys';
+
+/** Turns the changes of a text field into the keys that the user pressed. */
+export class LiveInput {
+  private text = '';
+  private clearedText = '';
+
+  get isEmpty(): boolean {
+    return this.text === '';
+  }
+
+  /** Records that the field was asked to clear. */
+  clear(): void {
+    this.clearedText = this.text;
+    this.text = '';
+  }
+
+  handleChange(next: string): TextEdit {
+    // A native field ignores the request to clear if a key reached it first.
+    const previous =
+      next.slice(0, -1) === this.clearedText
+        ? this.text || this.clearedText
+        : this.text;
+    this.clearedText = '';
+    this.text = next;
+    const edit = diffText(previous, next);
+    if (edit.text === '') {
+      return edit;
+    }
+    if (
+      previous.endsWith(' ') &&
+      edit.deleteCount === 1 &&
+      edit.text === '. '
+    ) {
+      // The keyboard's shortcut for two spaces.
+      return { deleteCount: 0, text: ' ' };
+    }
+    return diffText(undoSmartPunctuation(previous), undoSmartPunctuation(next));
+  }
+}
