@@ -52,7 +52,7 @@ export const browserStrings = {
   'browser.loadMore': 'Show more',
   'browser.deleteItem': 'Delete {{title}}',
   'browser.noResults.title': 'No results',
-  'browser.noResults.message': 'No title or address contains “{{query}}”.',
+  'browser.noResults.message': 'Nothing matches “{{query}}”.',
   'browser.noResults.clear': 'Clear search',
 
   'bookmarks.title': 'Bookmarks',

@@ -26,7 +26,7 @@ import {
   type BookmarkEntry,
 } from './hooks/useBookmarkEntries';
 import { useBookmarkImport } from './hooks/useBookmarkImport';
-import { useOfflineReason } from './hooks/useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { useSearchQuery } from './hooks/useSearchQuery';
 import { getPageTitle } from './page-title';
 

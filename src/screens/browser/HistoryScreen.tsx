@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { ClearHistoryDialog } from './components/ClearHistoryDialog';
 import { PageRow } from './components/PageRow';
 import { SearchableList } from './components/SearchableList';
-import { useOfflineReason } from './hooks/useOfflineReason';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { useSearchQuery } from './hooks/useSearchQuery';
 import { getPageTitle } from './page-title';
 

@@ -14,7 +14,7 @@ import { tabUpdated, type Tab } from '../../../browser/tabs-slice';
 import { Card, Row, Sheet, SwitchRow, useToast } from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
 import { useAppDispatch, useRuntime } from '../../../store/hooks';
-import { useOfflineReason } from '../hooks/useOfflineReason';
+import { useOfflineReason } from '../../../store/useOfflineReason';
 import { getPageTitle } from '../page-title';
 import { AddBookmarkSheet } from './AddBookmarkSheet';
 import { LibraryRows } from './LibraryRows';

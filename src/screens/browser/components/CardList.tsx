@@ -24,25 +24,28 @@ export interface PagedQuery {
 export interface CardListProps<Item> {
   /** Undefined until the first page has arrived. */
   items: Item[] | undefined;
-  query: PagedQuery;
+  /** Omitted for a list that is complete. */
+  query?: PagedQuery;
+  dividers?: 'tile' | 'text';
   getKey: (item: Item) => string;
   /** Consecutive items with the same title share a card. */
   getSectionTitle: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
 }
 
 /** A virtualized list that looks like `Section`s, with its loading, error and empty states. */
 export function CardList<Item>({
   items,
   query,
+  dividers,
   getKey,
   getSectionTitle,
   renderRow,
   emptyState,
 }: CardListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const hasFailed = query.error !== undefined && !query.isFetching;
+  const hasFailed = query?.error !== undefined && !query.isFetching;
 
   if (items === undefined || items.length === 0) {
     return (
@@ -85,7 +88,7 @@ export function CardList<Item>({
             isLast && 'rounded-b-card',
           )}
         >
-          {!isFirst && <Divider />}
+          {!isFirst && <Divider inset={dividers} />}
           {renderRow(item)}
         </View>
       </View>
@@ -102,9 +105,9 @@ export function CardList<Item>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={4}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onEndReached={() => query?.hasNextPage && query.fetchNextPage()}
       ListFooterComponent={
-        query.hasNextPage ? (
+        query?.hasNextPage ? (
           <Button
             label={t('browser.loadMore')}
             variant="plain"

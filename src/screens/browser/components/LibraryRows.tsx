@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useOfflineReason } from '../hooks/useOfflineReason';
+import { useOfflineReason } from '../../../store/useOfflineReason';
 
 interface LibraryRowsProps {
   onImport: () => void;

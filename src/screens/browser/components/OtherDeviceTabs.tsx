@@ -8,7 +8,7 @@ import { Button, IconButton, Section, useToast } from '../../../components';
 import { selectOtherDevices } from '../../../devices/device-selectors';
 import { getErrorMessage } from '../../../i18n/error-message';
 import { useAppSelector } from '../../../store/hooks';
-import { useOfflineReason } from '../hooks/useOfflineReason';
+import { useOfflineReason } from '../../../store/useOfflineReason';
 import { getPageTitle } from '../page-title';
 import { PageRow } from './PageRow';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConnectionStatus } from '../../../store/hooks';
+import { useConnectionStatus } from './hooks';
 
 /** Returns why the hub's data cannot be changed now, or undefined if it can. */
 export function useOfflineReason(): string | undefined {
