@@ -72,7 +72,7 @@ const SCRIPTS: Script[] = [
     turns: [() => ({ tool: 'take_screenshot' }), reportResult],
   },
   {
-    pattern: /^click (\d+) (\d+) and type (.+)$/i,
+    pattern: /^click (\d+) (\d+) and type (.+)$/is,
     example: 'click 200 150 and type hello',
     turns: [
       () => ({ tool: 'take_screenshot' }),

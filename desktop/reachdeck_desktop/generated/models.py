@@ -1686,7 +1686,6 @@ class JobFailure(BaseModel):
             "work_dir_missing",
             "agent_unavailable",
             "client_restarted",
-            "client_stopped",
             "device_removed",
             "hub_refused",
             "internal_error",

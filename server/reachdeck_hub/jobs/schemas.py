@@ -84,7 +84,6 @@ class JobFailureCode(StrEnum):
     WORK_DIR_MISSING = "work_dir_missing"
     AGENT_UNAVAILABLE = "agent_unavailable"
     CLIENT_RESTARTED = "client_restarted"
-    CLIENT_STOPPED = "client_stopped"
     DEVICE_REMOVED = "device_removed"
     HUB_REFUSED = "hub_refused"
     INTERNAL_ERROR = "internal_error"

@@ -664,7 +664,6 @@ export type JobFailureCode =
   | 'work_dir_missing'
   | 'agent_unavailable'
   | 'client_restarted'
-  | 'client_stopped'
   | 'device_removed'
   | 'hub_refused'
   | 'internal_error';

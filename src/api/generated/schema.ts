@@ -1659,7 +1659,6 @@ export interface components {
       | 'work_dir_missing'
       | 'agent_unavailable'
       | 'client_restarted'
-      | 'client_stopped'
       | 'device_removed'
       | 'hub_refused'
       | 'internal_error';

@@ -1,0 +1,1 @@
+"""The interface to a language model, and its chat-completions implementation."""

@@ -1,0 +1,50 @@
+"""Collects a command's output within a fixed amount of memory."""
+
+import asyncio
+import codecs
+
+# The timeline gets this much as it is printed, and the tail when the command ends.
+MAX_LIVE_LENGTH = 64_000
+MAX_TAIL_LENGTH = 8_000
+
+
+class CommandOutput(asyncio.SubprocessProtocol):
+    def __init__(self) -> None:
+        self.exited = asyncio.Event()
+        self.closed = asyncio.Event()
+        self._decoder = codecs.getincrementaldecoder("utf-8")(errors="replace")
+        self._head = ""
+        self._tail = ""
+        self._total_length = 0
+        self._taken_length = 0
+
+    def connection_made(self, transport: asyncio.BaseTransport) -> None:
+        self._transport = transport
+
+    def pipe_data_received(self, fd: int, data: bytes) -> None:
+        text = self._decoder.decode(data)
+        head_room = MAX_LIVE_LENGTH - len(self._head)
+        self._head += text[:head_room]
+        self._tail = (self._tail + text[head_room:])[-MAX_TAIL_LENGTH:]
+        self._total_length += len(text)
+
+    def process_exited(self) -> None:
+        self.exited.set()
+
+    def connection_lost(self, exc: Exception | None) -> None:
+        self._transport.close()
+        self.closed.set()
+
+    def take_live_text(self) -> str:
+        """Returns what was printed since the last call, up to MAX_LIVE_LENGTH in all."""
+        text = self._head[self._taken_length :]
+        self._taken_length = len(self._head)
+        return text
+
+    def get_tail_text(self) -> str:
+        omitted_length = self._total_length - len(self._head) - len(self._tail)
+        marker = f"\n[… {omitted_length:,} characters omitted …]\n" if omitted_length else ""
+        return marker + self._tail
+
+    def get_text(self) -> str:
+        return self._head + self.get_tail_text()
