@@ -1,12 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 import type { ColorName } from '../theme';
 import { usePendingAction } from './usePendingAction';
+
+/** Leaves room for the focused field's error and the button below it. */
+const KEYBOARD_CLEARANCE = 96;
 
 /** The app-wide banners that the navigator places below each screen's header. */
 export const BannersContext = createContext<ReactNode>(null);
@@ -43,9 +49,12 @@ export function Screen({
     onRefresh?.(),
   );
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Otherwise the scroll view moves the focused field above the keyboard.
+  const isResizedByKeyboard = !scroll || Boolean(footer);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={isResizedByKeyboard}
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
@@ -61,9 +70,11 @@ export function Screen({
         {header}
         {showBanners && banners}
         {scroll ? (
-          <ScrollView
-            className="flex-1"
-            contentContainerClassName="w-full max-w-[720px] grow gap-3 self-center px-4 pb-4"
+          <KeyboardAwareScrollView
+            enabled={!isResizedByKeyboard}
+            bottomOffset={KEYBOARD_CLEARANCE}
+            style={styles.fill}
+            contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && (
@@ -76,7 +87,7 @@ export function Screen({
             }
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
@@ -86,4 +97,15 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    flexGrow: 1,
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingBottom: 16,
+  },
+});

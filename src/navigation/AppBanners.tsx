@@ -11,12 +11,15 @@ import {
   useAppDispatch,
   useAppSelector,
   useConnectionStatus,
+  useObservable,
+  useRuntime,
 } from '../store/hooks';
 import { FEATURE_UIS } from './features';
 
 function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const refusal = useObservable(useRuntime().connection.refusal);
   const syncedAt = useAppSelector(state => state.devices.syncedAt);
   return (
     <View className="mx-4 mb-3">
@@ -25,9 +28,10 @@ function OfflineBanner(): ReactElement {
         tone="warning"
         title={t('offline.title')}
         detail={
-          syncedAt === null
+          refusal ??
+          (syncedAt === null
             ? t('offline.reconnecting')
-            : t('offline.savedAt', { time: formatRelativeTime(syncedAt, now) })
+            : t('offline.savedAt', { time: formatRelativeTime(syncedAt, now) }))
         }
       />
     </View>

@@ -6,6 +6,7 @@ import type { ConnectionInputs } from './connection-transition';
 import type { HubSocket } from './hub-socket';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
+const UNANSWERED_CODES = ['hub_unreachable', 'device_offline'];
 
 /** `connecting` lasts until the first attempt succeeds or fails. */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
@@ -18,6 +19,8 @@ export type DeviceIdentity = Pick<
 /** Keeps this phone connected, registered and present, as its inputs dictate. */
 export class HubConnection {
   readonly status = new ObservableValue<ConnectionStatus>('connecting');
+  /** The hub's message while it refuses this phone. */
+  readonly refusal = new ObservableValue<string | undefined>(undefined);
   /** Reports this phone's record after each registration. */
   readonly registrations = new Emitter<Device>();
 
@@ -37,9 +40,13 @@ export class HubConnection {
           HEARTBEAT_INTERVAL_MS,
         );
       }
+      this.refusal.set(undefined);
       this.status.set(isConnected ? 'online' : 'connecting');
     });
-    socket.failures.subscribe(() => this.status.set('offline'));
+    socket.failures.subscribe(({ code, message }) => {
+      this.refusal.set(UNANSWERED_CODES.includes(code) ? undefined : message);
+      this.status.set('offline');
+    });
     socket.handle('device:ping', () => ({}));
   }
 

@@ -24,7 +24,7 @@ const WINDOWS: Record<
 > = {
   computer: [
     { x: 36, y: 30, width: 190, height: 122 },
-    { x: 196, y: 76, width: 128, height: 96 },
+    { x: 214, y: 96, width: 118, height: 80 },
   ],
   phone: [{ x: 130, y: 22, width: 100, height: 200 }],
 };
