@@ -10,6 +10,7 @@ from reachdeck_hub.dependencies import CurrentSession, DatabaseSession, HubDepen
 from reachdeck_hub.devices.models import DeviceRecord
 from reachdeck_hub.devices.schemas import Device, DevicePage, DeviceRemoval, DeviceRename
 from reachdeck_hub.devices.service import announce_device, get_device
+from reachdeck_hub.jobs.service import announce_job, fail_device_jobs
 from reachdeck_hub.pagination import PageParameters, fetch_page
 
 router = APIRouter(prefix="/devices", tags=["devices"])
@@ -46,11 +47,14 @@ async def rename_device(
 async def delete_device(
     device_id: DeviceId, session: CurrentSession, database: DatabaseSession, hub: HubDependency
 ) -> None:
-    """Removes the device with its handoff and tabs, and signs it out."""
+    """Removes the device with its handoff and tabs, and signs it out. Its active jobs fail."""
     device = await get_device(database, session.user_id, device_id)
     session_ids = await delete_sessions(database, Session.device_id == device_id)
+    failed_jobs = await fail_device_jobs(database, device_id)
     await database.delete(device)
     await database.commit()
     await hub.relay.disconnect_sessions(session.user_id, session_ids)
     removal = DeviceRemoval(device_id=device_id)
     await hub.relay.emit_to_account(session.user_id, "device:remove", removal)
+    for job in failed_jobs:
+        await announce_job(hub, job)

@@ -1,13 +1,12 @@
 import asyncio
-import json
 from uuid import uuid4
 
-import aiohttp
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from reachdeck_hub import limits
 from reachdeck_hub.maintenance import Maintenance
+from tests.support.raw_socket import open_raw_socket
 from tests.support.streams import create_frame, create_screen_request, open_screen_stream
 from tests.support.waiting import wait_until
 
@@ -16,10 +15,7 @@ FRAME_DATA = bytes(limits.MIB)
 
 @pytest.fixture
 async def raw_socket(hub, clients):
-    session = await clients.enter_async_context(aiohttp.ClientSession())
-    websocket = await session.ws_connect(f"{hub.url}/socket.io/?EIO=4&transport=websocket")
-    await websocket.receive()
-    return websocket
+    return await open_raw_socket(hub.url, clients)
 
 
 @pytest.fixture
@@ -27,11 +23,8 @@ async def stalled_stream_id(raw_socket, phone, computer):
     """A stream whose viewer never reads again."""
     stream_id = str(uuid4())
     computer.answer("screen:open", {"displays": [], "displayId": "main"})
-    await raw_socket.send_str("40" + json.dumps({"token": phone.token}))
-    await raw_socket.receive()
-    request = ["screen:open", create_screen_request(computer, stream_id)]
-    await raw_socket.send_str("421" + json.dumps(request))
-    await raw_socket.receive()
+    await raw_socket.sign_in(phone.token)
+    await raw_socket.call("screen:open", create_screen_request(computer, stream_id))
     return stream_id
 
 
@@ -101,4 +94,4 @@ async def test_socket_that_never_signs_in_is_closed(hub, raw_socket):
     await maintenance.close_anonymous_transports()
     await maintenance.close_anonymous_transports()
 
-    assert (await raw_socket.receive()).data == "1"
+    assert await raw_socket.receive_until("1") == ["1"]

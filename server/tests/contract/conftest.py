@@ -1,0 +1,23 @@
+import pytest
+
+from tests.contract.resources import PRIVATE_TEXT, create_resources
+from tests.support.database import create_migrated_database
+from tests.support.server import run_hub
+
+
+@pytest.fixture(scope="package")
+async def hub(mailbox):
+    """These tests compare whole tables, so they keep away from the other tests' large ones."""
+    with create_migrated_database() as url:
+        async with run_hub(url, **mailbox.settings) as hub:
+            yield hub
+
+
+@pytest.fixture
+async def computer(account):
+    return await account.connect_device("computer", name=PRIVATE_TEXT)
+
+
+@pytest.fixture
+async def ids(phone, computer):
+    return await create_resources(phone, computer)
