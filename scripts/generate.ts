@@ -1,4 +1,4 @@
-/** Writes the contract and its three clients. With --check, fails when a written file was stale. */
+/** Writes the contract, its clients and the licence list. With --check, fails when a written file was stale. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
@@ -8,11 +8,19 @@ import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { format, resolveConfig } from 'prettier';
 import ts from 'typescript';
 
+import { generateLicences, LICENCES_PATH } from './licences';
+
 const CONTRACT_PATH = 'server/openapi.json';
 const SCHEMA_PATH = 'src/api/generated/schema.ts';
 const ENDPOINTS_PATH = 'src/api/generated/endpoints.ts';
 const MODELS_PATH = 'desktop/reachdeck_desktop/generated/models.py';
-const OUTPUT_PATHS = [CONTRACT_PATH, SCHEMA_PATH, ENDPOINTS_PATH, MODELS_PATH];
+const OUTPUT_PATHS = [
+  CONTRACT_PATH,
+  SCHEMA_PATH,
+  ENDPOINTS_PATH,
+  MODELS_PATH,
+  LICENCES_PATH,
+];
 const HEADER = 'Generated from server/openapi.json by `npm run generate`.';
 
 function runPython(...command: string[]): string {
@@ -90,6 +98,7 @@ async function generateAll(): Promise<void> {
   await generateSchemaTypes(contract);
   await generateQueryEndpoints();
   generateDesktopModels();
+  generateLicences();
 
   const current = readOutputs();
   const stalePaths = OUTPUT_PATHS.filter(

@@ -234,7 +234,7 @@ export interface paths {
     post?: never;
     /**
      * Delete Device
-     * @description Removes the device with its handoff and tabs, and signs it out.
+     * @description Removes the device with its handoff and tabs, and signs it out. Its active jobs fail.
      */
     delete: operations['deleteDevice'];
     options?: never;
