@@ -10,7 +10,6 @@ from reachdeck_desktop.capabilities import Capability, CapabilityReport
 from reachdeck_desktop.connection.tasks import KeyedLock
 from reachdeck_desktop.feature import Feature, FeatureContext
 from reachdeck_desktop.files.errors import translate_os_errors
-from reachdeck_desktop.files.linux_backend import LinuxFileSystem
 from reachdeck_desktop.files.listing import DirectoryLister
 from reachdeck_desktop.files.reading import get_file_status, read_chunk
 from reachdeck_desktop.files.uploads import UploadReceiver
@@ -22,6 +21,7 @@ from reachdeck_desktop.generated.models import (
     FileUploadRequest,
     FileWriteRequest,
 )
+from reachdeck_desktop.platforms.selection import create_file_system
 from reachdeck_desktop.settings import Settings
 
 Request = TypeVar(
@@ -50,7 +50,7 @@ class FilesFeature(Feature):
         return {Capability.FILES: None}
 
     async def start(self, context: FeatureContext) -> None:
-        backend = LinuxFileSystem()
+        backend = create_file_system()
         lister = DirectoryLister(backend)
         uploads = UploadReceiver(backend)
         upload_locks = KeyedLock()

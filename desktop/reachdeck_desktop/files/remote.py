@@ -21,9 +21,9 @@ from reachdeck_desktop.connection.hub_connection import HubConnection
 from reachdeck_desktop.errors import ClientError
 from reachdeck_desktop.files.downloader import Downloader
 from reachdeck_desktop.files.errors import translate_os_errors
-from reachdeck_desktop.files.linux_backend import LinuxFileSystem
 from reachdeck_desktop.files.saving import rename_exclusively, rename_to_unused_name, sanitize_name
 from reachdeck_desktop.generated.models import FileEntry, FileListRequest, FilePage
+from reachdeck_desktop.platforms.selection import create_file_system
 
 PAGE_SIZE = 1000
 
@@ -98,7 +98,7 @@ async def save_file(
                 directory, lambda size, total: progress.update(task_id, completed=size, total=total)
             )
         if chosen_name is None:
-            name = sanitize_name(source.name, LinuxFileSystem())
+            name = sanitize_name(source.name, create_file_system())
             return rename_to_unused_name(content_path, name), source
         rename_exclusively(content_path, directory / chosen_name)
         return directory / chosen_name, source

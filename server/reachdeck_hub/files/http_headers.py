@@ -8,12 +8,12 @@ RANGE_PATTERN = re.compile(r"bytes=([0-9]{0,18})-([0-9]{0,18})")
 MEDIA_TYPE_PATTERN = re.compile(r"(audio|video)/[a-z0-9.-]+")
 
 
-def parse_range(header: str | None, file_size: int) -> range | None:
+def parse_range(header: str, file_size: int) -> range | None:
     """Return the requested offsets, empty if unsatisfiable, or None to send the whole file.
 
     Malformed and multiple ranges are ignored, as RFC 9110 allows.
     """
-    match = RANGE_PATTERN.fullmatch(header.strip().lower()) if header else None
+    match = RANGE_PATTERN.fullmatch(header.strip().lower())
     if match is None:
         return None
     first, last = match.groups()

@@ -64,7 +64,7 @@ async def download_file(
     hub: HubDependency,
     ticket: CurrentTicket,
     transfer: Annotated[Transfer, Depends(track_download)],
-    range_header: Annotated[str | None, Header(alias="Range")] = None,
+    range_header: Annotated[str, Header(alias="Range")] = "",
     paced: Annotated[bool, Query(description="`files:progress` reports will follow.")] = False,
 ) -> Response:
     """Streams the file of a `files:get` URL from its host. The ticket is the only credential."""

@@ -19,7 +19,7 @@ def test_range_is_clamped_to_the_file(header, expected):
     assert parse_range(header, 100) == expected
 
 
-@pytest.mark.parametrize("header", [None, "bytes=-", "bytes=9-1", "bytes=0-1,5-6", "lines=0-1"])
+@pytest.mark.parametrize("header", ["", "bytes=-", "bytes=9-1", "bytes=0-1,5-6", "lines=0-1"])
 def test_unsupported_range_is_ignored(header):
     assert parse_range(header, 100) is None
 

@@ -434,7 +434,7 @@ export type DownloadFileApiArg = {
   /** `files:progress` reports will follow. */
   paced?: boolean;
   ticket?: string;
-  range?: string | null;
+  range?: string;
 };
 export type UploadFileSegmentApiResponse =
   /** status 200 Successful Response */ FileUploadStatus;

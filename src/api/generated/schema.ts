@@ -3860,7 +3860,7 @@ export interface operations {
         ticket?: string;
       };
       header?: {
-        Range?: string | null;
+        Range?: string;
       };
       path?: never;
       cookie?: never;

@@ -1,7 +1,33 @@
+import type { FileEntry } from '../../files/file-types';
+import { DeviceTransfers } from '../../screens/files/DeviceTransfers';
+import { FilePreviewScreen } from '../../screens/files/FilePreviewScreen';
+import { FilesScreen } from '../../screens/files/FilesScreen';
+import { TransferNotices } from '../../screens/files/TransferNotices';
+import { TransfersScreen } from '../../screens/files/TransfersScreen';
 import type { FeatureUi } from '../types';
 
 export type FilesParams = {
-  Files: { deviceId: string; path?: string };
+  Files: {
+    deviceId: string;
+    /** A directory or a file. Without it, the device's roots. */
+    path?: string;
+    /** Where a relative `path` starts. */
+    basePath?: string;
+    /** The title until the device has answered. */
+    name?: string;
+  };
+  FilePreview: { entry: FileEntry };
+  Transfers: undefined;
 };
 
-export const filesUi: FeatureUi = {};
+export const filesUi: FeatureUi = {
+  routes: [
+    { name: 'Files', getComponent: () => FilesScreen },
+    { name: 'Transfers', getComponent: () => TransfersScreen },
+  ],
+  fullScreenRoutes: [
+    { name: 'FilePreview', getComponent: () => FilePreviewScreen },
+  ],
+  Provider: TransferNotices,
+  DeviceSection: DeviceTransfers,
+};

@@ -1,0 +1,52 @@
+import { toUint8Array } from '../utils/bytes';
+import { downloadFile } from './download-file';
+import { moveToUnusedName } from './file-storage';
+import type { FileEntry, FilePage, ListQuery } from './file-types';
+import type { TransferContext, TransferControls } from './transfer-context';
+
+/** One device's files, as the Files screens use them. Failures are `HubError`s. */
+export interface FileSource {
+  list(query: ListQuery): Promise<FilePage>;
+  /** Resolves to fewer than `length` bytes only at the end of the file. */
+  read(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Resolves to an address from which `VideoPlayer` plays and seeks. It may expire. */
+  getStreamUri(entry: FileEntry): Promise<string>;
+  /**
+   * Resolves to a local address of the whole file. A copy goes in `directory`, which the caller
+   * removes afterwards.
+   */
+  getFileUri(
+    entry: FileEntry,
+    directory: string,
+    controls: TransferControls,
+  ): Promise<string>;
+}
+
+export function createRemoteSource(
+  context: TransferContext,
+  deviceId: string,
+): FileSource {
+  const { socket, hubUrl, fileSystem } = context;
+  return {
+    list: query => socket.request('files:list', { ...query, deviceId }),
+    async read(path, offset, length) {
+      const request = { deviceId, path, offset, length };
+      return toUint8Array((await socket.request('files:read', request)).data);
+    },
+    async getStreamUri({ path }) {
+      const { url } = await socket.request('files:get', { deviceId, path });
+      return hubUrl + url;
+    },
+    async getFileUri({ path, name }, directory, controls) {
+      const request = { deviceId, path, directory: `${directory}/partial` };
+      const contentPath = await downloadFile(context, request, controls);
+      const localName = await moveToUnusedName(
+        fileSystem,
+        contentPath,
+        directory,
+        name,
+      );
+      return fileSystem.getUri(`${directory}/${localName}`);
+    },
+  };
+}

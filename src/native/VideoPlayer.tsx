@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Video from 'react-native-video';
+import type { VideoPlayerProps } from '../services/files';
+
+export function VideoPlayer({
+  uri,
+  startSeconds,
+  onProgress,
+  onError,
+}: VideoPlayerProps): ReactElement {
+  const source = useMemo(
+    () => ({ uri, startPosition: Math.round(startSeconds * 1000) }),
+    [uri, startSeconds],
+  );
+  return (
+    <Video
+      source={source}
+      controls
+      resizeMode="contain"
+      ignoreSilentSwitch="ignore"
+      onProgress={({ currentTime }) => onProgress(currentTime)}
+      onSeek={({ seekTime }) => onProgress(seekTime)}
+      onError={onError}
+      style={styles.fill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

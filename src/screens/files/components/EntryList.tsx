@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { Text, usePendingAction } from '../../../components';
+import type { FileEntry, FilePage } from '../../../files/file-types';
+import type { Listing } from '../../../files/useListing';
+import { formatNumber } from '../../../i18n/format';
+import { useColors } from '../../../theme';
+import { CardSegment } from './CardSegment';
+import { EntryRow } from './EntryRow';
+import { PageFooter } from './PageFooter';
+
+interface EntryListProps {
+  listing: Listing;
+  page: FilePage;
+  /** Shown when the page has no items. */
+  emptyState: ReactElement;
+  onOpen: (entry: FileEntry) => void;
+  onShowOptions?: (entry: FileEntry) => void;
+}
+
+/** A directory's entries as one card, which loads further pages as it is scrolled. */
+export function EntryList({
+  listing,
+  page,
+  emptyState,
+  onOpen,
+  onShowOptions,
+}: EntryListProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [handleRefresh, isRefreshing] = usePendingAction(listing.reload);
+  const { items, totalCount } = page;
+
+  function renderEntry({
+    item,
+    index,
+  }: {
+    item: FileEntry;
+    index: number;
+  }): ReactElement {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+        <EntryRow entry={item} onOpen={onOpen} onShowOptions={onShowOptions} />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderEntry}
+      keyExtractor={entry => entry.path}
+      getItemType={entry => (entry.isDir ? 'directory' : 'file')}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={listing.loadMore}
+      onEndReachedThreshold={4}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          tintColor={colors.muted}
+        />
+      }
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        <PageFooter pages={listing}>
+          {items.length > 0 && (
+            <Text variant="detail">
+              {t('files.itemCount', {
+                count: totalCount,
+                value: formatNumber(totalCount),
+              })}
+            </Text>
+          )}
+        </PageFooter>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: 16 },
+});

@@ -1,5 +1,0 @@
-import type { FilesServices } from '../../src/services/files';
-
-export function createFilesServices(): FilesServices {
-  return {};
-}
