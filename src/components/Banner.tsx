@@ -1,10 +1,9 @@
-import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { TINT_CLASSES } from '../theme';
+import { useColors } from '../theme';
 import type { Tone } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,6 +23,8 @@ interface BannerProps {
   testID?: string;
 }
 
+/** 10%. The tiles' 16% would take the detail text below a contrast of 4.5. */
+const TINT_ALPHA_HEX = '1A';
 const CONTENT_CLASS =
   'min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5';
 
@@ -39,6 +40,7 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const content = (
     <>
       <Icon icon={icon} color={tone} />
@@ -63,10 +65,8 @@ export function Banner({
       role="status"
       aria-live="polite"
       testID={testID}
-      className={clsx(
-        'flex-row items-center rounded-card pr-1',
-        TINT_CLASSES[tone],
-      )}
+      className="flex-row items-center rounded-card pr-1"
+      style={{ backgroundColor: colors[tone] + TINT_ALPHA_HEX }}
     >
       {onPress ? (
         <Pressable

@@ -46,7 +46,7 @@ export function ConfirmDialog({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          className="rounded-[20px] bg-background"
+          className="rounded-[20px] border border-input bg-background"
           contentContainerClassName="gap-3 p-5"
         >
           <Text variant="heading" role="heading">

@@ -32,7 +32,7 @@ export function EmptyState({
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="muted" className="mt-2 max-w-80 text-center">
+        <Text color="muted" className="mt-2 max-w-72 text-center">
           {message}
         </Text>
       )}

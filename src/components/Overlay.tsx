@@ -41,7 +41,7 @@ export function Overlay({
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        className="absolute inset-0 bg-black/50"
+        className="absolute inset-0 bg-black/60"
       />
       <KeyboardAvoidingView
         behavior="padding"

@@ -100,9 +100,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
     flexGrow: 1,
     gap: 12,
     paddingHorizontal: 16,

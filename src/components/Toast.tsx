@@ -11,22 +11,35 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeScope, useScheme } from '../theme';
+import type { ColorScheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VISIBLE_DURATION_MS = 4000;
 const ICONS = { success: CircleCheck, danger: CircleAlert, link: Info };
 
-type ToastTone = keyof typeof ICONS;
-type ShowToast = (message: string, tone?: ToastTone) => void;
+interface Toast {
+  message: string;
+  tone: keyof typeof ICONS;
+  scheme: ColorScheme;
+}
 
-const ToastContext = createContext<ShowToast>(() => {
+const ToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error('useToast must be called inside ToastHost');
 });
 
-/** Returns a stable function that shows a message and announces it. */
-export function useToast(): ShowToast {
-  return useContext(ToastContext);
+/** Returns a function that shows a message in the caller's theme and announces it. */
+export function useToast(): (message: string, tone?: Toast['tone']) => void {
+  const setToast = useContext(ToastContext);
+  const scheme = useScheme();
+  return useCallback(
+    (message, tone = 'link') => {
+      setToast({ message, tone, scheme });
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    [scheme, setToast],
+  );
 }
 
 interface ToastHostProps {
@@ -36,11 +49,7 @@ interface ToastHostProps {
 /** Draws the current toast at the top, where no keyboard or sheet covers it. */
 export function ToastHost({ children }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; tone: ToastTone }>();
-  const showToast = useCallback<ShowToast>((message, tone = 'link') => {
-    setToast({ message, tone });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const [toast, setToast] = useState<Toast>();
   useEffect(() => {
     if (toast) {
       const timer = setTimeout(() => setToast(undefined), VISIBLE_DURATION_MS);
@@ -48,21 +57,23 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
     }
   }, [toast]);
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={setToast}>
       {children}
       {toast && (
         <View
           pointerEvents="none"
-          className="absolute inset-x-4 items-center"
-          style={{ top: insets.top + 8 }}
+          className="absolute inset-0 px-4"
+          style={{ paddingTop: insets.top + 8 }}
         >
-          <View
-            role="alert"
-            className="max-w-full flex-row items-center gap-2.5 rounded-[22px] border border-muted/30 bg-card px-4 py-3"
-          >
-            <Icon icon={ICONS[toast.tone]} color={toast.tone} size={18} />
-            <Text className="shrink font-medium">{toast.message}</Text>
-          </View>
+          <ThemeScope scheme={toast.scheme}>
+            <View
+              role="alert"
+              className="max-w-full flex-row items-center gap-2.5 self-center rounded-[22px] border border-muted/30 bg-card px-4 py-3"
+            >
+              <Icon icon={ICONS[toast.tone]} color={toast.tone} size={18} />
+              <Text className="shrink font-medium">{toast.message}</Text>
+            </View>
+          </ThemeScope>
         </View>
       )}
     </ToastContext>

@@ -73,7 +73,7 @@ export function AppBanners({
 }: AppBannersProps): ReactElement {
   const isOffline = useConnectionStatus() === 'offline';
   return (
-    <View className="w-full max-w-[720px] self-center">
+    <View>
       {isOffline && <OfflineBanner />}
       {FEATURE_UIS.map((ui, index) => ui.Banner && <ui.Banner key={index} />)}
       {isTabRoute && <SignInNotice />}

@@ -43,6 +43,7 @@ export const authStrings = {
   'auth.hub.useDefault': 'Use the default hub',
   'auth.hub.checking': 'Checking…',
   'auth.hub.connected': 'Connected · version {{version}}',
+  'auth.hub.required': 'Connect to a hub below first',
   'auth.hub.invalid': 'Enter an address like hub.example.com',
   'auth.hub.insecure': 'The address must use https, except for localhost',
   'auth.hub.address.title': 'Hub unreachable',

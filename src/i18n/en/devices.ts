@@ -64,7 +64,7 @@ export const devicesStrings = {
   'devices.add.login': 'Sign in to your hub',
   'devices.add.serve': 'Start it, and leave it running',
   'devices.add.copy': 'Copy command {{number}}',
-  'devices.add.waiting': 'The computer appears here as soon as it signs in.',
+  'devices.add.waiting': 'It appears here once it has signed in.',
 
   'devices.signInNotice.title': 'New sign-in on {{name}}',
   'devices.signInNotice.unnamed': 'New sign-in to your account',

@@ -41,19 +41,21 @@ export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
       onPress={action.onPress}
       className="overflow-hidden rounded-card bg-card active:opacity-80"
     >
-      <View className="h-[200px]">
-        <ScreenIllustration kind={device.kind} isDisabled={isDisabled} />
-        <View className="absolute inset-0">
-          {!isDisabled &&
-            FEATURE_UIS.map(
+      {!isDisabled && (
+        <View className="h-[200px]">
+          <ScreenIllustration kind={device.kind} />
+          <View className="absolute inset-0">
+            {FEATURE_UIS.map(
               (ui, index) =>
                 ui.DeviceThumbnail && (
                   <ui.DeviceThumbnail key={index} device={device} />
                 ),
             )}
+          </View>
         </View>
-      </View>
+      )}
       <Row
+        icon={isDisabled ? action.icon : undefined}
         title={action.title}
         detail={detail}
         disabled={isDisabled}

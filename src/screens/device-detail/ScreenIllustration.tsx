@@ -1,6 +1,4 @@
-import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import Play from 'lucide-react-native/icons/play';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useId } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -31,26 +29,13 @@ const WINDOWS: Record<
 
 interface ScreenIllustrationProps {
   kind: Device['kind'];
-  isDisabled: boolean;
 }
 
 /** Fills the Screen card until the viewer has a picture of the real screen. */
 export function ScreenIllustration({
   kind,
-  isDisabled,
 }: ScreenIllustrationProps): ReactElement {
   const gradientId = useId();
-  if (isDisabled) {
-    return (
-      <View className="flex-1 items-center justify-center bg-input/60">
-        <Icon
-          icon={kind === 'phone' ? Smartphone : MonitorOff}
-          color="muted"
-          size={44}
-        />
-      </View>
-    );
-  }
   return (
     <View className="flex-1" aria-hidden>
       <Svg

@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -32,7 +31,7 @@ function QuickAction({ action, deviceName }: QuickActionProps): ReactElement {
       disabled={isDisabled}
       onPress={action.onPress}
       className={clsx(
-        'min-h-[52px] flex-1 items-center justify-center gap-1 rounded-tile bg-input/80 px-0.5 py-1.5 active:opacity-60',
+        'min-h-[52px] flex-1 items-center justify-center gap-1 rounded-tile bg-input px-0.5 py-1.5 active:opacity-60',
         isDisabled && 'opacity-50',
       )}
     >
@@ -53,9 +52,7 @@ interface DeviceCardProps {
   device: Device;
 }
 
-export const DeviceCard = memo(function DeviceCard({
-  device,
-}: DeviceCardProps): ReactElement {
+export function DeviceCard({ device }: DeviceCardProps): ReactElement {
   const navigation = useAppNavigation();
   const status = describeDeviceStatus(device, useIsOnline(), useNow());
   const { icon, tone } = getDeviceIcon(device);
@@ -89,4 +86,4 @@ export const DeviceCard = memo(function DeviceCard({
       )}
     </Card>
   );
-});
+}

@@ -74,6 +74,15 @@ export function SignInForm({
     codeSubmission.clearError();
   }
 
+  function getDisabledReason(): string | undefined {
+    if (hasHubProblem) {
+      return t('auth.hub.required');
+    }
+    return isSignUp && health?.signupEnabled === false
+      ? t('error.signup_closed')
+      : undefined;
+  }
+
   const formError = passwordSubmission.error ?? codeSubmission.error;
   const modeLink = t(isSignUp ? 'auth.signInLink' : 'auth.signUpLink');
   return (
@@ -127,12 +136,7 @@ export function SignInForm({
         className="mt-1"
         onPress={passwordSubmission.submit}
         busy={passwordSubmission.isSubmitting}
-        disabled={hasHubProblem}
-        disabledReason={
-          isSignUp && health?.signupEnabled === false
-            ? t('error.signup_closed')
-            : undefined
-        }
+        disabledReason={getDisabledReason()}
       />
       {!isSignUp && (
         <Button
