@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { Card, Divider, Section, SectionLabel } from './Card';
 export { ChoiceRow } from './ChoiceRow';
 export { CodeInput } from './CodeInput';
+export { CommandCard } from './CommandCard';
 export { ConfirmDialog } from './ConfirmDialog';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

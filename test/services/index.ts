@@ -8,7 +8,7 @@ import { createPhoneShareServices } from './phone-share';
 export function createFakeServices(hub: FakeHub) {
   return {
     ...createCoreServices(hub),
-    ...createFilesServices(),
+    ...createFilesServices(hub),
     ...createPhoneShareServices(),
     ...createBrowserServices(),
   } satisfies Services;

@@ -1,10 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton, Sheet, Text, useToast } from '../../components';
+import { CommandCard, Sheet, Text } from '../../components';
 import { getSetupCommands } from '../../devices/setup-commands';
-import { useServices } from '../../services';
 import { useAppSelector } from '../../store/hooks';
 
 const STEPS = ['install', 'login', 'serve'] as const;
@@ -17,14 +15,6 @@ interface SetupStepProps {
 
 function SetupStep({ number, title, command }: SetupStepProps): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const showToast = useToast();
-
-  function handleCopy(): void {
-    clipboard.setText(command);
-    showToast(t('common.copied'), 'success');
-  }
-
   return (
     <View className="gap-2 pt-1">
       <View className="flex-row items-center gap-2.5 px-1">
@@ -37,17 +27,10 @@ function SetupStep({ number, title, command }: SetupStepProps): ReactElement {
           {title}
         </Text>
       </View>
-      <Card className="flex-row items-center pl-4 pr-1">
-        <Text variant="code" selectable className="flex-1 py-3.5">
-          {command}
-        </Text>
-        <IconButton
-          icon={Copy}
-          size={18}
-          label={t('devices.add.copy', { number })}
-          onPress={handleCopy}
-        />
-      </Card>
+      <CommandCard
+        command={command}
+        copyLabel={t('devices.add.copy', { number })}
+      />
     </View>
   );
 }
