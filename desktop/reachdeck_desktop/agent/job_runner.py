@@ -19,7 +19,7 @@ from reachdeck_desktop.agent.tools.registry import select_tools
 from reachdeck_desktop.agent.workspace import Workspace
 from reachdeck_desktop.feature import FeatureContext
 from reachdeck_desktop.files.paths import resolve_path
-from reachdeck_desktop.platforms.x11.backend import X11Backend
+from reachdeck_desktop.platforms.selection import create_screen_backend
 from reachdeck_desktop.storage import get_config_directory
 
 logger = logging.getLogger(__name__)
@@ -54,7 +54,7 @@ async def _run_loop(session: JobSession, settings: AgentSettings, context: Featu
         command_timeout_seconds=settings.command_timeout_seconds,
         report_output=lambda text: session.steps.add_text("output", text),
         wait_for_answer=session.wait_for_answer,
-        screen=AgentScreen(X11Backend),
+        screen=AgentScreen(create_screen_backend),
     )
     runner = ToolRunner(lambda: select_tools(context.has_capability), tool_context, session)
     loop = AgentLoop(settings, ChatCompletionsClient(settings), runner, session)

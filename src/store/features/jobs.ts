@@ -1,5 +1,10 @@
+import { startJobSync } from '../../jobs/job-sync';
+import { jobsSlice } from '../../jobs/jobs-slice';
 import type { StoreFeature } from '../types';
 
-export const jobsReducers = {};
+export const jobsReducers = { jobs: jobsSlice.reducer };
 
-export const jobsFeature: StoreFeature = {};
+export const jobsFeature: StoreFeature = {
+  persistedKeys: ['jobs'],
+  start: startJobSync,
+};

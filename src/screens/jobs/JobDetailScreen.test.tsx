@@ -1,0 +1,160 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { createFakeHub } from '../../../test/fake-hub';
+import type { StepFields } from '../../../test/fake-hub/features/jobs';
+import { renderApp } from '../../../test/render-app';
+import type { AgentJob } from '../../jobs/types';
+
+async function openJob(
+  steps: StepFields[] = [],
+  fields: Partial<AgentJob> = {},
+) {
+  const hub = createFakeHub();
+  const jobId = hub.jobs.addJob(hub.addDevice().id, fields).id;
+  steps.forEach(step => hub.jobs.addStep(jobId, step));
+  const route = { name: 'JobDetail', params: { jobId } } as const;
+  const runtime = await renderApp({ hub, route });
+  await screen.findByLabelText('Timeline');
+  return { ...runtime, jobId };
+}
+
+async function openApproval(text: string) {
+  const runtime = await openJob();
+  await act(async () => runtime.hub.jobs.addPrompt(runtime.jobId, { text }));
+  await screen.findByText('Run this command?');
+  return runtime;
+}
+
+async function pressButton(name: string | RegExp) {
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name })).toBeEnabled(),
+  );
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+test('names the model', async () => {
+  await openJob();
+
+  expect(screen.getByLabelText('Model: scripted-model')).toBeOnTheScreen();
+});
+
+test('shows the end of long output, and the rest on a tap', async () => {
+  const text = 'first\n2\n3\n4\n5\n6\nlast\n';
+  await openJob([
+    { kind: 'action', tool: 'run_command', text: 'make' },
+    { kind: 'output', text, outcome: 'succeeded' },
+  ]);
+  expect(screen.getByText(/last/)).not.toHaveTextContent(/first/);
+
+  await pressButton('Show all 7 lines');
+
+  expect(screen.getByText(/last/)).toHaveTextContent(/first/);
+});
+
+test('shows the steps that it missed while offline', async () => {
+  const { hub, services, jobId } = await openJob();
+  await act(async () => services.networkType.set('none'));
+  hub.jobs.addStep(jobId, { kind: 'thought', text: 'Missed' });
+
+  await act(async () => services.networkType.set('wifi'));
+
+  expect(await screen.findByText('Missed')).toBeOnTheScreen();
+});
+
+test('shows a Markdown image as a link, and loads nothing', async () => {
+  await openJob([
+    { kind: 'message', text: '![chart](https://example.com/a.png)' },
+  ]);
+
+  expect(screen.getByRole('link', { name: 'chart' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+});
+
+test('opens a link in a browser tab only when it is tapped', async () => {
+  const url = 'https://example.com/docs';
+  const { store } = await openJob([
+    { kind: 'message', text: `[docs](${url})` },
+  ]);
+  const getTabsJson = () => JSON.stringify(store.getState().browserTabs);
+  expect(getTabsJson()).not.toContain(url);
+
+  await act(async () => fireEvent.press(screen.getByRole('link')));
+
+  expect(getTabsJson()).toContain(url);
+});
+
+test('shows the hidden characters of a command that needs approval', async () => {
+  await openApproval('echo \u202etxt.sh\r');
+
+  expect(screen.getByText('echo <U+202E>txt.sh<U+000D>')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Allow', 'allow'],
+  ['Allow everything in this job', 'allow_everything'],
+])('%s answers the prompt that is shown', async (name, decision) => {
+  const { hub } = await openApproval('ls');
+
+  await pressButton(name);
+
+  expect(hub.getReceived('job:control')).toMatchObject([
+    { action: 'reply', reply: { promptSeq: 1, decision } },
+  ]);
+  expect(screen.queryByText('Run this command?')).toBeNull();
+});
+
+test('pauses and resumes', async () => {
+  const { hub } = await openJob();
+
+  await pressButton('Pause');
+  await pressButton('Resume');
+
+  const actions = hub.getReceived('job:control').map(control => control.action);
+  expect(actions).toEqual(['pause', 'resume']);
+});
+
+test('shows a follow-up as waiting until the agent reads it', async () => {
+  await openJob();
+  fireEvent.changeText(screen.getByLabelText('Send follow-up'), 'Keep pip');
+
+  await pressButton('Send');
+
+  expect(screen.getByText('Keep pip')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/reads this after its current step/),
+  ).toBeOnTheScreen();
+});
+
+test('carries a follow-up that was being typed into Run again', async () => {
+  const { hub, jobId } = await openJob();
+  fireEvent.changeText(screen.getByLabelText('Send follow-up'), 'Keep pip');
+  await act(async () => hub.jobs.updateJob(jobId, { state: 'succeeded' }));
+
+  await pressButton('Run again');
+
+  expect(
+    screen.getByDisplayValue(/Free up disk space\s+Keep pip/),
+  ).toBeOnTheScreen();
+});
+
+test('deletes a finished job after a confirmation', async () => {
+  const { hub } = await openJob([], { state: 'succeeded' });
+
+  await pressButton('Delete');
+  await pressButton('Delete job');
+
+  expect(hub.jobs.byId.size).toBe(0);
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull(),
+  );
+});
+
+test('says so when another device deletes the job', async () => {
+  const { hub, jobId } = await openJob([], { state: 'succeeded' });
+
+  await act(async () => hub.jobs.removeJob(jobId));
+
+  expect(
+    await screen.findByText('This job no longer exists'),
+  ).toBeOnTheScreen();
+});

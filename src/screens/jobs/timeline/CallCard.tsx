@@ -1,0 +1,156 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Wrench from 'lucide-react-native/icons/wrench';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Card, Divider, Icon, Text } from '../../../components';
+import { i18n } from '../../../i18n';
+import { formatDuration } from '../../../i18n/format';
+import { getOutputLines, splitLines } from '../../../jobs/display-text';
+import type { ToolCall } from '../../../jobs/timeline';
+import type { AgentStep } from '../../../jobs/types';
+import { useColors } from '../../../theme';
+import { TOOL_ICONS } from '../components/job-appearance';
+import { DiffLines } from './DiffLines';
+import { ExactText } from './ExactText';
+import { ScreenshotThumbnail } from './ScreenshotThumbnail';
+
+const PREVIEW_LINE_COUNT = 6;
+const PREVIEW_LINE_LENGTH = 120;
+const MIN_SHOWN_DURATION_MS = 100;
+const STATUS_ICONS = {
+  succeeded: { icon: Check, color: 'success' },
+  failed: { icon: X, color: 'danger' },
+  denied: { icon: Ban, color: 'warning' },
+  stopped: { icon: Ban, color: 'muted' },
+} as const;
+
+function getTitle(action: AgentStep | undefined): string {
+  if (!action) {
+    return i18n.t('jobs.tool.earlier');
+  }
+  return action.tool && (action.text || action.tool === 'take_screenshot')
+    ? i18n.t(`jobs.tool.${action.tool}`, { text: action.text })
+    : i18n.t('jobs.tool.invalid');
+}
+
+function shortenLine(line: string): string {
+  return line.length > PREVIEW_LINE_LENGTH
+    ? `${line.slice(0, PREVIEW_LINE_LENGTH)}…`
+    : line;
+}
+
+interface CallCardProps {
+  call: ToolCall;
+  isJobFinished: boolean;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+/** Collapsed, it previews a diff's start and the end of a command's or a failure's output. */
+export function CallCard({
+  call: { action, output, screenshot, result },
+  isJobFinished,
+  isExpanded,
+  onToggle,
+}: CallCardProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const title = getTitle(action);
+  const status = result?.outcome ?? (isJobFinished ? 'stopped' : 'running');
+  const durationMs = result?.durationMs ?? 0;
+
+  const diffLines = action?.diff ? splitLines(action.diff) : [];
+  const outputLines = getOutputLines(output);
+  const hasPreview = action?.tool === 'run_command' || status !== 'succeeded';
+  const diffPreview = diffLines.slice(0, PREVIEW_LINE_COUNT).map(shortenLine);
+  const outputPreview = hasPreview
+    ? outputLines.slice(-PREVIEW_LINE_COUNT).map(shortenLine)
+    : [];
+  const allLines = [...diffLines, ...outputLines];
+  const previewLines = [...diffPreview, ...outputPreview];
+  const hasMore =
+    allLines.length > previewLines.length ||
+    allLines.some(line => line.length > PREVIEW_LINE_LENGTH);
+  const shownDiff = isExpanded ? diffLines : diffPreview;
+  const shownOutput = (isExpanded ? outputLines : outputPreview).join('\n');
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={`${title}, ${t(`jobs.call.${status}`)}`}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        className="min-h-11 flex-row items-center gap-2.5 px-3.5 py-2.5 active:bg-input/60"
+      >
+        <Icon
+          icon={action?.tool ? TOOL_ICONS[action.tool] : Wrench}
+          color="muted"
+          size={16}
+        />
+        <ExactText
+          text={title}
+          numberOfLines={isExpanded ? undefined : 2}
+          className="flex-1"
+        />
+        {hasMore && previewLines.length === 0 && (
+          <Icon
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            color="muted"
+            size={16}
+          />
+        )}
+        {status === 'denied' && (
+          <Text variant="detail">{t('jobs.call.denied')}</Text>
+        )}
+        {durationMs >= MIN_SHOWN_DURATION_MS && (
+          <Text variant="detail">{formatDuration(durationMs)}</Text>
+        )}
+        {status === 'running' ? (
+          <ActivityIndicator size="small" color={colors.link} />
+        ) : (
+          <Icon {...STATUS_ICONS[status]} size={18} />
+        )}
+      </Pressable>
+      {shownDiff.length > 0 && (
+        <>
+          <Divider inset="none" />
+          <DiffLines lines={shownDiff} />
+        </>
+      )}
+      {shownOutput !== '' &&
+        (status === 'denied' ? (
+          <Text color="muted" className="px-3.5 pb-3 pt-1">
+            {shownOutput}
+          </Text>
+        ) : (
+          <View className="bg-terminal px-3.5 py-2.5">
+            <Text variant="code" color="white" selectable>
+              {shownOutput}
+            </Text>
+          </View>
+        ))}
+      {screenshot && <ScreenshotThumbnail step={screenshot} />}
+      {hasMore && previewLines.length > 0 && (
+        <Pressable
+          role="button"
+          onPress={onToggle}
+          className="min-h-11 items-center justify-center active:bg-input/60"
+        >
+          <Text variant="caption" color="link">
+            {isExpanded
+              ? t('jobs.call.showLess')
+              : allLines.length > previewLines.length
+                ? t('jobs.call.showAll', { count: allLines.length })
+                : t('jobs.call.showMore')}
+          </Text>
+        </Pressable>
+      )}
+    </Card>
+  );
+}
