@@ -124,7 +124,9 @@ export class ScenePresenter {
   constructor(private readonly onDecodeError: (scene: Scene) => void) {}
 
   present = (scene: Scene): void => {
-    this.queued.push(scene);
+    // What an earlier stream left undecoded must not delay the new one.
+    this.loading = this.loading.filter(item => item.scene.streamId === scene.streamId);
+    this.queued = [...this.queued.filter(item => item.streamId === scene.streamId), scene];
     this.advance();
   };
 

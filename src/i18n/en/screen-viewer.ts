@@ -12,7 +12,9 @@ export const screenViewerStrings = {
   'screen.status.slow': 'Slow connection',
   'screen.status.still': 'Still picture',
   'screen.status.frameRate': '{{value}} fps',
-  'screen.status.latency': '{{status}} · {{value}} ms',
+  'screen.status.latency': '{{value}} ms',
+  'screen.status.slow.short': 'Slow',
+  'screen.status.still.short': 'Still',
   'screen.connecting': 'Connecting to {{name}}',
   'screen.reconnecting': 'Reconnecting to {{name}}',
   'screen.reconnecting.detail': 'Taps and typing are off until it’s back.',
@@ -40,14 +42,14 @@ export const screenViewerStrings = {
   'screen.windows.untitled': 'Untitled window',
   'screen.windows.empty': 'No open windows',
   'screen.windows.empty.detail':
-    'Open an app on the computer and it shows up here.',
+    'Apps that are open on the computer show up here.',
 
   'screen.clipboard': 'Clipboard',
   'screen.clipboard.footer':
     'Clipboard text moves only when you tap one of these.',
   'screen.clipboard.paste': 'Paste from this phone',
   'screen.clipboard.paste.detail':
-    'Puts what you copied at the computer’s cursor',
+    'Inserts it at the computer’s cursor',
   'screen.clipboard.send': 'Send to the computer',
   'screen.clipboard.send.detail': 'Replaces its clipboard without pasting',
   'screen.clipboard.fetch': 'Copy from the computer',
@@ -72,10 +74,10 @@ export const screenViewerStrings = {
   'screen.quality.dataSaver.detail':
     'Fewer and softer pictures, for mobile data.',
   'screen.options.viewOnly': 'View only',
-  'screen.options.viewOnly.detail': 'Look around without clicking or typing',
+  'screen.options.viewOnly.detail': 'No clicks and no typing',
   'screen.options.autocorrect': 'Autocorrect',
   'screen.options.autocorrect.detail':
-    'Leave it off for passwords and commands',
+    'Keep it off for passwords',
   'screen.options.screenshot': 'Save or share a screenshot',
   'screen.options.gestures': 'Gestures',
 

@@ -242,6 +242,11 @@ describe('trackpad mode', () => {
     expect(fingers.getNames()).toEqual(['scroll', 'scroll']);
   });
 
+  test('a fast scroll in which one finger leads does not zoom', () => {
+    const fingers = createFingers('trackpad').touch([50, 200], [140, 200]).touch([50, 120], [140, 200]);
+    expect(fingers.getNames()).toEqual(['scroll']);
+  });
+
   test('a pinch with one finger at rest zooms', () => {
     const fingers = createFingers('trackpad')
       .touch([50, 200], [120, 200])

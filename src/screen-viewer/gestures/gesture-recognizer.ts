@@ -160,7 +160,7 @@ function classifyMovement(
           ? 'pinching'
           : state.phase;
       }
-      if (spreadChange > PINCH_SLOP) {
+      if (spreadChange > Math.max(PINCH_SLOP, travel)) {
         return 'pinching';
       }
       return travel > TWO_FINGER_SCROLL_SLOP && travel > spreadChange

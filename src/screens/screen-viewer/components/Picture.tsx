@@ -8,7 +8,10 @@ interface PictureProps {
   viewer: ScreenViewer;
 }
 
-/** The only component that renders for each frame. It acknowledges a frame once it is committed. */
+/**
+ * The only component that renders for each frame. It acknowledges a frame once it is
+ * committed. Benchmarks count drawn frames by the changes of `nativeID`.
+ */
 export function Picture({ viewer }: PictureProps): ReactElement {
   const { presenter, session } = viewer;
   const { scene, layers } = useObservable(presenter.presentation);

@@ -16,9 +16,11 @@ const TONES = {
 
 interface StatusChipProps {
   session: ScreenSession;
+  /** Stacks the figures, for the rail beside the picture in landscape. */
+  isCompact: boolean;
 }
 
-export function StatusChip({ session }: StatusChipProps): ReactElement {
+export function StatusChip({ session, isCompact }: StatusChipProps): ReactElement {
   const { t } = useTranslation();
   const { state } = useObservable(session.status);
   const { frameRate, latencyMs, isSlow } = useObservable(session.metrics);
@@ -29,37 +31,41 @@ export function StatusChip({ session }: StatusChipProps): ReactElement {
     [conditionText],
   );
 
-  const motionText =
-    frameRate > 0
-      ? t('screen.status.frameRate', { value: frameRate })
-      : t('screen.status.still');
-  const text =
-    state === 'live' && latencyMs !== null
-      ? t('screen.status.latency', {
-          status: isSlow ? conditionText : motionText,
-          value: latencyMs,
-        })
-      : conditionText;
+  function getLines(): string[] {
+    if (state !== 'live' || latencyMs === null) {
+      // The canvas names these states too, and they do not fit in the rail.
+      return isCompact ? [] : [conditionText];
+    }
+    const name = isSlow ? 'slow' : 'still';
+    return [
+      frameRate > 0 && !isSlow
+        ? t('screen.status.frameRate', { value: frameRate })
+        : t(isCompact ? `screen.status.${name}.short` : `screen.status.${name}`),
+      t('screen.status.latency', { value: latencyMs }),
+    ];
+  }
+
+  const lines = getLines();
   return (
     <View
       testID="screen-status"
-      className="min-h-8 shrink flex-row items-center gap-2 rounded-full bg-card/90 px-3"
+      accessible
+      aria-label={[...new Set([conditionText, ...lines])].join(', ')}
+      className={isCompact ? 'h-[52px] w-14 items-center justify-center gap-1' : 'min-h-8 shrink flex-row items-center gap-2 rounded-full bg-card px-3'}
     >
       <StatusDot tone={TONES[condition]} />
       <Text
-        variant="detail"
-        color="foreground"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        className="shrink font-medium"
+        variant={isCompact ? 'caption' : 'detail'}
+        color={isCompact ? 'muted' : 'foreground'}
+        numberOfLines={isCompact ? 2 : 1}
+        maxFontSizeMultiplier={isCompact ? 1 : 1.4}
+        className="shrink text-center"
         style={styles.figures}
       >
-        {text}
+        {lines.join(isCompact ? '\n' : ' · ')}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  figures: { fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'], fontWeight: '500' } });

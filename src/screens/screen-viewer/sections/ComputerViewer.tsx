@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Device } from '../../../api/types';
 import { useBackHandler, useToast } from '../../../components';
 import { getUnavailableReason } from '../../../devices/device-availability';
+import { getActiveModifiers } from '../../../screen-viewer/sticky-modifiers';
 import { useObservable } from '../../../store/hooks';
 import { HiddenTextField } from '../components/HiddenTextField';
 import { useCanvas } from '../hooks/useCanvas';
@@ -56,6 +57,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     setOverlay(overlay === name ? null : name);
   const isTyping = overlay === 'keyboard' && hasInput;
   const isPanelOpen = overlay === 'keyPanel' && hasInput;
+  const hasActiveModifier = getActiveModifiers(useObservable(viewer.input.modifiers)).length > 0;
   useBackHandler(closeOverlay, isPanelOpen);
 
   function handleToggleTrackpad(): void {
@@ -69,7 +71,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     platform: device.platform,
     disabled: !hasInput,
   };
-  const hasKeyBar = !isViewOnly && (!isLandscape || isTyping || isPanelOpen);
+  const hasKeyBar = !isViewOnly && (!isLandscape || isTyping || isPanelOpen || hasActiveModifier);
   return (
     <>
       <ViewerLayout

@@ -11,7 +11,7 @@ import { useObservable } from '../../../store/hooks';
 
 const LEADING_KEYS = ['Escape', 'Tab'];
 const ARROW_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];
-const KEY_CLASS = 'min-w-11 grow';
+const KEY_CLASS = 'min-w-11 grow px-2';
 
 interface KeyBarProps extends KeyboardProps {
   isPanelOpen: boolean;
@@ -31,7 +31,7 @@ export function KeyBar({
     <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
   );
   return (
-    <View className="flex-row pt-1">
+    <View className="flex-row px-1 pt-1">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -56,6 +56,7 @@ export function KeyBar({
         })}
         {ARROW_KEYS.map(renderKey)}
       </ScrollView>
+<View className="mx-0.5 h-5 w-px self-center bg-input" />
       <KeyCap
         label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
         icon={isPanelOpen ? ChevronDown : ChevronUp}

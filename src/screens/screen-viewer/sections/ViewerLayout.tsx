@@ -38,7 +38,7 @@ export function ViewerLayout({
   const isLandscape = useIsLandscape();
   const { state } = useObservable(viewer.session.status);
   const isFinished = state === 'ended' || state === 'failed';
-  const status = <StatusChip session={viewer.session} />;
+  const status = <StatusChip session={viewer.session} isCompact={isLandscape} />;
   const stopButton = (
     <StopButton isFinished={isFinished} onPress={handleStop} />
   );
@@ -50,21 +50,13 @@ export function ViewerLayout({
             <View className="flex-row items-center gap-2 px-4 py-1">
               {status}
               <View className="grow" />
-              {action}
+              {!isFinished && action}
               {stopButton}
             </View>
           )}
           <View className="flex-1">
             {children}
             <StatusOverlay viewer={viewer} deviceName={device.name} />
-            {isLandscape && (
-              <View
-                pointerEvents="none"
-                className="absolute left-2 top-2 flex-row"
-              >
-                {status}
-              </View>
-            )}
           </View>
           {!isFinished && keys}
         </View>
@@ -73,10 +65,11 @@ export function ViewerLayout({
             keyboardShouldPersistTaps="always"
             showsVerticalScrollIndicator={false}
             className="grow-0"
-            contentContainerClassName="grow items-center gap-1 px-2 py-1"
+            contentContainerClassName="grow items-center px-2 py-1"
           >
             {stopButton}
-            {action}
+{!isFinished && status}
+{!isFinished && action}
             <View className="grow justify-center">
               {!isFinished && toolbar}
             </View>

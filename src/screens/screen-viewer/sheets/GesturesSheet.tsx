@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import {
 } from '../../../screen-viewer/gestures/gesture-types';
 import { GestureGlyph } from '../components/GestureGlyph';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 
 const LESSONS = {
   touch: [
@@ -41,6 +43,7 @@ export function GesturesSheet({
   onClose,
 }: GesturesSheetProps): ReactElement {
   const { t } = useTranslation();
+const isLandscape = useIsLandscape();
   return (
     <Sheet
       visible
@@ -59,7 +62,7 @@ export function GesturesSheet({
           <View
             key={result}
             accessible
-            className="grow basis-[30%] items-center rounded-card bg-card px-1 pb-3 pt-3"
+            className={clsx('grow items-center rounded-card bg-card px-1', isLandscape ? 'basis-[14%] py-1.5' : 'basis-[30%] py-3')}
           >
             <GestureGlyph name={glyph} />
             <Text className="mt-1.5 text-center font-semibold">
