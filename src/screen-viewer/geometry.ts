@@ -1,3 +1,5 @@
+import { clamp } from '../utils/math';
+
 export interface Point {
   x: number;
   y: number;
@@ -9,11 +11,6 @@ export interface Size {
 }
 
 export interface Rect extends Point, Size {}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function subtractPoints(to: Point, from: Point): Point {
   'worklet';

@@ -1,4 +1,4 @@
-import { clamp } from './geometry';
+import { clamp } from '../utils/math';
 import type { ScreenAction } from './screen-types';
 
 /** Input that has waited longer than this is dropped, so a keystroke never arrives long after it was typed. */

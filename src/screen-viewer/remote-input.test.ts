@@ -57,6 +57,15 @@ describe('typing', () => {
     expect(getDocument()).toBe(expected);
   });
 
+  test('verbatim typing undoes smart punctuation', () => {
+    const { input, getDocument } = createInput();
+    const padding = input.fieldText.get();
+    ['ls -', 'ls —', 'ls —all ‘a’'].forEach(version =>
+      input.changeFieldText(padding + version, true),
+    );
+    expect(getDocument()).toBe("ls --all 'a'");
+  });
+
   test('Backspace keeps deleting text that the phone never typed', () => {
     const { pressBackspace, getDocument } = createInput();
     Array.from({ length: 499 }).forEach(pressBackspace);

@@ -1,6 +1,8 @@
-import { clamp, scalePoint, type Point } from './geometry';
+import { clamp } from '../utils/math';
+import { scalePoint, type Point } from './geometry';
 import type { PointerCommand } from './gestures/canvas-state';
 import { MAX_SCROLL_DELTA, MOTION_INTERVAL_MS } from './input-queue';
+import { undoSmartPunctuation } from '../terminal/keys';
 import { ObservableValue } from '../utils/emitter';
 import type { ScreenAction, ScreenModifier } from './screen-types';
 import {
@@ -42,8 +44,12 @@ export class RemoteInput {
     this.resetField();
   }
 
-  changeFieldText(text: string): void {
-    const edit = this.field.update(text);
+  /** With `isVerbatim`, the quotes and dashes that the keyboard substituted are sent as they were typed. */
+  changeFieldText(text: string, isVerbatim = false): void {
+    const edit = this.field.update(
+      text,
+      isVerbatim ? undoSmartPunctuation : value => value,
+    );
     this.fieldText.set(this.field.text);
     const characters = Array.from(edit.text);
     const isSingleKey = edit.deleteCount + characters.length === 1;

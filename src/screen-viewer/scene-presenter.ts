@@ -125,8 +125,13 @@ export class ScenePresenter {
 
   present = (scene: Scene): void => {
     // What an earlier stream left undecoded must not delay the new one.
-    this.loading = this.loading.filter(item => item.scene.streamId === scene.streamId);
-    this.queued = [...this.queued.filter(item => item.streamId === scene.streamId), scene];
+    this.loading = this.loading.filter(
+      item => item.scene.streamId === scene.streamId,
+    );
+    this.queued = [
+      ...this.queued.filter(item => item.streamId === scene.streamId),
+      scene,
+    ];
     this.advance();
   };
 

@@ -4,7 +4,11 @@ import { startTestRuntime } from '../../test/test-runtime';
 import { HubError } from '../api/hub-error';
 import { INPUT_EXPIRY_MS, MOTION_INTERVAL_MS } from './input-queue';
 import type { Scene } from './scene';
-import { PICTURE_TIMEOUT_MS, RESUME_TIMEOUT_MS, RETRY_DELAY_MS } from './screen-connection';
+import {
+  PICTURE_TIMEOUT_MS,
+  RESUME_TIMEOUT_MS,
+  RETRY_DELAY_MS,
+} from './screen-connection';
 import { ScreenSession } from './screen-session';
 import type { ScreenAction } from './screen-types';
 import { SLOW_LATENCY_MS } from './stream-meter';
@@ -15,7 +19,11 @@ const advance = (duration = 0) => jest.advanceTimersByTimeAsync(duration);
 async function startSession({ hub = createFakeHub(), isDrawing = true } = {}) {
   const device = hub.addDevice();
   const { socket } = await startTestRuntime({ hub });
-  const session = new ScreenSession(socket, device.id, { mode: 'control', quality: 'auto', viewport: { pixelWidth: 1170, pixelHeight: 2000 } });
+  const session = new ScreenSession(socket, device.id, {
+    mode: 'control',
+    quality: 'auto',
+    viewport: { pixelWidth: 1170, pixelHeight: 2000 },
+  });
   const scenes: Scene[] = [];
   const inputErrorCodes: string[] = [];
   session.scenes.subscribe(scene => {
@@ -29,7 +37,13 @@ async function startSession({ hub = createFakeHub(), isDrawing = true } = {}) {
   await advance();
   const host = hub.screenViewer;
   return {
-    hub, host, device, socket, session, scenes, inputErrorCodes,
+    hub,
+    host,
+    device,
+    socket,
+    session,
+    scenes,
+    inputErrorCodes,
     getState: () => session.status.get().state,
     getStreamId: () => [...host.streams.keys()][0],
     /** Sends `action`, which the host never receives. */
@@ -47,16 +61,30 @@ afterEach(() => jest.useRealTimers());
 
 describe('frames', () => {
   test('a frame is acknowledged, and the session is live, only after drawing', async () => {
-    const { hub, session, scenes, getState } = await startSession({ isDrawing: false });
-    expect([getState(), hub.getReceived('screen:ack')]).toEqual(['requested', []]);
+    const { hub, session, scenes, getState } = await startSession({
+      isDrawing: false,
+    });
+    expect([getState(), hub.getReceived('screen:ack')]).toEqual([
+      'requested',
+      [],
+    ]);
     session.acknowledge(scenes[0]);
     await advance();
-    expect([getState(), hub.getReceived('screen:ack')]).toMatchObject(['live', [{ sequence: 1 }]]);
+    expect([getState(), hub.getReceived('screen:ack')]).toMatchObject([
+      'live',
+      [{ sequence: 1 }],
+    ]);
   });
 
   test('a malformed frame is replaced, and the session goes on', async () => {
     const { hub, scenes, getState, getStreamId } = await startSession();
-    hub.emit('screen:frame', createFrame(2, [90], { streamId: getStreamId(), data: new ArrayBuffer(4) }));
+    hub.emit(
+      'screen:frame',
+      createFrame(2, [90], {
+        streamId: getStreamId(),
+        data: new ArrayBuffer(4),
+      }),
+    );
     await advance();
     expect(hub.getReceived('screen:refresh')).toHaveLength(1);
     expect(scenes).toHaveLength(2);
@@ -64,7 +92,9 @@ describe('frames', () => {
   });
 
   test("an earlier stream's scene returns no credit to the present one", async () => {
-    const { hub, host, session, scenes } = await startSession({ isDrawing: false });
+    const { hub, host, session, scenes } = await startSession({
+      isDrawing: false,
+    });
     host.closeStreams('overflow');
     await advance(RETRY_DELAY_MS);
     session.acknowledge(scenes[0]);
@@ -77,21 +107,32 @@ describe('frames', () => {
     session.start();
     session.configure({ quality: 'sharp' });
     await advance();
-    expect(hub.getReceived('screen:configure')).toMatchObject([{ quality: 'sharp', displayId: 'main' }]);
+    expect(hub.getReceived('screen:configure')).toMatchObject([
+      { quality: 'sharp', displayId: 'main' },
+    ]);
   });
 });
 
 describe('states', () => {
   test('a refusal fails the session with its reason', async () => {
     const hub = createFakeHub();
-    hub.on('screen:open', () => Promise.reject(new HubError('capture_failed', 'No display')));
+    hub.on('screen:open', () =>
+      Promise.reject(new HubError('capture_failed', 'No display')),
+    );
     const { session } = await startSession({ hub });
-    expect(session.status.get()).toMatchObject({ state: 'failed', error: { code: 'capture_failed' } });
+    expect(session.status.get()).toMatchObject({
+      state: 'failed',
+      error: { code: 'capture_failed' },
+    });
   });
 
   test("the host's failure is not hidden by the close that follows it", async () => {
     const { hub, host, getState, getStreamId } = await startSession();
-    hub.emit('screen:failure', { streamId: getStreamId(), code: 'capture_failed', message: 'Gone' });
+    hub.emit('screen:failure', {
+      streamId: getStreamId(),
+      code: 'capture_failed',
+      message: 'Gone',
+    });
     host.closeStreams('closed');
     await advance();
     expect(getState()).toBe('failed');
@@ -100,7 +141,10 @@ describe('states', () => {
   test('a stream without a picture fails instead of staying black', async () => {
     const { session } = await startSession({ isDrawing: false });
     await advance(PICTURE_TIMEOUT_MS);
-    expect(session.status.get()).toMatchObject({ state: 'failed', error: { code: 'no_picture' } });
+    expect(session.status.get()).toMatchObject({
+      state: 'failed',
+      error: { code: 'no_picture' },
+    });
   });
 
   test('a session that the host ended stays ended on resume', async () => {
@@ -128,7 +172,10 @@ describe('states', () => {
     hub.updateDevice(device.id, { online: false });
     host.closeStreams('disconnected');
     await advance(RESUME_TIMEOUT_MS + 2 * RETRY_DELAY_MS);
-    expect(session.status.get()).toMatchObject({ state: 'failed', error: { code: 'device_offline' } });
+    expect(session.status.get()).toMatchObject({
+      state: 'failed',
+      error: { code: 'device_offline' },
+    });
   });
 
   test('the session outlasts a long outage of the hub', async () => {
@@ -161,7 +208,9 @@ describe('input', () => {
 
   test('input whose acknowledgement was lost is not sent again', async () => {
     const { hub, host, session, getStreamId } = await startSession();
-    jest.spyOn(host.getStream(getStreamId()).client, 'emit').mockImplementationOnce(() => {});
+    jest
+      .spyOn(host.getStream(getStreamId()).client, 'emit')
+      .mockImplementationOnce(() => {});
     session.sendInput(KEY);
     await advance();
     host.closeStreams('disconnected');
@@ -170,10 +219,15 @@ describe('input', () => {
   });
 
   test('input that waited too long is dropped, and the user is told', async () => {
-    const { host, sendLostInput, inputErrorCodes, getState } = await startSession();
+    const { host, sendLostInput, inputErrorCodes, getState } =
+      await startSession();
     await sendLostInput(KEY);
     await advance(2 * INPUT_EXPIRY_MS);
-    expect([host.actions, inputErrorCodes, getState()]).toEqual([[], ['input_expired'], 'live']);
+    expect([host.actions, inputErrorCodes, getState()]).toEqual([
+      [],
+      ['input_expired'],
+      'live',
+    ]);
   });
 
   test('a resent button press is followed by its release', async () => {
@@ -197,8 +251,13 @@ describe('input', () => {
   });
 
   test('refused input is reported without ending the session', async () => {
-    const { hub, inputErrorCodes, getState, getStreamId } = await startSession();
-    hub.emit('screen:inputAck', { streamId: getStreamId(), sequence: 1, errorCode: 'unknown_key' });
+    const { hub, inputErrorCodes, getState, getStreamId } =
+      await startSession();
+    hub.emit('screen:inputAck', {
+      streamId: getStreamId(),
+      sequence: 1,
+      errorCode: 'unknown_key',
+    });
     await advance();
     expect([inputErrorCodes, getState()]).toEqual([['unknown_key'], 'live']);
   });
@@ -209,13 +268,18 @@ describe('input', () => {
     await advance();
     session.sendInput(KEY);
     await advance();
-    expect(hub.getReceived('screen:open')).toMatchObject([{ mode: 'control' }, { mode: 'view' }]);
+    expect(hub.getReceived('screen:open')).toMatchObject([
+      { mode: 'control' },
+      { mode: 'view' },
+    ]);
     expect(hub.getReceived('screen:input')).toEqual([]);
   });
 
   test('a burst of scrolls is merged without losing distance', async () => {
     const { host, session } = await startSession();
-    [1, 2, 3, 4].forEach(deltaY => session.sendInput({ type: 'scroll', x: 1, y: 1, deltaX: 0, deltaY }));
+    [1, 2, 3, 4].forEach(deltaY =>
+      session.sendInput({ type: 'scroll', x: 1, y: 1, deltaX: 0, deltaY }),
+    );
     await advance(MOTION_INTERVAL_MS);
     expect(host.actions).toMatchObject([{ deltaY: 1 }, { deltaY: 9 }]);
   });
@@ -233,7 +297,14 @@ describe('input', () => {
     const onMove = jest.fn();
     session.pointerMoves.subscribe(onMove);
     session.sendInput({ type: 'move', x: 500, y: 0 });
-    [0, 1].forEach(inputSequence => hub.emit('screen:pointerPosition', { streamId: getStreamId(), x: inputSequence, y: 0, inputSequence }));
+    [0, 1].forEach(inputSequence =>
+      hub.emit('screen:pointerPosition', {
+        streamId: getStreamId(),
+        x: inputSequence,
+        y: 0,
+        inputSequence,
+      }),
+    );
     await advance();
     expect(onMove.mock.calls).toEqual([[{ x: 1, y: 0 }]]);
   });
@@ -244,16 +315,32 @@ describe('metrics', () => {
     const { hub, session, getStreamId } = await startSession();
     for (let sequence = 2; sequence < 52; sequence += 1) {
       await advance(40);
-      hub.emit('screen:frame', createFrame(sequence, [100 + sequence], { streamId: getStreamId(), latencyMs: 42 }));
+      hub.emit(
+        'screen:frame',
+        createFrame(sequence, [100 + sequence], {
+          streamId: getStreamId(),
+          latencyMs: 42,
+        }),
+      );
     }
     expect(session.metrics.get().frameRate).toBeCloseTo(25, -0.5);
     await advance(1500);
-    expect(session.metrics.get()).toEqual({ frameRate: 0, latencyMs: 42, isSlow: false });
+    expect(session.metrics.get()).toEqual({
+      frameRate: 0,
+      latencyMs: 42,
+      isSlow: false,
+    });
   });
 
   test('a slow connection recovers while the picture is still', async () => {
     const { hub, session, getStreamId } = await startSession();
-    hub.emit('screen:frame', createFrame(2, [90], { streamId: getStreamId(), latencyMs: SLOW_LATENCY_MS }));
+    hub.emit(
+      'screen:frame',
+      createFrame(2, [90], {
+        streamId: getStreamId(),
+        latencyMs: SLOW_LATENCY_MS,
+      }),
+    );
     await advance(1000);
     expect(session.metrics.get().isSlow).toBe(true);
     await advance(5000);

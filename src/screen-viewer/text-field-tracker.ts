@@ -19,7 +19,8 @@ export class TextFieldTracker {
   text = PADDINGS[0];
   private textBeforeReset = '';
 
-  update(next: string): TextEdit {
+  /** `normalize` maps the field's text to what the computer should hold. */
+  update(next: string, normalize: (text: string) => string): TextEdit {
     const previous =
       next[0] === this.textBeforeReset[0] ? this.textBeforeReset : this.text;
     this.textBeforeReset = '';
@@ -32,7 +33,7 @@ export class TextFieldTracker {
     if (next.length <= MIN_TEXT_LENGTH) {
       this.reset();
     }
-    return diffText(previous, next);
+    return diffText(normalize(previous), normalize(next));
   }
 
   /** Forgets what was typed. Call it when the computer's caret may have moved, so autocorrect cannot edit there. */

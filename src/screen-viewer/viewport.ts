@@ -1,5 +1,5 @@
+import { clamp } from '../utils/math';
 import {
-  clamp,
   getCenter,
   getFitScale,
   type Point,

@@ -11,13 +11,19 @@ const TURN_GREEN = String.raw`printf '\033]11;#00c000\007'`;
 /** Half the height of the window manager's title bar. */
 const TITLE_BAR_OFFSET = 12;
 
-async function getWindowRect({ display }: Computer, title: string): Promise<Rect> {
+async function getWindowRect(
+  { display }: Computer,
+  title: string,
+): Promise<Rect> {
   const search = ['search', '--sync', '--onlyvisible', '--name', `^${title}$`];
   const windowId = (await display.runProgram('xdotool', search)).trim();
   const report = await display.runProgram('xwininfo', ['-id', windowId]);
-  const [x, y, width, height] = ['Absolute upper-left X', 'Absolute upper-left Y', 'Width', 'Height'].map(label =>
-    Number(report.match(`${label}: +(-?\\d+)`)![1]),
-  );
+  const [x, y, width, height] = [
+    'Absolute upper-left X',
+    'Absolute upper-left Y',
+    'Width',
+    'Height',
+  ].map(label => Number(report.match(`${label}: +(-?\\d+)`)![1]));
   return { x, y, width, height };
 }
 
@@ -25,39 +31,70 @@ function getWindowCenter({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-function openTerminal(computer: Computer, title: string, position: string): Promise<Rect> {
-  computer.display.startProgram('xterm', ['-T', title, '-bg', 'white', '-geometry', `100x30${position}`, '-e', 'sh'], {
-    cwd: computer.homeDirectory,
-    env: { ...computer.env, LC_ALL: 'C.UTF-8' },
-  });
+function openTerminal(
+  computer: Computer,
+  title: string,
+  position: string,
+): Promise<Rect> {
+  computer.display.startProgram(
+    'xterm',
+    ['-T', title, '-bg', 'white', '-geometry', `100x30${position}`, '-e', 'sh'],
+    {
+      cwd: computer.homeDirectory,
+      env: { ...computer.env, LC_ALL: 'C.UTF-8' },
+    },
+  );
   return getWindowRect(computer, title);
 }
 
 /** Opens a large window that logs its input, such as "ButtonPress 1" and "KeyRelease Control_L". */
 async function openEventLog(computer: Computer) {
-  const program = computer.display.startProgram('xev', ['-geometry', '1600x900+160+90', '-event', 'button', '-event', 'keyboard']);
+  const program = computer.display.startProgram('xev', [
+    '-geometry',
+    '1600x900+160+90',
+    '-event',
+    'button',
+    '-event',
+    'keyboard',
+  ]);
   const center = getWindowCenter(await getWindowRect(computer, 'Event Tester'));
-  const pattern = /((?:Button|Key)(?:Press|Release)) event[^]*?(?:button (\d)|keysym \w+, (\w+))/g;
+  const pattern =
+    /((?:Button|Key)(?:Press|Release)) event[^]*?(?:button (\d)|keysym \w+, (\w+))/g;
   const getEvents = (): string[] =>
-    [...program.getOutput().matchAll(pattern)].map(([, type, button, key]) => `${type} ${button ?? key}`);
+    [...program.getOutput().matchAll(pattern)].map(
+      ([, type, button, key]) => `${type} ${button ?? key}`,
+    );
   return { center, getEvents };
 }
 
 function readHomeFile(computer: Computer, name: string): Promise<string> {
-  return readFile(path.join(computer.homeDirectory, name), 'utf8').catch(() => '');
+  return readFile(path.join(computer.homeDirectory, name), 'utf8').catch(
+    () => '',
+  );
 }
 
-async function expectGreen(viewer: ViewerPage, computer: Computer, point: Point): Promise<void> {
+async function expectGreen(
+  viewer: ViewerPage,
+  computer: Computer,
+  point: Point,
+): Promise<void> {
   await expect
     .poll(async () => {
-      const [red, green, blue] = await viewer.getColor(await viewer.toPagePoint(point, computer.display));
+      const [red, green, blue] = await viewer.getColor(
+        await viewer.toPagePoint(point, computer.display),
+      );
       return green - Math.max(red, blue);
     })
     .toBeGreaterThan(150);
 }
 
-test('clicking and typing into a real X window shows the result in the viewer', async ({ phone, computer }) => {
-  const target = getWindowCenter(await openTerminal(computer, 'target', '+100+100'));
+test('clicking and typing into a real X window shows the result in the viewer', async ({
+  phone,
+  computer,
+}) => {
+  const target = getWindowCenter(
+    await openTerminal(computer, 'target', '+100+100'),
+  );
   await openTerminal(computer, 'focused', '+1000+500');
   const viewer = await ViewerPage.open(phone, computer.name);
 
@@ -68,16 +105,30 @@ test('clicking and typing into a real X window shows the result in the viewer', 
   await expectGreen(viewer, computer, target);
 });
 
-test('touch mode: zoom in, drag a window by its title, and write a note in it', async ({ phone, computer }) => {
+test('touch mode: zoom in, drag a window by its title, and write a note in it', async ({
+  phone,
+  computer,
+}) => {
   const rect = await openTerminal(computer, 'notes', '+500+300');
   const viewer = await ViewerPage.open(phone, computer.name);
 
-  await viewer.pinch(await viewer.toPagePoint(getWindowCenter(rect), computer.display), 2);
+  await viewer.pinch(
+    await viewer.toPagePoint(getWindowCenter(rect), computer.display),
+    2,
+  );
   await expect(phone.getByTestId('screen-overview')).toHaveCSS('opacity', '1');
-  const title = await viewer.toPagePoint({ x: rect.x + 200, y: rect.y - TITLE_BAR_OFFSET }, computer.display);
+  const title = await viewer.toPagePoint(
+    { x: rect.x + 200, y: rect.y - TITLE_BAR_OFFSET },
+    computer.display,
+  );
   await viewer.hold(title);
-  await viewer.touch(...interpolateSteps([title], [{ x: title.x, y: title.y + 80 }]), []);
-  await expect.poll(async () => (await getWindowRect(computer, 'notes')).y).toBeGreaterThan(rect.y + 100);
+  await viewer.touch(
+    ...interpolateSteps([title], [{ x: title.x, y: title.y + 80 }]),
+    [],
+  );
+  await expect
+    .poll(async () => (await getWindowRect(computer, 'notes')).y)
+    .toBeGreaterThan(rect.y + 100);
 
   await viewer.press('Show keyboard');
   await viewer.typeLine('cat > note.txt');
@@ -85,30 +136,51 @@ test('touch mode: zoom in, drag a window by its title, and write a note in it', 
   await viewer.press('Control');
   await viewer.typeLine('d');
   await viewer.typeLine('mv note.txt done.txt');
-  await expect.poll(() => readHomeFile(computer, 'done.txt')).toBe(`${NOTE_TEXT}\n`);
+  await expect
+    .poll(() => readHomeFile(computer, 'done.txt'))
+    .toBe(`${NOTE_TEXT}\n`);
 });
 
-test('trackpad mode: click a window, run a command in it, and drag it', async ({ phone, computer }) => {
+test('trackpad mode: click a window, run a command in it, and drag it', async ({
+  phone,
+  computer,
+}) => {
   const rect = await openTerminal(computer, 'build', '+100+200');
   await openTerminal(computer, 'focused', '+1200+600');
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.press('Trackpad mode');
   const finger = { x: 200, y: 600 };
 
-  await viewer.steerPointer(await viewer.toPagePoint(getWindowCenter(rect), computer.display), 20);
+  await viewer.steerPointer(
+    await viewer.toPagePoint(getWindowCenter(rect), computer.display),
+    20,
+  );
   await viewer.tap(finger);
   await viewer.press('Show keyboard');
   await viewer.typeLine(`echo built > result.txt; ${TURN_GREEN}`);
   await expect.poll(() => readHomeFile(computer, 'result.txt')).toBe('built\n');
-  await expectGreen(viewer, computer, { x: rect.x + 40, y: rect.y + rect.height - 40 });
+  await expectGreen(viewer, computer, {
+    x: rect.x + 40,
+    y: rect.y + rect.height - 40,
+  });
 
   // The window manager moves a window that is dragged with Alt held.
   await viewer.press('Alt');
-  await viewer.touch([finger], [], ...interpolateSteps([finger], [{ x: finger.x + 80, y: finger.y }]), []);
-  await expect.poll(async () => (await getWindowRect(computer, 'build')).x).toBeGreaterThan(rect.x + 100);
+  await viewer.touch(
+    [finger],
+    [],
+    ...interpolateSteps([finger], [{ x: finger.x + 80, y: finger.y }]),
+    [],
+  );
+  await expect
+    .poll(async () => (await getWindowRect(computer, 'build')).x)
+    .toBeGreaterThan(rect.x + 100);
 });
 
-test('touch mode: a long press right-clicks, and one finger scrolls', async ({ phone, computer }) => {
+test('touch mode: a long press right-clicks, and one finger scrolls', async ({
+  phone,
+  computer,
+}) => {
   const log = await openEventLog(computer);
   const viewer = await ViewerPage.open(phone, computer.name);
   const point = await viewer.toPagePoint(log.center, computer.display);
@@ -117,22 +189,36 @@ test('touch mode: a long press right-clicks, and one finger scrolls', async ({ p
   await viewer.touch([]);
   await viewer.slide([point], [{ x: point.x, y: point.y - 80 }]);
 
-  await expect.poll(() => log.getEvents().slice(0, 3)).toEqual(['ButtonPress 3', 'ButtonRelease 3', 'ButtonPress 5']);
+  await expect
+    .poll(() => log.getEvents().slice(0, 3))
+    .toEqual(['ButtonPress 3', 'ButtonRelease 3', 'ButtonPress 5']);
 });
 
-test('trackpad mode: a two-finger tap right-clicks, and two fingers scroll', async ({ phone, computer }) => {
+test('trackpad mode: a two-finger tap right-clicks, and two fingers scroll', async ({
+  phone,
+  computer,
+}) => {
   const log = await openEventLog(computer);
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.press('Trackpad mode');
-  const getFingers = (y: number): Point[] => [{ x: 150, y }, { x: 240, y }];
+  const getFingers = (y: number): Point[] => [
+    { x: 150, y },
+    { x: 240, y },
+  ];
 
   await viewer.tap(...getFingers(500));
   await viewer.slide(getFingers(500), getFingers(580));
 
-  await expect.poll(() => log.getEvents().slice(0, 3)).toEqual(['ButtonPress 3', 'ButtonRelease 3', 'ButtonPress 4']);
+  await expect
+    .poll(() => log.getEvents().slice(0, 3))
+    .toEqual(['ButtonPress 3', 'ButtonRelease 3', 'ButtonPress 4']);
 });
 
-test('losing the connection releases Ctrl and the left button, and the viewer recovers', async ({ phone, computer, hub }) => {
+test('losing the connection releases Ctrl and the left button, and the viewer recovers', async ({
+  phone,
+  computer,
+  hub,
+}) => {
   const log = await openEventLog(computer);
   const viewer = await ViewerPage.open(phone, computer.name);
   const point = await viewer.toPagePoint(log.center, computer.display);
@@ -143,15 +229,22 @@ test('losing the connection releases Ctrl and the left button, and the viewer re
 
   await hub.stop();
   await expect(viewer.status).toHaveText('Reconnecting');
-  await expect.poll(() => log.getEvents().slice(-2).sort()).toEqual(['ButtonRelease 1', 'KeyRelease Control_L']);
+  await expect
+    .poll(() => log.getEvents().slice(-2).sort())
+    .toEqual(['ButtonRelease 1', 'KeyRelease Control_L']);
 
   await viewer.touch([]);
   await hub.start();
   await viewer.waitUntilLive();
 });
 
-test('after the background, the viewer shows what changed and takes input', async ({ phone, computer }) => {
-  const center = getWindowCenter(await openTerminal(computer, 'shell', '+300+200'));
+test('after the background, the viewer shows what changed and takes input', async ({
+  phone,
+  computer,
+}) => {
+  const center = getWindowCenter(
+    await openTerminal(computer, 'shell', '+300+200'),
+  );
   const viewer = await ViewerPage.open(phone, computer.name);
 
   await setForeground(phone, false);
@@ -166,7 +259,10 @@ test('after the background, the viewer shows what changed and takes input', asyn
   await expect.poll(() => readHomeFile(computer, 'result.txt')).toBe('back\n');
 });
 
-test('a picked window is raised and fitted to the phone', async ({ phone, computer }) => {
+test('a picked window is raised and fitted to the phone', async ({
+  phone,
+  computer,
+}) => {
   const rect = await openTerminal(computer, 'covered', '+600+300');
   await openTerminal(computer, 'cover', '+600+300');
   const viewer = await ViewerPage.open(phone, computer.name);
@@ -174,14 +270,30 @@ test('a picked window is raised and fitted to the phone', async ({ phone, comput
   await viewer.press('Displays and windows');
   await viewer.press(/^covered/);
 
-  await expect.poll(() => computer.display.runProgram('xdotool', ['getactivewindow', 'getwindowname'])).toBe('covered\n');
-  await expect.poll(async () => Math.abs((await viewer.toPagePoint(rect, computer.display)).x)).toBeLessThan(4);
+  await expect
+    .poll(() =>
+      computer.display.runProgram('xdotool', [
+        'getactivewindow',
+        'getwindowname',
+      ]),
+    )
+    .toBe('covered\n');
+  await expect
+    .poll(async () =>
+      Math.abs((await viewer.toPagePoint(rect, computer.display)).x),
+    )
+    .toBeLessThan(4);
 });
 
-test('opening the keyboard at 3x keeps the zoom and the tapped point in view', async ({ phone, computer }) => {
+test('opening the keyboard at 3x keeps the zoom and the tapped point in view', async ({
+  phone,
+  computer,
+}) => {
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.pinch({ x: 195, y: 400 }, 3);
-  await expect.poll(async () => (await viewer.getPictureRect()).width).toBeCloseTo(3 * 390, 0);
+  await expect
+    .poll(async () => (await viewer.getPictureRect()).width)
+    .toBeCloseTo(3 * 390, 0);
   await viewer.tap({ x: 195, y: 660 });
 
   await viewer.press('Show keyboard');
@@ -197,52 +309,99 @@ test('opening the keyboard at 3x keeps the zoom and the tapped point in view', a
   expect((await viewer.getPictureRect()).width).toBeCloseTo(3 * 390, 0);
 });
 
-test('clipboard text travels both ways', async ({ phone, computer, context }) => {
+test('clipboard text travels both ways', async ({
+  phone,
+  computer,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const viewer = await ViewerPage.open(phone, computer.name);
 
   await phone.evaluate(text => navigator.clipboard.writeText(text), NOTE_TEXT);
   await viewer.press('Clipboard');
   await viewer.press(/^Send to the computer/);
-  await expect(phone.getByText('Sent to the computer’s clipboard')).toBeVisible();
-  expect(await computer.display.runProgram('xclip', ['-selection', 'clipboard', '-out'])).toBe(NOTE_TEXT);
+  await expect(
+    phone.getByText('Sent to the computer’s clipboard'),
+  ).toBeVisible();
+  expect(
+    await computer.display.runProgram('xclip', [
+      '-selection',
+      'clipboard',
+      '-out',
+    ]),
+  ).toBe(NOTE_TEXT);
 
   await computer.display
-    .startProgram('sh', ['-c', 'printf reply | exec xclip -selection clipboard -quiet'])
+    .startProgram('sh', [
+      '-c',
+      'printf reply | exec xclip -selection clipboard -quiet',
+    ])
     .waitForOutput(/Waiting/);
   await viewer.press('Clipboard');
   await viewer.press(/^Copy from the computer/);
-  await expect.poll(() => phone.evaluate(() => navigator.clipboard.readText())).toBe('reply');
+  await expect
+    .poll(() => phone.evaluate(() => navigator.clipboard.readText()))
+    .toBe('reply');
 });
 
 test('a double tap selects the word under it', async ({ phone, computer }) => {
   const rect = await openTerminal(computer, 'words', '+300+300');
-  await computer.display.runProgram('xdotool', ['type', `clear; printf '%0600d' 7; ${TURN_GREEN}\n`]);
+  await computer.display.runProgram('xdotool', [
+    'type',
+    `clear; printf '%0600d' 7; ${TURN_GREEN}\n`,
+  ]);
   const viewer = await ViewerPage.open(phone, computer.name);
   await expectGreen(viewer, computer, getWindowCenter(rect));
-  const point = await viewer.toPagePoint({ x: rect.x + 200, y: rect.y + 30 }, computer.display);
+  const point = await viewer.toPagePoint(
+    { x: rect.x + 200, y: rect.y + 30 },
+    computer.display,
+  );
 
   await viewer.touch([point], [], [{ x: point.x + 4, y: point.y + 3 }], []);
 
-  const readSelection = (): Promise<string> => computer.display.runProgram('xclip', ['-out']).catch(() => '');
+  const readSelection = (): Promise<string> =>
+    computer.display.runProgram('xclip', ['-out']).catch(() => '');
   await expect.poll(readSelection).toMatch(/^0{599}7/);
 });
 
-test('after a change of resolution, the picture fits and taps land', async ({ phone, computer }) => {
+test('after a change of resolution, the picture fits and taps land', async ({
+  phone,
+  computer,
+}) => {
   const display = { width: 1024, height: 768 };
   const viewer = await ViewerPage.open(phone, computer.name);
-  const timings = [0, ...Array(4).fill(display.width), ...Array(4).fill(display.height)].map(String);
-  await computer.display.runProgram('xrandr', ['--newmode', 'small', ...timings]);
+  const timings = [
+    0,
+    ...Array(4).fill(display.width),
+    ...Array(4).fill(display.height),
+  ].map(String);
+  await computer.display.runProgram('xrandr', [
+    '--newmode',
+    'small',
+    ...timings,
+  ]);
   await computer.display.runProgram('xrandr', ['--addmode', 'screen', 'small']);
-  await computer.display.runProgram('xrandr', ['--output', 'screen', '--mode', 'small']);
-  await expect.poll(async () => (await viewer.getPictureRect()).height).toBeCloseTo((390 * 3) / 4, 0);
+  await computer.display.runProgram('xrandr', [
+    '--output',
+    'screen',
+    '--mode',
+    'small',
+  ]);
+  await expect
+    .poll(async () => (await viewer.getPictureRect()).height)
+    .toBeCloseTo((390 * 3) / 4, 0);
 
   await viewer.tap(await viewer.toPagePoint({ x: 805, y: 605 }, display));
 
-  await expect.poll(() => computer.display.runProgram('xdotool', ['getmouselocation'])).toMatch(/^x:80\d y:60\d /);
+  await expect
+    .poll(() => computer.display.runProgram('xdotool', ['getmouselocation']))
+    .toMatch(/^x:80\d y:60\d /);
 });
 
-test('the view-only switch keeps taps from the computer until control is taken back', async ({ phone, computer }) => {
+test('the view-only switch keeps taps from the computer until control is taken back', async ({
+  phone,
+  computer,
+}) => {
   const log = await openEventLog(computer);
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.press('Options');
@@ -254,13 +413,21 @@ test('the view-only switch keeps taps from the computer until control is taken b
   await viewer.press('Take control');
   await viewer.press('Escape');
 
-  await expect.poll(log.getEvents).toEqual(['KeyPress Escape', 'KeyRelease Escape']);
+  await expect
+    .poll(log.getEvents)
+    .toEqual(['KeyPress Escape', 'KeyRelease Escape']);
 });
 
-test('a screenshot has the full resolution of the display', async ({ phone, computer }) => {
+test('a screenshot has the full resolution of the display', async ({
+  phone,
+  computer,
+}) => {
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.press('Options');
   const download = phone.waitForEvent('download');
   await viewer.press('Save or share a screenshot');
-  expect(decode(await readFile(await (await download).path()))).toMatchObject({ width: 1920, height: 1080 });
+  expect(decode(await readFile(await (await download).path()))).toMatchObject({
+    width: 1920,
+    height: 1080,
+  });
 });

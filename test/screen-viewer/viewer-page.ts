@@ -1,6 +1,16 @@
-import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type CDPSession,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { decode } from 'jpeg-js';
-import { getDistance, type Point, type Rect, type Size } from '../../src/screen-viewer/geometry';
+import {
+  getDistance,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../src/screen-viewer/geometry';
 
 const MOVE_STEP_COUNT = 8;
 
@@ -38,7 +48,9 @@ export class ViewerPage {
   }
 
   async press(buttonName: string | RegExp): Promise<void> {
-    await this.page.getByRole('button', { name: buttonName, exact: true }).click();
+    await this.page
+      .getByRole('button', { name: buttonName, exact: true })
+      .click();
   }
 
   /** Types `text` on the phone's keyboard, and presses its return key. */
@@ -60,13 +72,19 @@ export class ViewerPage {
   }
 
   async getPointerPoint(): Promise<Point> {
-    const { x, y } = (await this.page.getByTestId('screen-pointer').boundingBox())!;
+    const { x, y } = (await this.page
+      .getByTestId('screen-pointer')
+      .boundingBox())!;
     return { x, y };
   }
 
   /** Returns the red, green and blue that the phone shows at `point` of the page. */
   async getColor(point: Point): Promise<number[]> {
-    const jpeg = await this.page.screenshot({ type: 'jpeg', quality: 100, clip: { ...point, width: 1, height: 1 } });
+    const jpeg = await this.page.screenshot({
+      type: 'jpeg',
+      quality: 100,
+      clip: { ...point, width: 1, height: 1 },
+    });
     return [...decode(jpeg).data.subarray(0, 3)];
   }
 
@@ -77,9 +95,17 @@ export class ViewerPage {
   async touch(...steps: Point[][]): Promise<void> {
     await Promise.all(
       steps.map(points => {
-        const type = points.length === 0 ? 'touchEnd' : this.isTouching ? 'touchMove' : 'touchStart';
+        const type =
+          points.length === 0
+            ? 'touchEnd'
+            : this.isTouching
+              ? 'touchMove'
+              : 'touchStart';
         this.isTouching = points.length > 0;
-        return this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+        return this.devTools.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: points.map((point, id) => ({ ...point, id })),
+        });
       }),
     );
   }
@@ -100,7 +126,10 @@ export class ViewerPage {
   }
 
   async pinch({ x, y }: Point, factor: number): Promise<void> {
-    const getFingers = (radius: number): Point[] => [{ x: x - radius, y }, { x: x + radius, y }];
+    const getFingers = (radius: number): Point[] => [
+      { x: x - radius, y },
+      { x: x + radius, y },
+    ];
     await this.slide(getFingers(20), getFingers(20 * factor));
   }
 
@@ -114,8 +143,16 @@ export class ViewerPage {
           const distance = getDistance(pointer, target);
           if (distance > tolerance) {
             // The pointer can travel further than the finger, which must pass the touch slop.
-const stride = Math.max(distance / 3, 10) / distance;
-            await this.slide([start], [{ x: start.x + (target.x - pointer.x) * stride, y: start.y + (target.y - pointer.y) * stride }]);
+            const stride = Math.max(distance / 3, 10) / distance;
+            await this.slide(
+              [start],
+              [
+                {
+                  x: start.x + (target.x - pointer.x) * stride,
+                  y: start.y + (target.y - pointer.y) * stride,
+                },
+              ],
+            );
           }
           return distance;
         },

@@ -2,26 +2,45 @@ import { startFakeServer } from '../../dev/fake-server';
 import { openSampleWindows } from '../../dev/harness/display';
 import { createSampleHub } from '../../dev/sample-hub';
 import { HubError } from '../../src/api/hub-error';
-import { captureScreenshots, expect, openDevice, test as base } from '../e2e/support';
+import {
+  captureScreenshots,
+  expect,
+  openDevice,
+  test as base,
+} from '../e2e/support';
 import type { ScreenshotOptions } from '../e2e/support/screenshot';
 import { ViewerPage } from '../screen-viewer/viewer-page';
 
-const ALL_SIZES: ScreenshotOptions['sizes'] = ['standard', 'small', 'landscape'];
+const ALL_SIZES: ScreenshotOptions['sizes'] = [
+  'standard',
+  'small',
+  'landscape',
+];
 
 const test = base.extend<{ fakeHub: ReturnType<typeof createSampleHub> }>({
   fakeHub: async ({ page, cleanup }, use) => {
     const hub = createSampleHub();
     const server = await startFakeServer(hub);
     cleanup.defer(server.close);
-    await page.addInitScript(token => localStorage.setItem('reachdeck.token', token), hub.createSession().token);
+    await page.addInitScript(
+      token => localStorage.setItem('reachdeck.token', token),
+      hub.createSession().token,
+    );
     await page.goto(`/?hub=${server.url}`);
     await use(hub);
   },
 });
 
 /** The viewer is dark in both themes. The light one would show a part that is not. */
-function capture({ page }: ViewerPage, name: string, sizes?: ScreenshotOptions['sizes']): Promise<void> {
-  return captureScreenshots(page, `screen-viewer/${name}`, { sizes, colorSchemes: ['light'] });
+function capture(
+  { page }: ViewerPage,
+  name: string,
+  sizes?: ScreenshotOptions['sizes'],
+): Promise<void> {
+  return captureScreenshots(page, `screen-viewer/${name}`, {
+    sizes,
+    colorSchemes: ['light'],
+  });
 }
 
 function waitForever(): Promise<never> {
@@ -29,15 +48,23 @@ function waitForever(): Promise<never> {
 }
 
 test('a real desktop', async ({ phone, computer }) => {
-  openSampleWindows(computer.display, { cwd: computer.homeDirectory, env: computer.env });
+  openSampleWindows(computer.display, {
+    cwd: computer.homeDirectory,
+    env: computer.env,
+  });
   const viewer = await ViewerPage.open(phone, computer.name);
   await viewer.press('Show keyboard');
-  await viewer.tap(await viewer.toPagePoint({ x: 700, y: 500 }, computer.display));
+  await viewer.tap(
+    await viewer.toPagePoint({ x: 700, y: 500 }, computer.display),
+  );
   await viewer.typeLine('clear; ls -l /usr /etc/X11');
   await capture(viewer, 'typing');
   await viewer.press('Hide keyboard');
   await capture(viewer, 'live', ALL_SIZES);
-  await viewer.pinch(await viewer.toPagePoint({ x: 250, y: 540 }, computer.display), 2.6);
+  await viewer.pinch(
+    await viewer.toPagePoint({ x: 250, y: 540 }, computer.display),
+    2.6,
+  );
   await viewer.press('Control');
   await capture(viewer, 'zoomed', ['standard', 'landscape']);
   await viewer.hold({ x: 200, y: 330 });
@@ -62,7 +89,11 @@ test('sheets and keys', async ({ page, fakeHub }) => {
   await page.getByRole('radio', { name: 'Keys' }).click();
   await capture(viewer, 'keys', ['standard', 'small']);
 
-  for (const [button, name] of [['Clipboard', 'clipboard'], ['Displays and windows', 'windows'], ['Options', 'options']]) {
+  for (const [button, name] of [
+    ['Clipboard', 'clipboard'],
+    ['Displays and windows', 'windows'],
+    ['Options', 'options'],
+  ]) {
     await viewer.press(button);
     await capture(viewer, name, ['standard', 'small']);
     await viewer.press('Close');
@@ -101,18 +132,27 @@ test('slow, reconnecting and failed', async ({ page, fakeHub }) => {
   await expect(viewer.status).toContainText('Slow connection');
   await capture(viewer, 'slow', ['standard', 'small']);
 
-  fakeHub.on('screen:open', () => Promise.reject(new HubError('device_offline', 'No answer')));
+  fakeHub.on('screen:open', () =>
+    Promise.reject(new HubError('device_offline', 'No answer')),
+  );
   fakeHub.screenViewer.closeStreams('disconnected');
   await expect(viewer.status).toHaveText('Reconnecting');
   await capture(viewer, 'reconnecting', ['standard', 'landscape']);
 
-  fakeHub.on('screen:open', () => Promise.reject(new HubError('capture_failed', 'No display')));
+  fakeHub.on('screen:open', () =>
+    Promise.reject(new HubError('capture_failed', 'No display')),
+  );
   await expect(viewer.status).toHaveText('Not connected');
   await capture(viewer, 'failed', ALL_SIZES);
 });
 
 test('another phone', async ({ page, fakeHub }) => {
-  fakeHub.addDevice({ name: 'Travel phone', kind: 'phone', platform: 'ios', capabilities: ['screenView'] });
+  fakeHub.addDevice({
+    name: 'Travel phone',
+    kind: 'phone',
+    platform: 'ios',
+    capabilities: ['screenView'],
+  });
   const viewer = await ViewerPage.attach(page);
   await openDevice(page, 'Travel phone');
   await viewer.press(/^Screen, /);

@@ -48,8 +48,7 @@ export const screenViewerStrings = {
   'screen.clipboard.footer':
     'Clipboard text moves only when you tap one of these.',
   'screen.clipboard.paste': 'Paste from this phone',
-  'screen.clipboard.paste.detail':
-    'Inserts it at the computer’s cursor',
+  'screen.clipboard.paste.detail': 'Inserts it at the computer’s cursor',
   'screen.clipboard.send': 'Send to the computer',
   'screen.clipboard.send.detail': 'Replaces its clipboard without pasting',
   'screen.clipboard.fetch': 'Copy from the computer',
@@ -76,8 +75,7 @@ export const screenViewerStrings = {
   'screen.options.viewOnly': 'View only',
   'screen.options.viewOnly.detail': 'No clicks and no typing',
   'screen.options.autocorrect': 'Autocorrect',
-  'screen.options.autocorrect.detail':
-    'Keep it off for passwords',
+  'screen.options.autocorrect.detail': 'Keep it off for passwords',
   'screen.options.screenshot': 'Save or share a screenshot',
   'screen.options.gestures': 'Gestures',
 

@@ -1,10 +1,5 @@
-import {
-  clamp,
-  clampPoint,
-  getDistance,
-  scalePoint,
-  type Point,
-} from '../geometry';
+import { clamp } from '../../utils/math';
+import { clampPoint, getDistance, scalePoint, type Point } from '../geometry';
 import {
   revealPoint,
   toDisplayPoint,

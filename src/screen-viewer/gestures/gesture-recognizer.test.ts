@@ -243,7 +243,9 @@ describe('trackpad mode', () => {
   });
 
   test('a fast scroll in which one finger leads does not zoom', () => {
-    const fingers = createFingers('trackpad').touch([50, 200], [140, 200]).touch([50, 120], [140, 200]);
+    const fingers = createFingers('trackpad')
+      .touch([50, 200], [140, 200])
+      .touch([50, 120], [140, 200]);
     expect(fingers.getNames()).toEqual(['scroll']);
   });
 

@@ -6,8 +6,10 @@ import type { Device } from '../../api/types';
 import { signedOut } from '../../auth/session-slice';
 import { lastPictures } from '../../screen-viewer/last-pictures';
 
-const advance = (duration = 0) => act(() => jest.advanceTimersByTimeAsync(duration));
-const getImages = () => screen.queryAllByTestId('screen-image', { includeHiddenElements: true });
+const advance = (duration = 0) =>
+  act(() => jest.advanceTimersByTimeAsync(duration));
+const getImages = () =>
+  screen.queryAllByTestId('screen-image', { includeHiddenElements: true });
 
 async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -21,7 +23,10 @@ async function loadImages() {
 
 async function openViewer(fields: Partial<Device> = {}, hub = createFakeHub()) {
   const device = hub.addDevice(fields);
-  const runtime = await renderApp({ hub, route: { name: 'ScreenViewer', params: { deviceId: device.id } } });
+  const runtime = await renderApp({
+    hub,
+    route: { name: 'ScreenViewer', params: { deviceId: device.id } },
+  });
   await advance();
   return { ...runtime, device, host: hub.screenViewer };
 }
@@ -72,10 +77,16 @@ test('the viewer draws a pointer although the host sent none', async () => {
 
 test('a computer that cannot be captured shows the reason, and Retry connects', async () => {
   const hub = createFakeHub();
-  hub.on('screen:open', () => Promise.reject(new HubError('capability_unavailable', 'Screen Recording is not allowed')));
+  hub.on('screen:open', () =>
+    Promise.reject(
+      new HubError('capability_unavailable', 'Screen Recording is not allowed'),
+    ),
+  );
   await openViewer({}, hub);
   expect(screen.getByText('Screen Recording is not allowed')).toBeOnTheScreen();
-  hub.on('screen:open', (request, client) => hub.screenViewer.open(request, client));
+  hub.on('screen:open', (request, client) =>
+    hub.screenViewer.open(request, client),
+  );
   await press('Retry');
   await loadImages();
   expect(screen.getByText('Got it')).toBeOnTheScreen();
@@ -115,7 +126,9 @@ test("the panel has the shortcuts of the computer's system", async () => {
   const { host } = await openLiveViewer({ platform: 'windows' });
   await press('More keys');
   await press('Task Manager');
-  expect(host.actions).toMatchObject([{ key: 'Escape', modifiers: ['Control', 'Shift'] }]);
+  expect(host.actions).toMatchObject([
+    { key: 'Escape', modifiers: ['Control', 'Shift'] },
+  ]);
 });
 
 test('pasting sends the clipboard, then the paste shortcut', async () => {
@@ -140,7 +153,9 @@ test('picking a window on another display streams that display', async () => {
   const { hub } = await openLiveViewer();
   await press('Displays and windows');
   await press(/^npm run build/);
-  expect(hub.getReceived('screen:configure').pop()).toMatchObject({ displayId: 'side' });
+  expect(hub.getReceived('screen:configure').pop()).toMatchObject({
+    displayId: 'side',
+  });
 });
 
 test('picking a window that has closed says so', async () => {
@@ -155,14 +170,20 @@ test('a quality reaches the host', async () => {
   const { hub } = await openLiveViewer();
   await press('Options');
   await press('Data saver', 'radio');
-  expect(hub.getReceived('screen:configure').pop()).toMatchObject({ quality: 'dataSaver' });
+  expect(hub.getReceived('screen:configure').pop()).toMatchObject({
+    quality: 'dataSaver',
+  });
 });
 
 test('a screenshot goes to the share sheet as a JPEG', async () => {
   const { services } = await openLiveViewer();
   await press('Options');
   await press('Save or share a screenshot');
-  expect(services.shareSheet.shareFile).toHaveBeenCalledWith(expect.objectContaining({ uri: expect.stringMatching(/^data:image\/jpeg;base64,\/9j\//) }));
+  expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({
+      uri: expect.stringMatching(/^data:image\/jpeg;base64,\/9j\//),
+    }),
+  );
 });
 
 test('the view-only switch removes the input controls', async () => {
@@ -170,14 +191,24 @@ test('the view-only switch removes the input controls', async () => {
   await press('Options');
   await press('View only', 'switch');
   await press('Close');
-  expect(screen.queryByRole('button', { name: /Escape|Show keyboard|Clipboard/ })).toBeNull();
-  expect(screen.getByRole('button', { name: 'Take control' })).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /Escape|Show keyboard|Clipboard/ }),
+  ).toBeNull();
+  expect(
+    screen.getByRole('button', { name: 'Take control' }),
+  ).toBeOnTheScreen();
 });
 
 test('another phone is watched in view mode, without the input bar', async () => {
-  const { hub } = await openLiveViewer({ kind: 'phone', platform: 'ios', capabilities: ['screenView'] });
+  const { hub } = await openLiveViewer({
+    kind: 'phone',
+    platform: 'ios',
+    capabilities: ['screenView'],
+  });
   expect(hub.getReceived('screen:open')).toMatchObject([{ mode: 'view' }]);
-  expect(screen.queryByRole('button', { name: /Escape|Show keyboard/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Escape|Show keyboard/ }),
+  ).toBeNull();
 });
 
 test('the screen stays awake only until Stop', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import type { RemoteInput } from '../../../screen-viewer/remote-input';
 import { isPadding } from '../../../screen-viewer/text-field-tracker';
+import { useServices } from '../../../services';
 import { useObservable } from '../../../store/hooks';
 
 interface HiddenTextFieldProps {
@@ -20,6 +21,9 @@ export function HiddenTextField({
 }: HiddenTextFieldProps): ReactElement {
   const { t } = useTranslation();
   const text = useObservable(input.fieldText);
+  // iOS substitutes curly quotes and long dashes even while autocorrect is off.
+  const isVerbatim =
+    useServices().deviceInfo.platform === 'ios' && !hasAutocorrect;
   useEffect(() => {
     // Android's back button closes the keyboard without blurring the field.
     const subscription = Keyboard.addListener('keyboardDidHide', onDismiss);
@@ -46,7 +50,7 @@ export function HiddenTextField({
       contextMenuHidden
       returnKeyType="default"
       submitBehavior="submit"
-      onChangeText={value => input.changeFieldText(value)}
+      onChangeText={value => input.changeFieldText(value, isVerbatim)}
       onSubmitEditing={() => input.pressKey('Enter')}
       style={styles.field}
     />

@@ -7,11 +7,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
-  clamp,
   getPlacement,
   type Rect,
   type Size,
 } from '../../../screen-viewer/geometry';
+import { clamp } from '../../../utils/math';
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
 import {
   cropLayers,

@@ -20,7 +20,10 @@ interface StatusChipProps {
   isCompact: boolean;
 }
 
-export function StatusChip({ session, isCompact }: StatusChipProps): ReactElement {
+export function StatusChip({
+  session,
+  isCompact,
+}: StatusChipProps): ReactElement {
   const { t } = useTranslation();
   const { state } = useObservable(session.status);
   const { frameRate, latencyMs, isSlow } = useObservable(session.metrics);
@@ -40,7 +43,9 @@ export function StatusChip({ session, isCompact }: StatusChipProps): ReactElemen
     return [
       frameRate > 0 && !isSlow
         ? t('screen.status.frameRate', { value: frameRate })
-        : t(isCompact ? `screen.status.${name}.short` : `screen.status.${name}`),
+        : t(
+            isCompact ? `screen.status.${name}.short` : `screen.status.${name}`,
+          ),
       t('screen.status.latency', { value: latencyMs }),
     ];
   }
@@ -51,7 +56,11 @@ export function StatusChip({ session, isCompact }: StatusChipProps): ReactElemen
       testID="screen-status"
       accessible
       aria-label={[...new Set([conditionText, ...lines])].join(', ')}
-      className={isCompact ? 'h-[52px] w-14 items-center justify-center gap-1' : 'min-h-8 shrink flex-row items-center gap-2 rounded-full bg-card px-3'}
+      className={
+        isCompact
+          ? 'h-[52px] w-14 items-center justify-center gap-1'
+          : 'min-h-8 shrink flex-row items-center gap-2 rounded-full bg-card px-3'
+      }
     >
       <StatusDot tone={TONES[condition]} />
       <Text
@@ -68,4 +77,6 @@ export function StatusChip({ session, isCompact }: StatusChipProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'], fontWeight: '500' } });
+const styles = StyleSheet.create({
+  figures: { fontVariant: ['tabular-nums'], fontWeight: '500' },
+});

@@ -57,7 +57,8 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     setOverlay(overlay === name ? null : name);
   const isTyping = overlay === 'keyboard' && hasInput;
   const isPanelOpen = overlay === 'keyPanel' && hasInput;
-  const hasActiveModifier = getActiveModifiers(useObservable(viewer.input.modifiers)).length > 0;
+  const hasActiveModifier =
+    getActiveModifiers(useObservable(viewer.input.modifiers)).length > 0;
   useBackHandler(closeOverlay, isPanelOpen);
 
   function handleToggleTrackpad(): void {
@@ -71,7 +72,9 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     platform: device.platform,
     disabled: !hasInput,
   };
-  const hasKeyBar = !isViewOnly && (!isLandscape || isTyping || isPanelOpen || hasActiveModifier);
+  const hasKeyBar =
+    !isViewOnly &&
+    (!isLandscape || isTyping || isPanelOpen || hasActiveModifier);
   return (
     <>
       <ViewerLayout

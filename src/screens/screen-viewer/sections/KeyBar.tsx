@@ -56,7 +56,7 @@ export function KeyBar({
         })}
         {ARROW_KEYS.map(renderKey)}
       </ScrollView>
-<View className="mx-0.5 h-5 w-px self-center bg-input" />
+      <View className="mx-0.5 h-5 w-px self-center bg-input" />
       <KeyCap
         label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
         icon={isPanelOpen ? ChevronDown : ChevronUp}

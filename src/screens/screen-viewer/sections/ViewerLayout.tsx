@@ -38,7 +38,9 @@ export function ViewerLayout({
   const isLandscape = useIsLandscape();
   const { state } = useObservable(viewer.session.status);
   const isFinished = state === 'ended' || state === 'failed';
-  const status = <StatusChip session={viewer.session} isCompact={isLandscape} />;
+  const status = (
+    <StatusChip session={viewer.session} isCompact={isLandscape} />
+  );
   const stopButton = (
     <StopButton isFinished={isFinished} onPress={handleStop} />
   );
@@ -68,8 +70,8 @@ export function ViewerLayout({
             contentContainerClassName="grow items-center px-2 py-1"
           >
             {stopButton}
-{!isFinished && status}
-{!isFinished && action}
+            {!isFinished && status}
+            {!isFinished && action}
             <View className="grow justify-center">
               {!isFinished && toolbar}
             </View>

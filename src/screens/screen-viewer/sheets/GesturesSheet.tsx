@@ -43,7 +43,7 @@ export function GesturesSheet({
   onClose,
 }: GesturesSheetProps): ReactElement {
   const { t } = useTranslation();
-const isLandscape = useIsLandscape();
+  const isLandscape = useIsLandscape();
   return (
     <Sheet
       visible
@@ -62,7 +62,10 @@ const isLandscape = useIsLandscape();
           <View
             key={result}
             accessible
-            className={clsx('grow items-center rounded-card bg-card px-1', isLandscape ? 'basis-[14%] py-1.5' : 'basis-[30%] py-3')}
+            className={clsx(
+              'grow items-center rounded-card bg-card px-1',
+              isLandscape ? 'basis-[14%] py-1.5' : 'basis-[30%] py-3',
+            )}
           >
             <GestureGlyph name={glyph} />
             <Text className="mt-1.5 text-center font-semibold">
