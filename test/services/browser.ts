@@ -8,6 +8,8 @@ import type {
 /** A mounted WebView. A test plays the page through `props`. */
 export interface FakePage {
   props: WebPageProps;
+  /** The URL that it was mounted with. */
+  initialUrl: string;
   /** What the app asked of the page: a URL to load, 'goBack', 'goForward' or 'stopLoading'. */
   commands: string[];
 }
@@ -23,7 +25,11 @@ export function createBrowserServices(): FakeBrowserServices {
   const pickedFile: FakeBrowserServices['pickedFile'] = { current: null };
 
   function WebPage(props: WebPageProps): null {
-    const [page] = useState<FakePage>({ props, commands: [] });
+    const [page] = useState<FakePage>({
+      props,
+      initialUrl: props.initialUrl,
+      commands: [],
+    });
     page.props = props;
     useImperativeHandle(props.ref, () => ({
       loadUrl: url => page.commands.push(url),

@@ -48,11 +48,11 @@ async def launch_browser(url: str) -> None:
         print_line(f"This computer has no browser to open {remove_credentials(url)}")
 
 
-async def open_page(session: Session, url: str) -> None:
+async def open_page(session: Session, url: str, title: str = "") -> None:
     """Report `url` as this computer's tab and handoff, and open it even if the hub is down."""
     synced_url = remove_credentials(url)
     try:
-        await session.api.send("POST", "/tabs", body=TabInput(url=synced_url))
-        await report_handoff(session.api, "url", synced_url, "")
+        await session.api.send("POST", "/tabs", body=TabInput(url=synced_url, title=title))
+        await report_handoff(session.api, "url", synced_url, title)
     finally:
         await launch_browser(url)

@@ -65,12 +65,9 @@ export function ImportSheet({
         <EmptyState
           icon={CircleCheck}
           tone="success"
-          title={t('bookmarks.import.result', {
-            added: formatNumber(state.result.addedCount),
-            skipped: formatNumber(state.result.skippedCount),
-          })}
+          title={state.message}
           message={
-            state.result.skippedCount > 0
+            state.hasSkippedLinks
               ? t('bookmarks.import.skippedReason')
               : undefined
           }

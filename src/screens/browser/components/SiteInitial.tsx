@@ -5,7 +5,7 @@ import { formatHost } from '../../../browser/address';
 import { Text } from '../../../components';
 import { TINT_CLASSES, type Tone } from '../../../theme';
 
-const SITE_TONES: Tone[] = ['link', 'success', 'agent', 'warning', 'danger'];
+const SITE_TONES: Tone[] = ['link', 'success', 'agent', 'warning'];
 
 const SIZES = {
   small: { boxClass: 'h-5 w-5 rounded-md', variant: 'caption' },

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../auth/session-actions';
-import { Card, ConfirmDialog, Row, useSubmission } from '../../../components';
+import { Card, ConfirmDialog, Row } from '../../../components';
+import { getErrorMessage } from '../../../i18n/error-message';
 import { deleteThisDevice } from '../../../settings/account-actions';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useOfflineReason } from '../../../store/useOfflineReason';
@@ -17,13 +18,17 @@ export function LeaveSection(): ReactElement {
   const [openDialog, setOpenDialog] = useState<
     'signOut' | 'device' | 'account'
   >();
-  const deviceDeletion = useSubmission(
-    async () => device && dispatch(deleteThisDevice(device.id)),
-  );
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   function closeDialog(): void {
     setOpenDialog(undefined);
-    deviceDeletion.clearError();
+    setErrorMessage(undefined);
+  }
+
+  function handleDeleteDevice(deviceId: string): Promise<void> {
+    return dispatch(deleteThisDevice(deviceId)).catch(error =>
+      setErrorMessage(getErrorMessage(error)),
+    );
   }
 
   return (
@@ -66,8 +71,8 @@ export function LeaveSection(): ReactElement {
         title={t('settings.deleteDevice.title', { name: device?.name ?? '' })}
         message={t('settings.deleteDevice.message')}
         confirmLabel={t('settings.deleteDevice.confirm')}
-        error={deviceDeletion.error}
-        onConfirm={deviceDeletion.submit}
+        error={errorMessage}
+        onConfirm={() => device && handleDeleteDevice(device.id)}
         onCancel={closeDialog}
       />
       {openDialog === 'account' && account && (
