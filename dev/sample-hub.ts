@@ -1,4 +1,5 @@
 import { createFakeHub } from '../test/fake-hub';
+import { addSampleFiles } from './sample-files';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,5 +21,6 @@ export function createSampleHub(): ReturnType<typeof createFakeHub> {
     online: false,
     lastSeenAt: new Date(Date.now() - 3 * HOUR_MS).toISOString(),
   });
+  addSampleFiles(hub.files);
   return hub;
 }

@@ -1,12 +1,12 @@
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Card, Icon, IconTile, Row, Text } from '../../components';
+import { Card, IconTile, Row, Text } from '../../components';
 import type { DeviceSlotProps } from '../../navigation/types';
 import type { Tone } from '../../theme';
 import { useDeviceActions } from '../devices/useDeviceActions';
 import type { DeviceAction } from '../devices/useDeviceActions';
+import { ModelSetupButton } from '../jobs/components/ModelSetupButton';
 import { ScreenCard } from './ScreenCard';
 
 interface ActionTileProps extends DeviceAction {
@@ -72,9 +72,7 @@ export function DeviceActions({ device }: DeviceSlotProps): ReactElement {
           title={t('devices.action.runAgent')}
           tone="agent"
           detail={t('devices.detail.agent')}
-          accessory={
-            agent.disabledReason && <Icon icon={Info} color="muted" size={18} />
-          }
+          action={agent.disabledReason && <ModelSetupButton device={device} />}
         />
       </Card>
     </>

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -60,11 +59,7 @@ export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
         detail={detail}
         disabled={isDisabled}
         accessory={
-          <Icon
-            icon={isDisabled ? Info : ChevronRight}
-            color="muted"
-            size={18}
-          />
+          !isDisabled && <Icon icon={ChevronRight} color="muted" size={18} />
         }
       />
     </Pressable>
