@@ -63,7 +63,7 @@ class SendBudget:
         self.delivered_at = 0.0
         self.next_send_at = -math.inf
         self.changed = asyncio.Event()
-        self._pacing_gain = STARTUP_GAIN
+        self.pacing_gain = STARTUP_GAIN
         self._queue_delays: deque[float] = deque([0.0], maxlen=3)
 
     def record_sent(self, position: int, byte_count: int, now: float) -> SentMessage:
@@ -71,7 +71,7 @@ class SendBudget:
             self.delivered_at = now
         self.in_flight_bytes += byte_count
         start = max(self.next_send_at, now - PACING_INTERVAL_SECONDS)
-        self.next_send_at = start + byte_count / (self.rate * self._pacing_gain)
+        self.next_send_at = start + byte_count / (self.rate * self.pacing_gain)
         return SentMessage(position, byte_count, now, self.delivered_bytes, self.delivered_at)
 
     def record_delivered(
@@ -82,7 +82,7 @@ class SendBudget:
         excess = round_trip - base.round_trip
         extra_bytes = max(message.byte_count - base.byte_count, 0)
         self._queue_delays.append(excess - extra_bytes / self.rate)
-        is_draining = self._pacing_gain == DRAIN_GAIN
+        is_draining = self.pacing_gain == DRAIN_GAIN
         threshold = DRAINED_DELAY_SECONDS if is_draining else QUEUE_DELAY_THRESHOLD_SECONDS
         is_queueing = min(self._queue_delays) > threshold
 
@@ -100,9 +100,9 @@ class SendBudget:
             self.rate += (sample - self.rate) * min(message.byte_count / delivered_bytes * 2, 1)
 
         if is_saturated:
-            self._pacing_gain = DRAIN_GAIN
+            self.pacing_gain = DRAIN_GAIN
         elif is_draining:
-            self._pacing_gain = PROBE_GAIN
+            self.pacing_gain = PROBE_GAIN
         window = self.rate * max(1.5 * base.round_trip, base.round_trip + MIN_HEADROOM_SECONDS)
         self.window_bytes = round(min(max(window, MIN_WINDOW_BYTES), MAX_WINDOW_BYTES))
 
@@ -132,8 +132,9 @@ class CreditWindow:
 
     @property
     def rate(self) -> float:
-        """The link's estimated rate in bytes per second."""
-        return self._budget.rate
+        """The bytes per second to aim for: the estimate, or more until a limit has been found."""
+        budget = self._budget
+        return budget.rate * (STARTUP_GAIN if budget.pacing_gain == STARTUP_GAIN else 1)
 
     @property
     def available_bytes(self) -> int:

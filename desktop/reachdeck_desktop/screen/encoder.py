@@ -1,15 +1,14 @@
 """Turns successive captures into one viewer's frames: changes, moves, merges and refinement."""
 
 import itertools
+import math
 from dataclasses import dataclass
-
-import numpy as np
 
 from reachdeck_desktop.screen.backend import Pixels
 from reachdeck_desktop.screen.geometry import Mask, Rect, cover_mask, get_bounding_box
 from reachdeck_desktop.screen.jpeg import Patch, encode_patch, plan_patch
 from reachdeck_desktop.screen.merging import choose_merge
-from reachdeck_desktop.screen.motion import Motion, compare_pixels, detect_motion
+from reachdeck_desktop.screen.motion import Motion, MotionDetector, compare_pixels
 from reachdeck_desktop.screen.quality import (
     REDUCED_LEVELS,
     TEXT_BYTES_PER_PIXEL,
@@ -20,10 +19,9 @@ from reachdeck_desktop.screen.quality import (
 from reachdeck_desktop.screen.scene import Layer, Placement, Scene
 from reachdeck_desktop.screen.view import View
 
-# A viewer keeps the old scene mounted while it loads a frame, so it holds up to the sum: 48.
-MAX_SCENE_IMAGE_COUNT = 30
-MAX_NEW_IMAGE_COUNT = 18
-MAX_COPY_COUNT = 14
+MAX_SCENE_IMAGE_COUNT = 36
+# A viewer keeps a scene mounted while it loads the next, so this bounds the two together.
+MAX_MOUNTED_IMAGE_COUNT = 48
 MAX_CHANGE_RECT_COUNT = 4
 REFINE_DELAY_SECONDS = 0.25
 # A final image that moved is only resampled, so a slowly printing terminal is not sent again.
@@ -58,7 +56,7 @@ class FrameEncoder:
         self._ids = itertools.count(1)
         self._scene = Scene(Rect(0, 0, 0, 0), self._ids)
         self._previous: Pixels | None = None
-        self._moving_region: Rect | None = None
+        self._detector = MotionDetector()
         self._sizes = SizeModel()
         self._unsent: dict[Placement, tuple[Patch, Level]] = {}
         # When `encode` has something to send even if the capture is unchanged.
@@ -103,7 +101,7 @@ class FrameEncoder:
         display = Rect(0, 0, pixels.shape[1], pixels.shape[0])
         if previous is None or previous.shape != pixels.shape:
             self._scene = Scene(display, self._ids)
-            self._moving_region = None
+            self._detector = MotionDetector()
             return None, [display]
         if previous is pixels:
             return None, []
@@ -111,16 +109,16 @@ class FrameEncoder:
         box = get_bounding_box(changed, display)
         if box is None:
             return None, []
-        motion = detect_motion(previous, pixels, changed, box, self._moving_region)
+        motion = self._detector.detect(previous, pixels, changed, box)
         if motion is None:
             return None, cover_mask(changed, box, MAX_CHANGE_RECT_COUNT)
 
         region, destination = motion.region, motion.destination
-        self._moving_region = region
         changed[destination.slices] = compare_pixels(
             previous[motion.source.slices], pixels[destination.slices]
         )
-        for item in self._scene.move(motion, changed, MAX_COPY_COUNT):
+        free_count = MAX_MOUNTED_IMAGE_COUNT - len(self._scene.list_placements())
+        for item in self._scene.move(motion, changed, free_count - MAX_CHANGE_RECT_COUNT):
             was_final = item.is_final or item.refine_at > now + REFINE_DELAY_SECONDS
             delay = MOVED_REFINE_DELAY_SECONDS if was_final else REFINE_DELAY_SECONDS
             item.is_final, item.refine_at = False, now + delay
@@ -142,7 +140,7 @@ class FrameEncoder:
         """Return the placements in the viewport that are not final at the viewer's scale."""
 
         def is_draft(item: Placement) -> bool:
-            return not item.is_final or item.scale != view.scale
+            return not item.is_final or not math.isclose(item.scale, view.scale, rel_tol=1e-3)
 
         if not any(is_draft(item) for _, item in self._scene.list_placements()):
             return set()
@@ -159,8 +157,8 @@ class FrameEncoder:
             byte_budget / (level.cost * TEXT_BYTES_PER_PIXEL),
             view.count_pixels(view.detail) / MAX_REFINE_BAND_COUNT,
         )
-        band_count = int(np.ceil(view.count_pixels(rect) / pixel_count))
-        band = rect._replace(bottom=rect.top + int(np.ceil(rect.height / band_count)))
+        band_count = math.ceil(view.count_pixels(rect) / pixel_count)
+        band = rect._replace(bottom=rect.top + math.ceil(rect.height / band_count))
         self._paint(band, view.scale, level, None, now)
 
     def _paint_change(
@@ -187,15 +185,13 @@ class FrameEncoder:
     ) -> None:
         while True:
             visible = self._scene.remove_hidden()
-            is_new = [item not in mounted for item in visible]
-            if sum(is_new) > MAX_NEW_IMAGE_COUNT:
-                counts = is_new
+            new_bounds = [rect for item, rect in visible.items() if item not in mounted]
+            if len(mounted) + len(new_bounds) > MAX_MOUNTED_IMAGE_COUNT:
+                rect = choose_merge(new_bounds, motion)
             elif len(visible) > MAX_SCENE_IMAGE_COUNT:
-                counts = [True] * len(visible)
+                rect = choose_merge(list(visible.values()), motion)
             else:
                 return
-            is_unsent = [item in self._unsent for item in visible]
-            rect = choose_merge(list(visible.values()), is_unsent, counts)
             if rect.overlaps(view.detail):
                 self._paint(rect, view.scale, level, motion, now)
             else:

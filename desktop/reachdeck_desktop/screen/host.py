@@ -85,9 +85,11 @@ class ScreenHost:
 
     def _announce(self, request: ScreenOpen, session: ViewerSession) -> None:
         self._context.log_access(request.origin, "screen.open", request.mode)
-        absence = time.monotonic() - session.closed_at if session.closed_at else 0
-        if session.announced_mode != request.mode or absence > SILENT_RECONNECT_SECONDS:
+        if session.closed_at and time.monotonic() - session.closed_at > SILENT_RECONNECT_SECONDS:
+            session.announced_modes.clear()
+        session.closed_at = None
+        if session.announced_modes.isdisjoint({request.mode, "control"}):
+            session.announced_modes.add(request.mode)
             name = request.origin.name if request.origin else "Another device"
             activity = "viewing and controlling" if request.mode == "control" else "viewing"
             self._context.notify_user("Reachdeck", f"{name} is {activity} this screen.")
-        session.announced_mode, session.closed_at = request.mode, None

@@ -12,6 +12,9 @@ from reachdeck_desktop.screen.geometry import Rect
 
 # Chroma subsampling smears coloured text, so it is only used below this quality.
 FULL_CHROMA_QUALITY = 85
+# These give the highest PSNR for a page of text.
+ROW_FILTER_STRENGTH = 0.07
+MAX_ROW_FILTER_WEIGHT = 0.14
 SCREENSHOT_QUALITY = 92
 MAX_SCREENSHOT_BYTES = 3_000_000
 
@@ -80,6 +83,7 @@ def encode_patch(pixels: Pixels, patch: Patch) -> bytes:
     if patch.encoding.is_aligned:
         picture = _average_axis(picture, patch.rows, bounds.top, axis=0)
         picture = _average_axis(picture, patch.columns, bounds.left, axis=1)
+        picture = _soften_rows(picture, patch.encoding.scale_y / patch.encoding.scale_x)
     else:
         picture = _resize_quickly(picture, patch.columns.pixel_count, patch.rows.pixel_count)
     return encode_jpeg(picture, patch.encoding.quality)
@@ -124,6 +128,15 @@ def _average_axis(picture: Pixels, span: Span, origin: int, axis: int) -> Pixels
         total = total + samples * (weights if axis == 0 else weights.repeat(4)).reshape(shape)
     averages = (total >> 8).astype(np.uint8)
     return averages.reshape(averages.shape[0], -1, 4)
+
+
+def _soften_rows(picture: Pixels, oversampling: float) -> Pixels:
+    """Remove the detail that would alias when a bilinear viewer shrinks the extra rows."""
+    if oversampling <= 1:
+        return picture
+    weight = min(ROW_FILTER_STRENGTH * (oversampling**2 - 1), MAX_ROW_FILTER_WEIGHT)
+    kernel = np.array([[weight], [1 - 2 * weight], [weight]], np.float32)
+    return np.asarray(cv2.filter2D(picture, -1, kernel), np.uint8)
 
 
 def _resize_quickly(picture: Pixels, width: int, height: int) -> Pixels:

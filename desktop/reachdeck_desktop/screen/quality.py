@@ -28,7 +28,7 @@ FINAL_DATA_SAVER = Level(1, 70, 1.0, is_final=True)
 HIGH = Level(1, 70, 1.0)
 MEDIUM = Level(0.8, 55, 0.55)
 REDUCED_LEVELS = (Level(2 / 3, 45, 0.36), Level(0.5, 40, 0.2), Level(1 / 3, 35, 0.1))
-SCROLL_LEVELS = (Level(1, 75, 1.5, has_extra_rows=True), Level(1, 50, 1.1, has_extra_rows=True))
+SCROLL_LEVELS = (Level(1, 78, 1.55, has_extra_rows=True), Level(1, 50, 1.1, has_extra_rows=True))
 
 
 @dataclass(frozen=True, slots=True)

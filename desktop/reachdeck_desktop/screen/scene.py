@@ -14,7 +14,7 @@ import numpy as np
 from reachdeck_desktop.screen.geometry import Mask, Rect
 from reachdeck_desktop.screen.motion import Motion
 
-# A layer moves with a region if this much of its clip lies within the region.
+# A layer that shows in a region moves with it if this much of its clip lies within the region.
 MIN_MOVING_LAYER_OVERLAP = 0.75
 # Up to this fraction of a moved region is repainted rather than mounting its images again.
 MAX_REPAINT_FRACTION = 0.02
@@ -131,11 +131,7 @@ class Scene:
         """
         region = motion.region
         shown = self.get_visible_bounds(motion.source)
-        moving = [
-            layer
-            for layer in self.layers
-            if layer.clip.intersect(region).area >= MIN_MOVING_LAYER_OVERLAP * layer.clip.area
-        ]
+        moving = [layer for layer in self.layers if _is_part_of_region(layer, region, shown)]
         moving_items = {item for layer in moving for item in layer.placements}
         above = self.layers[self.layers.index(moving[0]) :] if moving else []
         obstacles = [
@@ -180,6 +176,12 @@ class Scene:
         ]
         self.layers += copies
         return copies
+
+
+def _is_part_of_region(layer: Layer, region: Rect, shown: dict[Placement, Rect]) -> bool:
+    overlap = layer.clip.intersect(region).area / layer.clip.area
+    is_shown = any(item in shown for item in layer.placements)
+    return overlap == 1 or (is_shown and overlap >= MIN_MOVING_LAYER_OVERLAP)
 
 
 def _move_layer(layer: Layer, motion: Motion) -> None:

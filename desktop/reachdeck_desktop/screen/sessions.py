@@ -1,6 +1,6 @@
 """What the host remembers of a viewer between the streams of one session."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 MAX_SESSION_COUNT = 64
@@ -9,8 +9,8 @@ MAX_SESSION_COUNT = 64
 @dataclass(slots=True)
 class ViewerSession:
     input_sequence: int = 0
-    # The mode that the computer's user was last told about, and when its last stream ended.
-    announced_mode: str | None = None
+    # The modes that the computer's user has been told about.
+    announced_modes: set[str] = field(default_factory=set)
     closed_at: float | None = None
 
 

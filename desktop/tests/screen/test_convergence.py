@@ -15,7 +15,7 @@ from tests.screen.desktop import EncodedViewer, SimulatedDesktop
 
 WIDTH, HEIGHT = 800, 500
 MAX_IMAGE_COUNT = 48
-SEEDS = range(int(__import__('os').environ.get('N',12)))
+SEEDS = range(12)
 
 
 def create_rect(generator, min_size, max_size):

@@ -77,14 +77,29 @@ async def test_streams_and_clicks_the_selected_display(x_server, viewer):
     assert (await x_server.run("xdotool", "getmouselocation")).startswith("x:650 y:200 ")
 
 
-async def test_sends_the_pointer_apart_from_the_picture(x_server, viewer):
-    await x_server.run("xsetroot", "-cursor_name", "crosshair")
+async def test_sends_the_position_of_the_pointer(x_server, viewer):
     await x_server.run("xdotool", "mousemove", "123", "45")
 
     await viewer.wait_for("screen:pointerPosition", lambda point: (point.x, point.y) == (123, 45))
-    shape = await viewer.wait_for("screen:pointerShape", lambda shape: shape.hotspot_x > 5)
+
+
+async def test_sends_the_shape_of_the_pointer_when_it_changes(x_server, viewer):
+    first = await viewer.wait_for("screen:pointerShape")
+    await x_server.open_terminal()
+
+    await x_server.run("xdotool", "mousemove", "150", "150")
+
+    shape = await viewer.wait_for("screen:pointerShape", lambda shape: shape.data != first.data)
     picture = cv2.imdecode(np.frombuffer(shape.data, np.uint8), cv2.IMREAD_UNCHANGED)
     assert picture.shape == (shape.height, shape.width, 4)
+
+
+async def test_sends_an_arrow_for_a_cursor_that_cannot_be_read(x_server, viewers):
+    await x_server.run("xsetroot", "-cursor_name", "crosshair")
+
+    viewer = await viewers.open()
+
+    assert (await viewer.wait_for("screen:pointerShape")).data.startswith(b"\x89PNG")
 
 
 async def test_takes_a_screenshot_at_full_resolution(viewer):

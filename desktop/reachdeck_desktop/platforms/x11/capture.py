@@ -15,6 +15,7 @@ from reachdeck_desktop.screen.backend import Bounds, Display, Pixels, PointerSha
 
 # GetMonitors was added in this version.
 RANDR_VERSION = (1, 5)
+ARROW_OUTLINE = [(0, 0), (0, 16), (4, 12), (7, 18), (9, 17), (7, 11), (12, 11)]
 
 
 class X11Capture:
@@ -94,10 +95,11 @@ class X11Capture:
         self._read_events()
         if self._is_shape_stale and self._has_xfixes:
             self._is_shape_stale = False
-            self._shape = None
-            # The request fails while the pointer has no cursor.
-            with contextlib.suppress(xcffib.Error):
+            try:
                 self._shape = self._read_shape()
+            except xcffib.Error:
+                # The server refuses to read a cursor whose creator, such as xsetroot, has exited.
+                self._shape = _draw_arrow()
         return self._shape
 
     def close(self) -> None:
@@ -128,3 +130,11 @@ class X11Capture:
                 # a change between the two would be neither captured nor reported.
                 self._connection.synchronize()
                 return
+
+
+def _draw_arrow() -> PointerShape:
+    pixels = np.zeros((20, 14, 4), np.uint8)
+    outline = [np.array(ARROW_OUTLINE, np.int32)]
+    cv2.fillPoly(pixels, outline, (0, 0, 0, 255))
+    cv2.polylines(pixels, outline, True, (255, 255, 255, 255))
+    return PointerShape(id=-1, pixels=pixels, hotspot_x=0, hotspot_y=0)
