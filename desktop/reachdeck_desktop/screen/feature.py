@@ -11,7 +11,7 @@ from reachdeck_desktop.capabilities import Capability, CapabilityReport
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.feature import Feature, FeatureContext
 from reachdeck_desktop.generated import models
-from reachdeck_desktop.platforms.x11.backend import X11Backend, check_screen_support
+from reachdeck_desktop.platforms.selection import check_screen_support, create_screen_backend
 from reachdeck_desktop.screen.host import ScreenHost
 from reachdeck_desktop.screen.stream import ScreenStream
 from reachdeck_desktop.settings import Settings
@@ -43,7 +43,7 @@ class ScreenFeature(Feature):
         }
 
     async def start(self, context: FeatureContext) -> None:
-        host = self._host = ScreenHost(context, X11Backend)
+        host = self._host = ScreenHost(context, create_screen_backend)
         context.connection.on_request("screen:open", models.ScreenOpen, host.open_stream)
         for event, (model, handler) in STREAM_EVENTS.items():
             context.connection.on_request(event, model, partial(_dispatch, host, handler))
