@@ -7,6 +7,7 @@ import type { IBufferCell, IBufferLine, IMarker } from '@xterm/headless';
 import { isSameSize } from './grid';
 import type { CellPosition, GridSize } from './grid';
 import {
+  answerColorQueries,
   limitRepeatCounts,
   trackExtraModes,
   watchClipboardWrites,
@@ -66,7 +67,8 @@ export class TerminalEmulator {
     this.terminal.loadAddon(new Unicode11Addon());
     this.terminal.unicode.activeVersion = '11';
     const { parser, buffer } = this.terminal;
-    limitRepeatCounts(parser);
+    limitRepeatCounts(this.terminal);
+    answerColorQueries(this.terminal);
     this.extraModes = trackExtraModes(parser);
     watchClipboardWrites(parser, text => {
       if (!this.isReplaying) {

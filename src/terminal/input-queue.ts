@@ -5,7 +5,7 @@ export interface InputChunk {
   waitingSinceMs: number;
 }
 
-/** Input that has waited longer than this is dropped. The host enforces the same limit. */
+/** Input that has waited this long is dropped. The host enforces the same limit. */
 export const MAX_INPUT_AGE_MS = 5000;
 const MAX_CHUNK_SIZE = 8 * 1024;
 /** Small enough that a paste cannot make its own tail stale on a slow uplink. */
@@ -61,7 +61,7 @@ export class InputQueue {
     this.removeBefore(offset);
     this.sentOffset = offset;
     const isStale = this.chunks.some(
-      chunk => Date.now() - chunk.waitingSinceMs > MAX_INPUT_AGE_MS,
+      chunk => Date.now() - chunk.waitingSinceMs >= MAX_INPUT_AGE_MS,
     );
     if (isStale) {
       this.chunks = [];

@@ -17,6 +17,7 @@ export interface TerminalLink extends TextLink {
 const MAX_LINK_ROW_COUNT = 12;
 const MAX_TOKEN_LENGTH = 2048;
 const TOKEN = /[^\s"'`<>|\u2500-\u259f]+/g;
+const SEPARATOR = /[/\\]/;
 const URL_IN_TOKEN = /https?:\/\/[^/].*/i;
 const PATH_PREFIX = /^(?:[([{]|[\w-]+=)*/;
 const PATH_CHARACTERS =
@@ -56,20 +57,25 @@ function parseToken(token: string, index: number): TextLink | null {
 }
 
 export function findTextLinks(text: string): TextLink[] {
-  if (!/[/\\]/.test(text)) {
+  if (!SEPARATOR.test(text)) {
     return [];
   }
   return [...text.matchAll(TOKEN)]
-    .filter(([token]) => token.length <= MAX_TOKEN_LENGTH)
+    .filter(
+      ([token]) => token.length <= MAX_TOKEN_LENGTH && SEPARATOR.test(token),
+    )
     .flatMap(match => parseToken(match[0], match.index) ?? []);
 }
 
-/** Returns the links of the logical line that contains `line`. */
-export function findLinks(
+/** Reads as much of the logical line around `line` as a link can span. */
+export function readLinkLine(
   emulator: TerminalEmulator,
   line: number,
-): TerminalLink[] {
-  const logicalLine = new LogicalLine(emulator, line, MAX_LINK_ROW_COUNT);
+): LogicalLine {
+  return new LogicalLine(emulator, line, MAX_LINK_ROW_COUNT);
+}
+
+export function findLinks(logicalLine: LogicalLine): TerminalLink[] {
   return findTextLinks(logicalLine.text).map(link => ({
     ...link,
     range: logicalLine.getRange(link.index, link.target.length),
@@ -80,7 +86,7 @@ export function findLinkAt(
   emulator: TerminalEmulator,
   position: CellPosition,
 ): TerminalLink | undefined {
-  return findLinks(emulator, position.line).find(link =>
+  return findLinks(readLinkLine(emulator, position.line)).find(link =>
     containsPosition(link.range, position),
   );
 }

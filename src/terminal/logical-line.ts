@@ -6,7 +6,8 @@ export class LogicalLine {
   readonly startLine: number;
   readonly endLine: number;
   readonly text: string;
-  private readonly rowTexts: string[] = [];
+  /** The index in `text` at which each row starts. */
+  private readonly rowStarts: number[] = [];
 
   /** Reads the logical line that contains `line`, at most `maxRowCount` rows in each direction. */
   constructor(
@@ -26,12 +27,14 @@ export class LogicalLine {
     ) {
       endLine += 1;
     }
+    let text = '';
     for (let row = startLine; row <= endLine; row += 1) {
-      this.rowTexts.push(emulator.getLine(row)?.translateToString(true) ?? '');
+      this.rowStarts.push(text.length);
+      text += emulator.getLine(row)?.translateToString(true) ?? '';
     }
     this.startLine = startLine;
     this.endLine = endLine;
-    this.text = this.rowTexts.join('');
+    this.text = text;
   }
 
   /** Returns the cells that hold `length` code units of `text`, from `index` on. */
@@ -46,15 +49,11 @@ export class LogicalLine {
   }
 
   private findCell(index: number): CellPosition {
-    let remaining = index;
-    let rowIndex = 0;
-    while (
-      rowIndex < this.rowTexts.length - 1 &&
-      remaining >= this.rowTexts[rowIndex].length
-    ) {
-      remaining -= this.rowTexts[rowIndex].length;
-      rowIndex += 1;
+    let rowIndex = this.rowStarts.length - 1;
+    while (this.rowStarts[rowIndex] > index) {
+      rowIndex -= 1;
     }
+    let remaining = index - this.rowStarts[rowIndex];
     const line = this.startLine + rowIndex;
     const bufferLine = this.emulator.getLine(line);
     const cell = this.emulator.createCell();

@@ -1,5 +1,6 @@
-import type { IParser } from '@xterm/headless';
+import type { IParser, Terminal } from '@xterm/headless';
 
+import { TERMINAL_COLORS } from '../theme/terminal-colors';
 import { decodeBase64, decodeUtf8 } from '../utils/bytes';
 
 /** Modes that xterm handles but does not expose. */
@@ -19,17 +20,43 @@ const SGR_MOUSE_MODE = 1006;
 const CLIPBOARD_OSC = 52;
 const MAX_CLIPBOARD_BASE64_LENGTH = 1_000_000;
 
-/** xterm loops once per count for these commands, so a count of 2^31 would freeze the app. */
-const REPEATING_COMMANDS = ['I', 'Z', 'L', 'M', 'S', 'T', 'b'];
-const MAX_REPEAT_COUNT = 1000;
+/** Insert, delete and scroll lines. */
+const VERTICAL_COMMANDS = ['L', 'M', 'S', 'T'];
+/** Tab forward, tab back and repeat a character. */
+const HORIZONTAL_COMMANDS = ['I', 'Z', 'b'];
+const MAX_HORIZONTAL_COUNT = 1000;
+const COLOR_QUERIES = [
+  { osc: 10, color: TERMINAL_COLORS.foreground },
+  { osc: 11, color: TERMINAL_COLORS.background },
+];
 
-export function limitRepeatCounts(parser: IParser): void {
-  for (const final of REPEATING_COMMANDS) {
-    // Returning true consumes the command, so xterm's own handler does not run.
-    parser.registerCsiHandler(
+/** xterm loops once per count for these commands, so a count of 2^31 would freeze the app. */
+export function limitRepeatCounts(terminal: Terminal): void {
+  // Returning true consumes the command, so xterm's own handler does not run.
+  for (const final of VERTICAL_COMMANDS) {
+    terminal.parser.registerCsiHandler(
       { final },
-      ([count]) => Number(count) > MAX_REPEAT_COUNT,
+      ([count]) => Number(count) > terminal.rows,
     );
+  }
+  for (const final of HORIZONTAL_COMMANDS) {
+    terminal.parser.registerCsiHandler(
+      { final },
+      ([count]) => Number(count) > MAX_HORIZONTAL_COUNT,
+    );
+  }
+}
+
+/** Programs ask for the default colours to choose between their dark and light themes. */
+export function answerColorQueries(terminal: Terminal): void {
+  for (const { osc, color } of COLOR_QUERIES) {
+    const channels = color.replace(/#(..)(..)(..)/, '$1$1/$2$2/$3$3');
+    terminal.parser.registerOscHandler(osc, payload => {
+      if (payload === '?') {
+        terminal.input(`\x1b]${osc};rgb:${channels}\x1b\\`, false);
+      }
+      return true;
+    });
   }
 }
 

@@ -9,7 +9,9 @@ import { isDrawnCharacter } from './box-drawing';
 import type { TerminalEmulator } from './emulator';
 import { getColumnSpan } from './grid';
 import type { ColumnSpan } from './grid';
-import { findLinks } from './links';
+import { findLinks, readLinkLine } from './links';
+import type { TerminalLink } from './links';
+import type { LogicalLine } from './logical-line';
 
 export interface TextStyle {
   color: string;
@@ -56,6 +58,7 @@ function getColor(value: number, isRgb: boolean): string | null {
   return isRgb ? formatRgb(value) : (TERMINAL_PALETTE[value] ?? null);
 }
 
+/** A link is underlined only in plain text, so that a coloured prompt's directory is not. */
 function readStyle(cell: IBufferCell, isLink: boolean): TextStyle {
   if (cell.isAttributeDefault()) {
     return isLink ? LINK_STYLE : DEFAULT_STYLE;
@@ -71,7 +74,7 @@ function readStyle(cell: IBufferCell, isLink: boolean): TextStyle {
     isBold: cell.isBold() !== 0,
     isItalic: cell.isItalic() !== 0,
     isDim: cell.isDim() !== 0,
-    isUnderlined: isLink || cell.isUnderline() !== 0,
+    isUnderlined: cell.isUnderline() !== 0,
     isStruck: cell.isStrikethrough() !== 0,
   };
 }
@@ -95,18 +98,26 @@ export function readCellText(cell: IBufferCell): string {
 }
 
 function getRunKind(text: string): Run['kind'] {
-  if (text === ' ' || MONOSPACE_CHARACTER.test(text)) {
+  if ((text.length === 1 && text <= '~') || MONOSPACE_CHARACTER.test(text)) {
     return 'text';
   }
   return isDrawnCharacter(text) ? 'shape' : 'glyph';
 }
 
-function readRuns(emulator: TerminalEmulator, line: number): Run[] {
+function readRuns(
+  emulator: TerminalEmulator,
+  line: number,
+  links: TerminalLink[],
+): Run[] {
   const bufferLine = emulator.getLine(line);
   const { cols } = emulator.size;
-  const linkSpans = findLinks(emulator, line).flatMap(
-    link => getColumnSpan(link.range, line, cols) ?? [],
-  );
+  const isLinkColumn = new Array<boolean>(cols).fill(false);
+  for (const { range } of links) {
+    const span = getColumnSpan(range, line, cols);
+    if (span) {
+      isLinkColumn.fill(true, span.col, span.col + span.width);
+    }
+  }
   const cell = emulator.createCell();
   const runs: Run[] = [];
   let col = 0;
@@ -114,10 +125,7 @@ function readRuns(emulator: TerminalEmulator, line: number): Run[] {
     const width = cell.getWidth() || 1;
     const text = readCellText(cell);
     const kind = getRunKind(text);
-    const isLink = linkSpans.some(
-      span => col >= span.col && col < span.col + span.width,
-    );
-    const style = readStyle(cell, isLink);
+    const style = readStyle(cell, isLinkColumn[col]);
     const previous = runs[runs.length - 1];
     if (
       kind !== 'glyph' &&
@@ -165,6 +173,8 @@ export class RowReader {
     const { emulator } = this;
     const hasSameLayout = this.layoutVersion === emulator.layoutVersion;
     const rows: Row[] = [];
+    let logicalLine: LogicalLine | undefined;
+    let links: TerminalLink[] = [];
     const endLine = Math.min(lastLine, emulator.lastLine);
     for (
       let line = Math.max(firstLine, emulator.firstLine);
@@ -175,7 +185,11 @@ export class RowReader {
       if (cached && hasSameLayout && line < this.screenTopLine) {
         rows.push(cached);
       } else {
-        const runs = readRuns(emulator, line);
+        if (!logicalLine || line > logicalLine.endLine) {
+          logicalLine = readLinkLine(emulator, line);
+          links = findLinks(logicalLine);
+        }
+        const runs = readRuns(emulator, line, links);
         rows.push(
           cached && isSameRow(cached.runs, runs) ? cached : { line, runs },
         );

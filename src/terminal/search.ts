@@ -12,21 +12,26 @@ export function findMatches(
   if (query === '') {
     return [];
   }
-  const pattern = new RegExp(
-    query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
-    'gi',
-  );
+  const foldedQuery = foldCase(query);
   const matches: CellRange[] = [];
   let line = emulator.lastLine;
   while (line >= emulator.firstLine && matches.length < MAX_MATCH_COUNT) {
     const logicalLine = new LogicalLine(emulator, line);
-    const lineMatches = [...logicalLine.text.matchAll(pattern)]
-      .reverse()
-      .slice(0, MAX_MATCH_COUNT - matches.length);
-    for (const match of lineMatches) {
-      matches.push(logicalLine.getRange(match.index, match[0].length));
+    const text = foldCase(logicalLine.text);
+    let index = text.lastIndexOf(foldedQuery);
+    while (index !== -1 && matches.length < MAX_MATCH_COUNT) {
+      matches.push(logicalLine.getRange(index, query.length));
+      index =
+        index < query.length
+          ? -1
+          : text.lastIndexOf(foldedQuery, index - query.length);
     }
     line = logicalLine.startLine - 1;
   }
   return matches;
+}
+
+/** Keeps the length of `text`, which only the lower case of İ would change. */
+function foldCase(text: string): string {
+  return text.replace(/İ/g, 'i').toLowerCase();
 }

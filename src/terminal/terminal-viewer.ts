@@ -37,6 +37,8 @@ export class TerminalViewer {
     null,
   );
   readonly isReadingSecret = new ObservableValue(false);
+  /** The unsent line of compose mode. It outlives a switch of tabs. */
+  readonly draft = new ObservableValue('');
   /** Fires whenever there may be something new to draw. */
   readonly changes = new Emitter();
   /** Fires when the user sends input. */

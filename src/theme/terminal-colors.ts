@@ -6,7 +6,7 @@ export const TERMINAL_COLORS = {
   cursor: PALETTES.dark.link,
   selection: `${PALETTES.dark.link}59`,
   match: `${PALETTES.dark.warning}40`,
-  currentMatch: `${PALETTES.dark.warning}99`,
+  currentMatch: PALETTES.dark.warning,
 };
 
 /** The 16 ANSI colours. All but black have 4.5:1 contrast with the background. */

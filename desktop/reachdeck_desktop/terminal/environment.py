@@ -22,6 +22,8 @@ def create_shell_environment(
     environment.update(
         TERM="xterm-256color",
         COLORTERM="truecolor",
+        # White on black, for programs that pick a theme without asking the terminal.
+        COLORFGBG="15;0",
         TERM_PROGRAM="Reachdeck",
         TERM_SESSION_ID=str(terminal_id),
     )

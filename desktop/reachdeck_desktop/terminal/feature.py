@@ -21,7 +21,7 @@ from reachdeck_desktop.generated.models import (
     TerminalResize,
     TerminalSession,
 )
-from reachdeck_desktop.platforms.posix.pty import PosixTerminalBackend
+from reachdeck_desktop.platforms.selection import create_terminal_backend
 from reachdeck_desktop.settings import Settings
 from reachdeck_desktop.terminal.output_log import GridSize
 from reachdeck_desktop.terminal.registry import SessionRegistry
@@ -46,7 +46,7 @@ class TerminalFeature(Feature):
 
     async def start(self, context: FeatureContext) -> None:
         self._context = context
-        self._registry = SessionRegistry(PosixTerminalBackend())
+        self._registry = SessionRegistry(create_terminal_backend())
         connection = context.connection
         connection.on_request("term:list", TerminalListRequest, self._list_sessions)
         connection.on_request("term:open", TerminalOpen, self._open_stream)

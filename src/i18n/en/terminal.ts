@@ -25,6 +25,8 @@ export const terminalStrings = {
   'terminal.failed.title': 'Couldn’t open the terminal',
 
   'terminal.list.title': 'Open terminals',
+  'terminal.list.count_one': '{{count}} terminal open',
+  'terminal.list.count_other': '{{count}} terminals open',
   'terminal.list.running': '{{directory}} · started {{time}}',
   'terminal.list.idle': 'Started {{time}}',
 

@@ -7,6 +7,8 @@ import os
 import signal
 import sys
 
+assert sys.platform != "win32"
+
 # Ignored signals stay ignored across exec: Python ignores the last two, and `nohup` or a
 # background start ignores the others.
 INHERITED_SIGNALS = (signal.SIGHUP, signal.SIGINT, signal.SIGQUIT, signal.SIGPIPE, signal.SIGXFSZ)

@@ -4,15 +4,18 @@ import asyncio
 import contextlib
 import errno
 import os
-import pwd
 import sys
-import termios
 from collections.abc import Mapping
 from pathlib import Path
 
 import psutil
 
 from reachdeck_desktop.terminal.backend import ForegroundProcess
+
+assert sys.platform != "win32"
+
+import pwd
+import termios
 
 EXEC_SHELL_SCRIPT = Path(__file__).with_name("exec_shell.py")
 HANGUP_TIMEOUT_SECONDS = 1.0

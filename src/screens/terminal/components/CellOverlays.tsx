@@ -37,13 +37,13 @@ function getCellStyle(
 interface HighlightProps {
   drawn: DrawnRows;
   range: CellRange;
-  color: string;
+  kind: 'selection' | 'match' | 'currentMatch';
 }
 
 export function Highlight({
   drawn,
   range,
-  color,
+  kind,
 }: HighlightProps): ReactElement[] {
   return drawn.rows.flatMap(({ line }) => {
     const span = getColumnSpan(range, line, drawn.cols);
@@ -52,7 +52,7 @@ export function Highlight({
         key={line}
         style={[
           getCellStyle(drawn, { line, col: span.col }, span.width),
-          { backgroundColor: color },
+          styles[kind],
         ]}
       />
     ) : (
@@ -152,6 +152,15 @@ export function Cursor({ drawn, viewer }: CursorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  selection: { backgroundColor: TERMINAL_COLORS.selection },
+  match: { backgroundColor: TERMINAL_COLORS.match, borderRadius: 2 },
+  currentMatch: {
+    backgroundColor: TERMINAL_COLORS.match,
+    borderRadius: 2,
+    outlineWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineColor: TERMINAL_COLORS.currentMatch,
+  },
   bar: {
     borderLeftWidth: CURSOR_THICKNESS,
     borderColor: TERMINAL_COLORS.cursor,

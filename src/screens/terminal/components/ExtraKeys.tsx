@@ -44,7 +44,7 @@ const FUNCTION_KEYS: KeyName[] = [
   'f12',
 ];
 const SYMBOLS = [...':$&*_=\\{}[]<>`!#^%;()'];
-const SCROLLING_KEY_CLASS = 'w-[52px]';
+const SCROLLING_KEY_CLASS = 'w-11';
 
 interface ExtraKeysProps {
   keys: KeyInput;
@@ -129,7 +129,9 @@ export function ExtraKeys({
                 ))}
               </View>
               <View className="flex-row">
-                {SYMBOLS.map(symbol => renderSymbol(symbol, 'w-11'))}
+                {SYMBOLS.map(symbol =>
+                  renderSymbol(symbol, SCROLLING_KEY_CLASS),
+                )}
               </View>
             </View>
           </ScrollView>

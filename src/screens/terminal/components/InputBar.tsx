@@ -18,9 +18,14 @@ import type { InputLine } from '../hooks/useInputLine';
 interface InputBarProps {
   line: InputLine;
   inputRef: RefObject<TextInput | null>;
+  autoFocus: boolean;
 }
 
-export function InputBar({ line, inputRef }: InputBarProps): ReactElement {
+export function InputBar({
+  line,
+  inputRef,
+  autoFocus,
+}: InputBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
@@ -58,6 +63,7 @@ export function InputBar({ line, inputRef }: InputBarProps): ReactElement {
           )}
           <TextInput
             ref={inputRef}
+            autoFocus={autoFocus}
             aria-label={t('terminal.input.label')}
             placeholder={placeholder}
             placeholderTextColor={colors.muted}

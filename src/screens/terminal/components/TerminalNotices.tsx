@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -15,7 +16,7 @@ import { useOutputActions } from '../hooks/useOutputActions';
 /** Binary output holds hundreds of bells a second. */
 const MIN_BELL_INTERVAL_MS = 500;
 const CLIPBOARD_PREVIEW_LENGTH = 80;
-const BACKDROP_CLASS = 'rounded-card bg-terminal';
+const BACKDROP_CLASS = 'bg-terminal px-3 py-1';
 
 interface TerminalNoticesProps {
   viewer: TerminalViewer;
@@ -31,6 +32,9 @@ export function TerminalNotices({
   const isOffline = useConnectionStatus() === 'offline';
   const [wasInputDropped, setWasInputDropped] = useState(false);
   const [clipboardText, setClipboardText] = useState<string | null>(null);
+
+  const { cursor, screenTopLine, size } = viewer.emulator;
+  const isCursorHigh = cursor.line - screenTopLine < size.rows / 2;
 
   useEffect(() => {
     let bellAtMs = 0;
@@ -48,7 +52,13 @@ export function TerminalNotices({
   }, [viewer, haptics]);
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-3 top-0 gap-2">
+    <View
+      pointerEvents="box-none"
+      className={clsx(
+        'absolute inset-x-0',
+        isCursorHigh ? 'bottom-0' : 'top-0',
+      )}
+    >
       {isOffline && (
         <View className={BACKDROP_CLASS}>
           <Banner

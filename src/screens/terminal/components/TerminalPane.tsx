@@ -44,7 +44,7 @@ export function TerminalPane({
 }: TerminalPaneProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const { deviceId } = viewer.channel.address;
+  const { deviceId, create } = viewer.channel.address;
   const device = useDevice(deviceId);
   const state = useObservable(viewer.channel.state);
   const session = useObservable(viewer.session);
@@ -105,7 +105,11 @@ export function TerminalPane({
             onPaste={async () => pasteText(await clipboard.getText())}
             onSnippets={() => onToolChange('snippets')}
           />
-          <InputBar line={line} inputRef={inputRef} />
+          <InputBar
+            line={line}
+            inputRef={inputRef}
+            autoFocus={create && session === null}
+          />
         </View>
       )}
       {tool === 'menu' && (

@@ -19,13 +19,13 @@ import {
   selectWord,
 } from '../../../terminal/selection';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
-import { TERMINAL_COLORS } from '../../../theme/terminal-colors';
 import { useFrames } from '../hooks/useFrames';
 import { useGrid } from '../hooks/useGrid';
 import { useOutputActions } from '../hooks/useOutputActions';
 import { useScrollback } from '../hooks/useScrollback';
 import { useTerminalGestures } from '../hooks/useTerminalGestures';
 import { Cursor, Highlight } from './CellOverlays';
+import { ScrollIndicator } from './ScrollIndicator';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHandle } from './SelectionHandle';
 import { TerminalRow } from './TerminalRow';
@@ -156,19 +156,11 @@ export function TerminalView({
                   key={`${match.start.line}:${match.start.col}`}
                   drawn={drawn}
                   range={match}
-                  color={
-                    match === currentMatch
-                      ? TERMINAL_COLORS.currentMatch
-                      : TERMINAL_COLORS.match
-                  }
+                  kind={match === currentMatch ? 'currentMatch' : 'match'}
                 />
               ))}
               {selection && (
-                <Highlight
-                  drawn={drawn}
-                  range={selection}
-                  color={TERMINAL_COLORS.selection}
-                />
+                <Highlight drawn={drawn} range={selection} kind="selection" />
               )}
               <Cursor drawn={drawn} viewer={viewer} />
             </Animated.View>
@@ -199,6 +191,14 @@ export function TerminalView({
           onCopy={() => consumeSelection(actions.copyText)}
           onSelectAll={() => setSelection(selectAll(emulator))}
           onAskAgent={() => consumeSelection(actions.askAgent)}
+        />
+      )}
+      {!isAtBottom && (
+        <ScrollIndicator
+          fraction={
+            (topLine - emulator.firstLine) /
+            (emulator.screenTopLine - emulator.firstLine)
+          }
         />
       )}
       {!isAtBottom && !selection && (

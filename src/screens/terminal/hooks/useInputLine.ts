@@ -27,16 +27,16 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
   const keys = useKeyInput(viewer);
   const [liveInput] = useState(() => new LiveInput());
   const [liveText, setLiveText] = useState('');
-  const [draft, setDraft] = useState('');
+  const draft = useObservable(viewer.draft);
   const appendToDraft = (text: string): void =>
-    setDraft(current => current + text);
+    viewer.draft.set(viewer.draft.get() + text);
 
   useEffect(() => {
     liveInput.clear();
     setLiveText('');
     // Text typed under the mask must not appear when the prompt goes away.
-    return isSecret ? () => setDraft('') : undefined;
-  }, [liveInput, isLive, isSecret]);
+    return isSecret ? () => viewer.draft.set('') : undefined;
+  }, [viewer, liveInput, isLive, isSecret]);
 
   function handleLiveChange(text: string): void {
     const edit = liveInput.handleChange(text);
@@ -54,7 +54,7 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
     if (keys.hasModifier && typed !== '') {
       keys.typeText(typed.slice(0, 1));
     } else {
-      setDraft(undoSmartPunctuation(text));
+      viewer.draft.set(undoSmartPunctuation(text));
     }
   }
 
@@ -69,7 +69,7 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
         if (!isLive && key === 'tab') {
           // The shell can only complete what it has received.
           viewer.typeText(draft);
-          setDraft('');
+          viewer.draft.set('');
         }
         keys.pressKey(key);
       },
@@ -89,7 +89,7 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
         setLiveText('');
       } else {
         viewer.submitLine(draft);
-        setDraft('');
+        viewer.draft.set('');
       }
     },
   };

@@ -62,7 +62,6 @@ export function useScrollback(
         scheduleOnRN(setRowOffset, current);
       }
     },
-    [rowHeight],
   );
 
   function moveOrigin(line: number | null): void {

@@ -60,6 +60,10 @@ export function useTerminalGestures({
     return { row: Math.max(line - emulator.screenTopLine, 0), col };
   }
 
+  function isProgramScrolling(): boolean {
+    return emulator.isAlternateScreen && viewer.channel.acceptsInput;
+  }
+
   function scrollProgram(distance: number, point: Point): void {
     const tracksMouse = emulator.modes.mouseTrackingMode !== 'none';
     const stepDistance = rowHeight * (tracksMouse ? ROWS_PER_WHEEL_STEP : 1);
@@ -79,14 +83,14 @@ export function useTerminalGestures({
       unsentDistance.current = 0;
     },
     onUpdate: event => {
-      if (emulator.isAlternateScreen) {
+      if (isProgramScrolling()) {
         scrollProgram(-event.changeY, event);
       } else {
         scrollback.scrollBy(-event.changeY);
       }
     },
     onDeactivate: event => {
-      if (!emulator.isAlternateScreen) {
+      if (!isProgramScrolling()) {
         scrollback.fling(-event.velocityY);
       }
     },
