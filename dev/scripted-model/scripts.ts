@@ -11,6 +11,7 @@ export interface ScriptedReply {
 
 /** Builds one reply from the pattern's groups and the previous tool's result. */
 type Turn = (groups: string[], toolResult: string) => ScriptedReply;
+type BoundTurn = (toolResult: string) => ScriptedReply;
 
 interface Script {
   pattern: RegExp;
@@ -106,18 +107,20 @@ const HELP_TEXT = [
 ].join('\n');
 
 /** Returns the instruction's turns. Only its last part ends with a reply. */
-function getTurns(instruction: string): ((result: string) => ScriptedReply)[] {
-  return instruction.split(', then ').flatMap((part, index, parts) => {
-    const script = SCRIPTS.find(({ pattern }) => pattern.test(part));
-    if (!script) {
-      return [() => ({ text: HELP_TEXT })];
-    }
-    const groups = part.match(script.pattern)!.slice(1);
-    const isLast = index === parts.length - 1;
-    return (isLast ? script.turns : script.turns.slice(0, -1)).map(
-      turn => (result: string) => turn(groups, result),
-    );
-  });
+function getTurns(instruction: string): BoundTurn[] {
+  return instruction
+    .split(', then ')
+    .flatMap<BoundTurn>((part, index, parts) => {
+      const script = SCRIPTS.find(({ pattern }) => pattern.test(part));
+      if (!script) {
+        return [() => ({ text: HELP_TEXT })];
+      }
+      const groups = part.match(script.pattern)!.slice(1);
+      const isLast = index === parts.length - 1;
+      return (isLast ? script.turns : script.turns.slice(0, -1)).map(
+        turn => (result: string) => turn(groups, result),
+      );
+    });
 }
 
 /** Replies to the latest user text. The server keeps no state between requests. */

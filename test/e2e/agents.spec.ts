@@ -61,10 +61,24 @@ test('acceptance check 7: a job goes from queued to succeeded, with its steps in
   await getButton(phone, 'List ~, Succeeded').click();
 
   expect(states).toEqual(['queued', 'running', 'succeeded']);
-  await expect(phone.getByLabel('Timeline')).toContainText(
-    /scripted-model.*list files in home.*list the folder.*List ~.*budget-2027\.csv\s+letters\/.*The listing has/s,
-    { useInnerText: true },
-  );
+  // The list recycles its rows, so only their positions give their order.
+  const rowTexts = [
+    /list the folder/,
+    /^List ~/,
+    /^budget-2027\.csv\nletters\//,
+    /^The listing has/,
+  ];
+  const getRowTops = () =>
+    Promise.all(
+      rowTexts.map(
+        async text => (await phone.getByText(text).boundingBox())!.y,
+      ),
+    );
+  await expect(async () => {
+    const tops = await getRowTops();
+    expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  }).toPass();
+  await expect(phone.getByText('scripted-model')).toBeVisible();
 });
 
 test('acceptance check 8: a cancelled job adds no further step', async ({

@@ -53,6 +53,16 @@ async function capture(page: Page, text: string, name: string): Promise<void> {
   await captureScreenshots(page, `agents/${name}`);
 }
 
+async function captureApproval(
+  page: Page,
+  title: string,
+  name: string,
+): Promise<void> {
+  await expect(page.getByText(title)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Deny' })).toBeEnabled();
+  await captureScreenshots(page, `agents/${name}`);
+}
+
 function press(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
@@ -173,7 +183,7 @@ test('approvals of a diff and of hidden characters', async ({
     text: '~/site/nginx.conf',
     diff: DIFF,
   });
-  await capture(page, 'Make this change?', 'approval-diff');
+  await captureApproval(page, 'Make this change?', 'approval-diff');
 
   fakeHub.jobs.addStep(jobId, {
     kind: 'output',
@@ -181,7 +191,7 @@ test('approvals of a diff and of hidden characters', async ({
     outcome: 'denied',
   });
   fakeHub.jobs.addPrompt(jobId, { text: 'cat \u202etxt.setoN\r; rm -r ~' });
-  await capture(page, 'normally invisible', 'approval-hidden');
+  await captureApproval(page, 'normally invisible', 'approval-hidden');
 });
 
 test('a screenshot and a click', async ({
@@ -209,7 +219,7 @@ test('a screenshot and a click', async ({
     text: 'left at 845, 493',
     clickTarget,
   });
-  await capture(page, 'Click here?', 'approval-click');
+  await captureApproval(page, 'Click here?', 'approval-click');
 
   await press(page, 'Open screenshot');
   await captureScreenshots(page, 'agents/screenshot');

@@ -35,7 +35,9 @@ _NEXT_STATES: dict[str, set[JobState]] = {
 def _change_state(job: JobRecord, state: JobState, *, source: JobState | None = None) -> None:
     """`source` names the only state to come from, for a state that has several ways in."""
     if state not in _NEXT_STATES.get(job.state, ()) or source not in (None, job.state):
-        raise ConflictError(f"A job that is {job.state} can't become {state} this way.")
+        raise ConflictError(
+            f"That isn't possible in the job's state ({job.state.replace('_', ' ')})."
+        )
     job.state = state
     job.prompt = None
     if state not in _NEXT_STATES:

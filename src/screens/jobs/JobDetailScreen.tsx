@@ -3,7 +3,13 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BackHeader, EmptyState, ErrorState, Screen } from '../../components';
+import {
+  BackHeader,
+  Divider,
+  EmptyState,
+  ErrorState,
+  Screen,
+} from '../../components';
 import { useReportHandoff } from '../../handoff/useReportHandoff';
 import { getErrorMessage } from '../../i18n/error-message';
 import type { AgentJob } from '../../jobs/types';
@@ -44,6 +50,7 @@ function JobView({ job }: JobViewProps): ReactElement {
         </View>
       }
     >
+      <Divider inset="none" />
       <Timeline job={job} unsentText={unsentText} />
       <DiscardGuard
         title={t('jobs.detail.discardTitle')}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HubError } from '../../../src/api/hub-error';
 import type { Schemas } from '../../../src/api/types';
 import type { AgentJob, AgentStep, JobState } from '../../../src/jobs/types';
+import { toArrayBuffer } from '../../../src/utils/bytes';
 import type { FakeHub } from '../fake-hub';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -187,7 +188,7 @@ export function installJobs(hub: FakeHub): FakeJobs {
   );
   hub.addRoute(
     'GET /jobs/:jobId/steps/:seq/image',
-    () => new Response(jobs.image),
+    () => new Response(toArrayBuffer(jobs.image)),
   );
   hub.on('job:control', control => {
     const job = jobs.getJob(control.jobId);

@@ -51,6 +51,7 @@ export function FollowUpComposer({
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           value={text}
           onChangeText={onChangeText}
           className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] bg-card px-4 py-[11px] text-[16px] leading-[22px] text-foreground"

@@ -88,7 +88,7 @@ export function JobHeader({ job }: JobHeaderProps): ReactElement {
   const deviceId = job.deviceId ?? '';
   const workingDirectory = job.workDir ?? undefined;
   return (
-    <View className="border-b border-input">
+    <View>
       <BackHeader
         title={job.title}
         subtitle={t('jobs.subtitle', { deviceName, time })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge, Row } from '../../../components';
 import { formatRelativeTime } from '../../../i18n/format';
 import { selectDeviceName } from '../../../jobs/job-selectors';
@@ -7,6 +8,9 @@ import type { AgentJob } from '../../../jobs/types';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppSelector } from '../../../store/hooks';
 import { STATE_APPEARANCES } from './job-appearance';
+
+// Below this, in points at the default text size, the title needs the badge's room.
+const MIN_WIDTH_FOR_BADGE = 350;
 
 interface JobRowProps {
   job: AgentJob;
@@ -16,6 +20,8 @@ interface JobRowProps {
 export function JobRow({ job, now }: JobRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const deviceName = useAppSelector(state => selectDeviceName(state, job));
   const { icon, tone } = STATE_APPEARANCES[job.state];
   const status = t(`jobs.state.${job.state}`);
@@ -24,10 +30,10 @@ export function JobRow({ job, now }: JobRowProps): ReactElement {
   return (
     <Row
       title={job.title}
-      detail={detail}
+      detail={hasBadge ? detail : `${status} · ${detail}`}
       icon={icon}
       tone={tone}
-      accessory={<Badge label={status} tone={tone} />}
+      accessory={hasBadge ? <Badge label={status} tone={tone} /> : null}
       accessibilityLabel={`${job.title}, ${status}, ${detail}`}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     />

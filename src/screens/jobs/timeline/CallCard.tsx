@@ -10,7 +10,11 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Card, Divider, Icon, Text } from '../../../components';
 import { i18n } from '../../../i18n';
 import { formatDuration } from '../../../i18n/format';
-import { getOutputLines, splitLines } from '../../../jobs/display-text';
+import {
+  getBodyLines,
+  getCallBody,
+  getCallPreview,
+} from '../../../jobs/call-body';
 import type { ToolCall } from '../../../jobs/timeline';
 import type { AgentStep } from '../../../jobs/types';
 import { useColors } from '../../../theme';
@@ -19,8 +23,6 @@ import { DiffLines } from './DiffLines';
 import { ExactText } from './ExactText';
 import { ScreenshotThumbnail } from './ScreenshotThumbnail';
 
-const PREVIEW_LINE_COUNT = 6;
-const PREVIEW_LINE_LENGTH = 120;
 const MIN_SHOWN_DURATION_MS = 100;
 const STATUS_ICONS = {
   succeeded: { icon: Check, color: 'success' },
@@ -38,12 +40,6 @@ function getTitle(action: AgentStep | undefined): string {
     : i18n.t('jobs.tool.invalid');
 }
 
-function shortenLine(line: string): string {
-  return line.length > PREVIEW_LINE_LENGTH
-    ? `${line.slice(0, PREVIEW_LINE_LENGTH)}…`
-    : line;
-}
-
 interface CallCardProps {
   call: ToolCall;
   isJobFinished: boolean;
@@ -51,33 +47,26 @@ interface CallCardProps {
   onToggle: () => void;
 }
 
-/** Collapsed, it previews a diff's start and the end of a command's or a failure's output. */
 export function CallCard({
-  call: { action, output, screenshot, result },
+  call,
   isJobFinished,
   isExpanded,
   onToggle,
 }: CallCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { action, screenshot, result } = call;
   const title = getTitle(action);
   const status = result?.outcome ?? (isJobFinished ? 'stopped' : 'running');
   const durationMs = result?.durationMs ?? 0;
 
-  const diffLines = action?.diff ? splitLines(action.diff) : [];
-  const outputLines = getOutputLines(output);
-  const hasPreview = action?.tool === 'run_command' || status !== 'succeeded';
-  const diffPreview = diffLines.slice(0, PREVIEW_LINE_COUNT).map(shortenLine);
-  const outputPreview = hasPreview
-    ? outputLines.slice(-PREVIEW_LINE_COUNT).map(shortenLine)
-    : [];
-  const allLines = [...diffLines, ...outputLines];
-  const previewLines = [...diffPreview, ...outputPreview];
-  const hasMore =
-    allLines.length > previewLines.length ||
-    allLines.some(line => line.length > PREVIEW_LINE_LENGTH);
-  const shownDiff = isExpanded ? diffLines : diffPreview;
-  const shownOutput = (isExpanded ? outputLines : outputPreview).join('\n');
+  const body = getCallBody(call);
+  const preview = getCallPreview(call, body);
+  const allLines = getBodyLines(body);
+  const previewLines = getBodyLines(preview);
+  const hasMore = allLines.some((line, index) => line !== previewLines[index]);
+  const { diffLines, outputLines } = isExpanded ? body : preview;
+  const shownOutput = outputLines.join('\n');
 
   return (
     <Card>
@@ -117,10 +106,10 @@ export function CallCard({
           <Icon {...STATUS_ICONS[status]} size={18} />
         )}
       </Pressable>
-      {shownDiff.length > 0 && (
+      {diffLines.length > 0 && (
         <>
           <Divider inset="none" />
-          <DiffLines lines={shownDiff} />
+          <DiffLines lines={diffLines} />
         </>
       )}
       {shownOutput !== '' &&
