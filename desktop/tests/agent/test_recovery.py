@@ -103,3 +103,13 @@ async def test_restart_fails_the_job_and_does_not_run_it_again(job, model, compu
 
     assert (await job.wait_for_state("failed")).failure.code == "client_restarted"
     assert (len(model.requests), is_running(pid)) == (1, False)
+
+
+async def test_restart_fails_a_job_that_waits_for_the_user(job, model, computer):
+    model.queue(create_call("ask_user", question="Which branch?"))
+    await job.wait_for_state("awaiting_input")
+    await computer.stop()
+
+    computer.task = asyncio.create_task(Host(*load_credentials(), [AgentWithShellAndFiles()]).run())
+
+    assert (await job.wait_for_state("failed")).prompt is None
