@@ -288,6 +288,30 @@ test('clipboard text travels both ways', async ({
     .toBe('reply');
 });
 
+test("an IME's composition reaches the computer once", async ({
+  phone,
+  computer,
+  context,
+}) => {
+  await openTerminal(computer, 'notes', '+300+300');
+  const viewer = await ViewerPage.open(phone, computer.name);
+  await viewer.press('Show keyboard');
+  await viewer.typeLine('cat > note.txt');
+
+  const devTools = await context.newCDPSession(phone);
+  for (const text of ['ㅁ', '마', '만']) {
+    await devTools.send('Input.imeSetComposition', {
+      text,
+      selectionStart: 1,
+      selectionEnd: 1,
+    });
+  }
+  await devTools.send('Input.insertText', { text: '만' });
+  await viewer.typeLine('');
+
+  await expect.poll(() => readHomeFile(computer, 'note.txt')).toBe('만\n');
+});
+
 test('a double tap selects the word under it', async ({ phone, computer }) => {
   const rect = await openTerminal(computer, 'words', '+300+300');
   await computer.display.runProgram('xdotool', [

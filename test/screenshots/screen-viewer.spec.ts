@@ -136,7 +136,7 @@ test('slow, reconnecting and failed', async ({ page, fakeHub }) => {
     Promise.reject(new HubError('device_offline', 'No answer')),
   );
   fakeHub.screenViewer.closeStreams('disconnected');
-  await expect(viewer.status).toHaveText('Reconnecting');
+  await expect(page.getByText('Reconnecting to Work laptop')).toBeVisible();
   await capture(viewer, 'reconnecting', ['standard', 'landscape']);
 
   fakeHub.on('screen:open', () =>

@@ -5,6 +5,7 @@ import { HubError } from '../../api/hub-error';
 import type { Device } from '../../api/types';
 import { signedOut } from '../../auth/session-slice';
 import { lastPictures } from '../../screen-viewer/last-pictures';
+import { RETRY_DELAY_MS } from '../../screen-viewer/screen-connection';
 
 const advance = (duration = 0) =>
   act(() => jest.advanceTimersByTimeAsync(duration));
@@ -96,6 +97,7 @@ test('while reconnecting, the last picture stays and input is off', async () => 
   const { host } = await openLiveViewer();
   host.closeStreams('disconnected');
   await advance();
+  await advance(RETRY_DELAY_MS - 1);
   expect(screen.getByText('Reconnecting to Work laptop')).toBeOnTheScreen();
   expect(getImages()).toHaveLength(2);
   expect(screen.getByRole('button', { name: 'Escape' })).toBeDisabled();

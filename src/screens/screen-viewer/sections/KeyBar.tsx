@@ -1,3 +1,4 @@
+import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { useObservable } from '../../../store/hooks';
 
 const LEADING_KEYS = ['Escape', 'Tab'];
 const ARROW_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];
-const KEY_CLASS = 'min-w-11 grow px-2';
+const KEY_CLASS = 'min-w-11 grow';
 
 interface KeyBarProps extends KeyboardProps {
   isPanelOpen: boolean;
@@ -31,7 +32,7 @@ export function KeyBar({
     <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
   );
   return (
-    <View className="flex-row px-1 pt-1">
+    <View className="flex-row pt-1">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -47,6 +48,7 @@ export function KeyBar({
               key={modifier}
               label={label}
               text={legend}
+              icon={modifier === 'Shift' ? ArrowBigUp : undefined}
               sticky={modifiers[modifier]}
               disabled={disabled}
               className={KEY_CLASS}
@@ -56,7 +58,7 @@ export function KeyBar({
         })}
         {ARROW_KEYS.map(renderKey)}
       </ScrollView>
-      <View className="mx-0.5 h-5 w-px self-center bg-input" />
+
       <KeyCap
         label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
         icon={isPanelOpen ? ChevronDown : ChevronUp}

@@ -1,5 +1,6 @@
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
-import type { ReactElement } from 'react';
+import { clsx } from 'clsx';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { EmptyState, ErrorState, Skeleton, Text } from '../../../components';
@@ -7,6 +8,49 @@ import { getErrorMessage } from '../../../i18n/error-message';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { useColors } from '../../../theme';
 import { useObservable } from '../../../store/hooks';
+
+/** A quick reconnect, such as a return from another app, only dims the picture. */
+const NOTICE_DELAY_MS = 600;
+
+interface ProgressNoticeProps {
+  title: string;
+  detail?: string;
+  isOverPicture: boolean;
+}
+
+function ProgressNotice({
+  title,
+  detail,
+  isOverPicture,
+}: ProgressNoticeProps): ReactElement | null {
+  const colors = useColors();
+  const [isVisible, setIsVisible] = useState(!isOverPicture);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), NOTICE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View
+      className={clsx(
+        'mx-6 items-center gap-1 rounded-card px-5 py-4',
+        isOverPicture ? 'bg-card' : 'bg-transparent',
+      )}
+    >
+      <ActivityIndicator color={colors.foreground} />
+      <Text variant="rowTitle" numberOfLines={2} className="mt-1.5 text-center">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="detail" className="text-center">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 interface StatusOverlayProps {
   viewer: ScreenViewer;
@@ -19,7 +63,6 @@ export function StatusOverlay({
   deviceName: name,
 }: StatusOverlayProps): ReactElement | null {
   const { t } = useTranslation();
-  const colors = useColors();
   const status = useObservable(viewer.session.status);
   const hasPicture = useObservable(viewer.display) !== null;
   const handleRetry = (): void => viewer.session.start();
@@ -51,35 +94,28 @@ export function StatusOverlay({
       </ScrollView>
     );
   }
-  const isReconnecting = status.state === 'reconnecting';
   return (
     <View
-      testID="screen-dimmer"
       pointerEvents="none"
       className="absolute inset-0 items-center justify-center bg-black/60"
     >
       {!hasPicture && (
         <Skeleton className="absolute aspect-video max-h-full w-full opacity-50" />
       )}
-      <View
-        className={`mx-6 items-center gap-1 rounded-card px-5 py-4 ${hasPicture ? 'bg-card' : 'bg-transparent'}`}
-      >
-        <ActivityIndicator color={colors.foreground} />
-        <Text
-          variant="rowTitle"
-          numberOfLines={2}
-          className="mt-1.5 text-center"
-        >
-          {t(isReconnecting ? 'screen.reconnecting' : 'screen.connecting', {
-            name,
-          })}
-        </Text>
-        {isReconnecting && (
-          <Text variant="detail" className="text-center">
-            {t('screen.reconnecting.detail')}
-          </Text>
+      <ProgressNotice
+        title={t(
+          status.state === 'reconnecting'
+            ? 'screen.reconnecting'
+            : 'screen.connecting',
+          { name },
         )}
-      </View>
+        detail={
+          status.state === 'reconnecting'
+            ? t('screen.reconnecting.detail')
+            : undefined
+        }
+        isOverPicture={hasPicture}
+      />
     </View>
   );
 }
