@@ -3,7 +3,7 @@ import { scalePoint, type Point } from './geometry';
 import type { PointerCommand } from './gestures/canvas-state';
 import { MAX_SCROLL_DELTA, MOTION_INTERVAL_MS } from './input-queue';
 import { undoSmartPunctuation } from '../terminal/keys';
-import { ObservableValue } from '../utils/emitter';
+import { Emitter, ObservableValue } from '../utils/emitter';
 import type { ScreenAction, ScreenModifier } from './screen-types';
 import {
   cycleModifier,
@@ -25,6 +25,8 @@ export class RemoteInput {
   private readonly field = new TextFieldTracker();
   readonly modifiers = new ObservableValue(NO_MODIFIERS);
   readonly fieldText = new ObservableValue(this.field.text);
+  /** Fires after each click, key or modifier, when typing starts afresh. */
+  readonly fieldResets = new Emitter();
   private flingTimer: ReturnType<typeof setTimeout> | null = null;
   private isClickSuppressed = false;
 
@@ -107,6 +109,7 @@ export class RemoteInput {
   private resetField(): void {
     this.field.reset();
     this.fieldText.set(this.field.text);
+    this.fieldResets.emit();
   }
 
   private sendEdit({ deleteCount, text }: TextEdit): void {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import type { RemoteInput } from '../../../screen-viewer/remote-input';
@@ -24,6 +24,12 @@ export function HiddenTextField({
   // iOS substitutes curly quotes and long dashes even while autocorrect is off.
   const isVerbatim =
     useServices().deviceInfo.platform === 'ios' && !hasAutocorrect;
+  const field = useRef<TextInput>(null);
+  // A pointing device or a screen reader can move the focus to the control that it pressed.
+  useEffect(
+    () => input.fieldResets.subscribe(() => field.current?.focus()),
+    [input],
+  );
   useEffect(() => {
     // Android's back button closes the keyboard without blurring the field.
     const subscription = Keyboard.addListener('keyboardDidHide', onDismiss);
@@ -32,6 +38,7 @@ export function HiddenTextField({
   return (
     <TextInput
       aria-label={t('screen.textField')}
+      ref={field}
       autoFocus
       value={text}
       // Once there is typed text the selection belongs to the IME.
@@ -50,6 +57,7 @@ export function HiddenTextField({
       contextMenuHidden
       returnKeyType="default"
       submitBehavior="submit"
+      blurOnSubmit={false}
       onChangeText={value => input.changeFieldText(value, isVerbatim)}
       onSubmitEditing={() => input.pressKey('Enter')}
       style={styles.field}
