@@ -6,10 +6,17 @@ const PAGE_SIZE = 200;
 /** A 5 MB file's links take over a minute to send on a slow link. */
 const IMPORT_TIMEOUT_MS = 180_000;
 
-const infiniteQueryOptions = {
-  initialPageParam: '',
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
+const LIST_DEFINITION = {
+  infiniteQueryOptions: {
+    initialPageParam: '',
+    getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
+  },
+  /** In seconds. A list that was opened within this time is still readable offline. */
+  keepUnusedDataFor: 3600,
 };
+
+/** Shows a cached list at once, and then what other devices have changed. */
+export const LIST_HOOK_OPTIONS = { refetchOnMountOrArgChange: true };
 
 function buildPageRequest(url: string) {
   return ({
@@ -33,7 +40,7 @@ export const browserApi = hubApi
         { folder: string } | { query: string },
         string
       >({
-        infiniteQueryOptions,
+        ...LIST_DEFINITION,
         query: buildPageRequest('/bookmarks'),
         providesTags: ['bookmarks'],
       }),
@@ -42,7 +49,7 @@ export const browserApi = hubApi
         { parent: string },
         string
       >({
-        infiniteQueryOptions,
+        ...LIST_DEFINITION,
         query: buildPageRequest('/bookmarks/folders'),
         providesTags: ['bookmarks'],
       }),
@@ -51,12 +58,12 @@ export const browserApi = hubApi
         { query: string },
         string
       >({
-        infiniteQueryOptions,
+        ...LIST_DEFINITION,
         query: buildPageRequest('/history'),
         providesTags: ['history'],
       }),
       tabPages: build.infiniteQuery<Schemas['BrowserTabPage'], object, string>({
-        infiniteQueryOptions,
+        ...LIST_DEFINITION,
         query: buildPageRequest('/tabs'),
         providesTags: ['tabs'],
       }),

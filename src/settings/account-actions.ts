@@ -2,7 +2,6 @@ import { hubApi } from '../api/generated/endpoints';
 import type { Schemas } from '../api/types';
 import { signOut } from '../auth/session-actions';
 import { removeDevice } from '../devices/device-actions';
-import { getErrorCode } from '../i18n/error-message';
 import type { AppThunk } from '../store/types';
 
 const { endpoints } = hubApi;
@@ -28,14 +27,18 @@ export function changePassword(
 
 /** Waits for a request that ends this session, then signs out without a revocation notice. */
 function signOutAfter(request: Promise<unknown>): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { socket }) => {
+    // The hub revokes the socket before it replies, which signs out and aborts the request.
+    let wasRevoked = false;
+    const unsubscribe = socket.on('session:revoke', () => (wasRevoked = true));
     try {
       await request;
     } catch (error) {
-      // The hub revokes the socket before it replies.
-      if (getErrorCode(error) !== 'session_changed') {
+      if (!wasRevoked) {
         throw error;
       }
+    } finally {
+      unsubscribe();
     }
     dispatch(signOut());
   };

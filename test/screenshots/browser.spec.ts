@@ -83,6 +83,7 @@ test('browsing', async ({ phone, startComputer }) => {
   await getButton(phone, 'Cancel').click();
 
   const laptop = await startComputer({ name: 'Work laptop', isServing: false });
+  await getButton(phone, 'Dismiss').click();
   await laptop.runCli(['open', 'code.example.com/pulls']);
   await laptop.runCli(['open', 'docs.example.com/release']);
   await expect(
@@ -90,7 +91,9 @@ test('browsing', async ({ phone, startComputer }) => {
   ).toBeVisible();
   await captureScreenshots(phone, 'browser/continue');
   await getButton(phone, /^Show tabs/).click();
-  await expect(phone.getByText('On Work laptop')).toBeVisible();
+  await expect(
+    phone.getByRole('heading', { name: 'On Work laptop' }),
+  ).toBeVisible();
   await captureScreenshots(phone, 'browser/switcher', {
     sizes: ['standard', 'small', 'landscape'],
   });

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteHistoryItemMutation } from '../../api/generated/endpoints';
 import type { Schemas } from '../../api/types';
 import { formatUrl } from '../../browser/address';
-import { browserApi, listItems } from '../../browser/browser-api';
+import {
+  browserApi,
+  LIST_HOOK_OPTIONS,
+  listItems,
+} from '../../browser/browser-api';
 import {
   BackHeader,
   Button,
@@ -35,7 +39,10 @@ export function HistoryScreen({
   const [searchText, setSearchText] = useState('');
   const [isClearing, setIsClearing] = useState(false);
   const searchQuery = useSearchQuery(searchText);
-  const query = browserApi.useHistoryPagesInfiniteQuery({ query: searchQuery });
+  const query = browserApi.useHistoryPagesInfiniteQuery(
+    { query: searchQuery },
+    LIST_HOOK_OPTIONS,
+  );
   const items = useMemo(
     () => listItems(query.currentData),
     [query.currentData],

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { Locator, Page } from '@playwright/test';
+import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 import type { CleanupStack } from '../../../dev/harness/cleanup';
 import { LOOPBACK_ADDRESS } from '../../../dev/harness/network';
@@ -25,6 +25,11 @@ export async function startSite(
   await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
   cleanup.defer(() => void server.close().closeAllConnections());
   return `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}`;
+}
+
+/** Finds the preview's stand-in for the WebView that shows `url`. */
+export function getPageFrame(page: Page, url: string): FrameLocator {
+  return page.getByTitle(url, { exact: true }).contentFrame();
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTabMutation } from '../../../api/generated/endpoints';
 import { formatUrl } from '../../../browser/address';
-import { browserApi, listItems } from '../../../browser/browser-api';
+import {
+  browserApi,
+  LIST_HOOK_OPTIONS,
+  listItems,
+} from '../../../browser/browser-api';
 import { Button, IconButton, Section, useToast } from '../../../components';
 import { selectOtherDevices } from '../../../devices/device-selectors';
 import { getErrorMessage } from '../../../i18n/error-message';
@@ -18,7 +22,7 @@ export function OtherDeviceTabs(): ReactElement {
   const devices = useAppSelector(selectOtherDevices);
   const isOffline = useOfflineReason() !== undefined;
   const [deleteTab] = useDeleteTabMutation();
-  const query = browserApi.useTabPagesInfiniteQuery({});
+  const query = browserApi.useTabPagesInfiniteQuery({}, LIST_HOOK_OPTIONS);
   const tabs = listItems(query.data) ?? [];
 
   async function handleRemove(tabId: string): Promise<void> {

@@ -34,7 +34,7 @@ export function TabStrip({
   const scrollRef = useRef<ScrollView>(null);
   const activeIndex = tabs.findIndex(tab => tab.id === activeTabId);
   // Part of the previous tab stays in view, to show that the strip scrolls.
-  const scrollOffset = Math.max(0, (activeIndex - 0.5) * INACTIVE_TAB_WIDTH);
+  const scrollOffset = Math.max(0, (activeIndex - 0.35) * INACTIVE_TAB_WIDTH);
 
   useEffect(
     () => scrollRef.current?.scrollTo({ x: scrollOffset }),

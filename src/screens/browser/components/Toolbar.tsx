@@ -8,11 +8,14 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { formatHost, isSecureUrl } from '../../../browser/address';
 import { Icon, IconButton, ProgressBar, Text } from '../../../components';
 import type { WebPageHandle } from '../../../services/browser';
 import type { PageState } from './BrowserPage';
+
+/** Below this width, a disabled forward button leaves its room to the host. */
+const NARROW_WIDTH = 360;
 
 const SECURITY_INDICATORS = {
   secure: { icon: Lock, color: 'muted', labelKey: 'browser.secure' },
@@ -47,6 +50,7 @@ export function Toolbar({
   onOpenMenu,
 }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const isLoading = url !== null && page.progress < 1;
   const indicator = getSecurityIndicator(url, page);
   const addressText =
@@ -62,13 +66,15 @@ export function Toolbar({
           disabled={!page.canGoBack}
           onPress={() => pageRef.current?.goBack()}
         />
-        <IconButton
-          icon={ChevronRight}
-          label={t('browser.forward')}
-          size={26}
-          disabled={!page.canGoForward}
-          onPress={() => pageRef.current?.goForward()}
-        />
+        {(page.canGoForward || width >= NARROW_WIDTH) && (
+          <IconButton
+            icon={ChevronRight}
+            label={t('browser.forward')}
+            size={26}
+            disabled={!page.canGoForward}
+            onPress={() => pageRef.current?.goForward()}
+          />
+        )}
         <View className="flex-1 flex-row items-center rounded-control bg-input">
           <Pressable
             role="button"

@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../../api/types';
-import { browserApi, listItems } from '../../../browser/browser-api';
+import {
+  browserApi,
+  LIST_HOOK_OPTIONS,
+  listItems,
+} from '../../../browser/browser-api';
 import type { PagedQuery } from '../components/CardList';
 
 export type Bookmark = Schemas['Bookmark'];
@@ -12,9 +16,13 @@ export function useBookmarkEntries(
   searchQuery: string,
 ): { entries: BookmarkEntry[] | undefined; query: PagedQuery } {
   const isSearch = searchQuery !== '';
-  const folders = browserApi.useFolderPagesInfiniteQuery({ parent: path });
+  const folders = browserApi.useFolderPagesInfiniteQuery(
+    { parent: path },
+    LIST_HOOK_OPTIONS,
+  );
   const bookmarks = browserApi.useBookmarkPagesInfiniteQuery(
     isSearch ? { query: searchQuery } : { folder: path },
+    LIST_HOOK_OPTIONS,
   );
   const hasMoreFolders =
     !isSearch && (folders.currentData === undefined || folders.hasNextPage);
