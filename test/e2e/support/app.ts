@@ -16,7 +16,8 @@ export async function signIn(
 
 /** Goes from the Devices screen to the Device Detail of the device called `name`. */
 export async function openDevice(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
+  const label = new RegExp(`^${name.replace(/\W/g, '\\$&')}`);
+  await page.getByRole('button', { name: label }).click();
 }
 
 /** Moves the app to the foreground or the background, as the phone's system would. */

@@ -1,7 +1,7 @@
 """Asks once, at the computer, for permission to share the screen, and remembers the answer."""
 
+import functools
 import logging
-import shutil
 import subprocess
 import threading
 from contextlib import closing
@@ -56,8 +56,7 @@ def check_screen_support() -> ScreenSupport:
             if not portal.read_property(SCREEN_CAST, "version"):
                 raise ScreenError(NO_PORTAL_REASON)
             can_control = _can_control(portal)
-        if not _has_gstreamer():
-            raise ScreenError(NO_GSTREAMER_REASON)
+        _require_gstreamer()
         grant = _require_grant()
     except ScreenError as error:
         return ScreenSupport(error.message, error.message)
@@ -146,8 +145,11 @@ def _can_control(portal: Portal) -> bool:
     return portal.read_property(REMOTE_DESKTOP, "version") >= MIN_REMOTE_DESKTOP_VERSION
 
 
-def _has_gstreamer() -> bool:
-    return shutil.which("gst-inspect-1.0") is not None and all(
-        subprocess.run(["gst-inspect-1.0", "--exists", element]).returncode == 0
-        for element in ("pipewiresrc", "videoconvert")
-    )
+@functools.cache
+def _require_gstreamer() -> None:
+    """Only a success is cached, so a later installation is noticed."""
+    try:
+        for element in ("pipewiresrc", "videoconvert"):
+            subprocess.run(["gst-inspect-1.0", element], capture_output=True, check=True)
+    except (OSError, subprocess.CalledProcessError) as error:
+        raise ScreenError(NO_GSTREAMER_REASON) from error
