@@ -31,7 +31,8 @@ async function choosePort(
 
 function createLogger(name: string): (line: string) => void {
   return line => {
-    if (line.trim()) {
+    // Leaves out blank lines and Metro's logo.
+    if (/\w/.test(line)) {
       console.log(`[${name}] ${line}`);
     }
   };
@@ -39,7 +40,6 @@ function createLogger(name: string): (line: string) => void {
 
 function startMetro(cleanup: CleanupStack, port: number): void {
   const log = createLogger('metro');
-  let hasPrintedLogo = false;
   const metro = new ManagedProcess(
     process.execPath,
     [
@@ -48,17 +48,12 @@ function startMetro(cleanup: CleanupStack, port: number): void {
     ],
     {
       cwd: REPOSITORY_DIRECTORY,
-      onLine(line) {
-        hasPrintedLogo ||= line.includes('Dev server ready');
-        if (hasPrintedLogo) {
-          log(line);
-        }
-      },
+      onLine: log,
     },
   );
-  cleanup.add(metro).result.then(({ exitCode, stderr }) => {
+  cleanup.add(metro).result.then(({ exitCode }) => {
     if (exitCode) {
-      log(`Stopped with status ${exitCode}. ${stderr}`);
+      log(`Stopped with status ${exitCode}.`);
     }
   });
 }

@@ -13,6 +13,7 @@ from reachdeck_desktop.storage import get_config_directory, write_private_file
 
 SectionT = TypeVar("SectionT", bound=BaseModel)
 
+SECTION_NAMES = ("capabilities", "agent")
 SETTINGS_TEMPLATE = """\
 # Reachdeck settings. A running `reachdeck serve` applies changes within a few seconds.
 
@@ -65,6 +66,8 @@ def load_settings() -> Settings:
     for name, value in values.items():
         if not isinstance(value, dict):
             raise SettingsError(f"{name} must be under a heading such as [capabilities]")
+        if name not in SECTION_NAMES:
+            raise SettingsError(f"[{name}] is not one of {', '.join(SECTION_NAMES)}")
     return _validate(Settings, values)
 
 

@@ -78,24 +78,18 @@ def _select_screen_platform() -> ScreenPlatform:
         return ScreenPlatform(
             macos.MacBackend, macos.check_screen_support, macos.request_permissions
         )
+    elif detect_linux_session(os.environ) == "wayland":
+        from reachdeck_desktop.platforms.wayland import backend as wayland
+        from reachdeck_desktop.platforms.wayland import consent
+
+        return ScreenPlatform(
+            wayland.WaylandBackend, consent.check_screen_support, consent.request_permissions
+        )
+    elif detect_linux_session(os.environ) == "x11":
+        from reachdeck_desktop.platforms.x11 import backend as x11
+
+        return ScreenPlatform(x11.X11Backend, x11.check_screen_support)
     else:
-        return _select_linux_platform()
+        from reachdeck_desktop.platforms import headless
 
-
-def _select_linux_platform() -> ScreenPlatform:
-    from reachdeck_desktop.platforms import headless
-
-    match detect_linux_session(os.environ):
-        case "wayland":
-            from reachdeck_desktop.platforms.wayland import backend as wayland
-            from reachdeck_desktop.platforms.wayland import consent
-
-            return ScreenPlatform(
-                wayland.WaylandBackend, consent.check_screen_support, consent.request_permissions
-            )
-        case "x11":
-            from reachdeck_desktop.platforms.x11 import backend as x11
-
-            return ScreenPlatform(x11.X11Backend, x11.check_screen_support)
-        case "headless":
-            return ScreenPlatform(headless.create_backend, headless.check_screen_support)
+        return ScreenPlatform(headless.create_backend, headless.check_screen_support)

@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import signal
 import socket
 import subprocess
 import sys
@@ -68,6 +69,15 @@ class HubProcess:
     def stop(self):
         self._process.terminate()
         self._process.wait()
+
+    @contextmanager
+    def suspend(self):
+        """Leave the hub's sockets open, but unanswered."""
+        self._process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self._process.send_signal(signal.SIGCONT)
 
     def _is_listening(self):
         with socket.socket() as client:

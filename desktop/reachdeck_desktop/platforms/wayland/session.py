@@ -20,10 +20,9 @@ PERSIST_UNTIL_REVOKED = 2
 
 @dataclass(frozen=True, slots=True)
 class MonitorStream:
-    """`position` and `size` are in the compositor's logical coordinates, where it tells them."""
+    """`size` is in the compositor's logical coordinates, where it tells them."""
 
     node_id: int
-    position: tuple[int, int] | None
     size: tuple[int, int] | None
 
 
@@ -75,5 +74,4 @@ class PortalSession:
 
 
 def _parse_stream(node_id: int, variants: dict[str, tuple[str, Any]]) -> MonitorStream:
-    properties = unwrap_variants(variants)
-    return MonitorStream(node_id, properties.get("position"), properties.get("size"))
+    return MonitorStream(node_id, unwrap_variants(variants).get("size"))

@@ -97,7 +97,7 @@ class PseudoConsoleProcess:
         self.process_id: int = process.dwProcessId
         self._process: int = process.hProcess
         # The shell joins the job while suspended, so every descendant is a member.
-        self._job = win32job.CreateJobObject(None, "")
+        self._job: int = win32job.CreateJobObject(None, "")  # type: ignore[func-returns-value, assignment]
         win32job.AssignProcessToJobObject(self._job, self._process)
         win32process.ResumeThread(process.hThread)
         win32api.CloseHandle(process.hThread)
