@@ -5,6 +5,7 @@ from typing import Any
 
 import socketio
 from pydantic_core import to_json
+from socketio.packet import Packet
 
 from reachdeck_hub.limits import MAX_MESSAGE_BYTES
 
@@ -19,10 +20,42 @@ class JsonCodec:
         return to_json(value).decode()
 
 
+def has_binary_field(value: object) -> bool:
+    if isinstance(value, dict):
+        return any(map(has_binary_field, value.values()))
+    return isinstance(value, bytes)
+
+
+def extract_binary_fields(value: object, attachments: list[bytes]) -> object:
+    if isinstance(value, dict):
+        return {key: extract_binary_fields(item, attachments) for key, item in value.items()}
+    if isinstance(value, bytes):
+        attachments.append(value)
+        return {"_placeholder": True, "num": len(attachments) - 1}
+    return value
+
+
+class FieldPacket(Packet):  # type: ignore[misc]
+    """Looks for outgoing binary data in fields only, since no list in the contract holds any.
+
+    The base class visits every item of a frame's layers or a directory's entries, twice.
+    """
+
+    @classmethod
+    def data_is_binary(cls, data: object) -> bool:
+        return isinstance(data, list) and any(map(has_binary_field, data))
+
+    @classmethod
+    def deconstruct_binary(cls, data: list[object]) -> tuple[list[object], list[bytes]]:
+        attachments: list[bytes] = []
+        return [extract_binary_fields(item, attachments) for item in data], attachments
+
+
 def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
         client_manager=manager,
+        serializer=FieldPacket,
         json=JsonCodec,
         transports=["websocket"],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
