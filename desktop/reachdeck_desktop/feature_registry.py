@@ -12,7 +12,7 @@ from reachdeck_desktop.terminal.feature import TerminalFeature
 
 logger = logging.getLogger(__name__)
 
-CHECK_FAILED_REASON = "Couldn't be started. Run `reachdeck status` on this computer."
+CHECK_FAILED_REASON = "Couldn't be started. The output of `reachdeck serve` says why."
 
 
 def create_features() -> list[Feature]:

@@ -1,5 +1,7 @@
 """Allows one `reachdeck serve` per configuration, and publishes its state for `status`."""
 
+import os
+import signal
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -48,6 +50,11 @@ def read_instance_state() -> InstanceState | None:
         return InstanceState.model_validate_json(_get_state_path().read_bytes())
     except (FileNotFoundError, ValidationError):
         return None
+
+
+def stop_instance() -> None:
+    if state := read_instance_state():
+        os.kill(state.process_id, signal.SIGTERM)
 
 
 def _create_lock() -> FileLock:

@@ -72,6 +72,19 @@ async def test_revoked_client_stops_and_says_how_to_sign_in(cli, account):
     assert result.stderr.endswith("Run `reachdeck login` to sign in again.\n")
 
 
+async def test_logout_stops_serving_even_when_the_hub_is_down(cli, hub, account):
+    _, process = await start_serving(cli, account)
+    hub.stop()
+
+    try:
+        result = await cli.run("logout")
+        await cli.finish(process)
+    finally:
+        hub.start()
+
+    assert "Remove this computer in the app" in result.stderr
+
+
 async def test_status_shows_the_running_instance(cli, account):
     _, process = await start_serving(cli, account)
 

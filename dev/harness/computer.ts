@@ -24,6 +24,8 @@ export interface ComputerOptions {
   env?: NodeJS.ProcessEnv;
   /** False leaves it signed in, without `reachdeck serve`. */
   isServing?: boolean;
+  /** An installed `reachdeck`. It defaults to the checkout's. */
+  executable?: string;
 }
 
 /** A desktop client with an empty home directory, and none of the developer's environment. */
@@ -33,10 +35,11 @@ export class Computer extends DesktopClient {
     readonly homeDirectory: string,
     configDirectory: string,
     private readonly virtualDisplay?: VirtualDisplay,
-    env?: NodeJS.ProcessEnv,
+    { env, executable }: ComputerOptions = {},
   ) {
     super({
       configDirectory,
+      executable,
       cwd: homeDirectory,
       env: {
         PATH: process.env.PATH,
@@ -84,7 +87,7 @@ export async function startComputer(
     path.join(directory, 'home'),
     path.join(directory, 'config'),
     displaySize && cleanup.add(await startVirtualDisplay(displaySize)),
-    options.env,
+    options,
   );
   cleanup.add(computer);
   await computer.writeHomeFile('.profile', SHELL_PROFILE);

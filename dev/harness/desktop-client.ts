@@ -21,6 +21,8 @@ export interface DesktopClientOptions {
   configDirectory: string;
   env: NodeJS.ProcessEnv;
   cwd?: string;
+  /** An installed `reachdeck`. It defaults to the checkout's. */
+  executable?: string;
   onServeLine?: (line: string) => void;
 }
 
@@ -32,17 +34,19 @@ export class DesktopClient {
   id!: string;
   /** The latest `reachdeck serve`. */
   serveProcess!: ManagedProcess;
+  private readonly executable: string;
   private readonly commands = new CleanupStack();
 
   constructor(private readonly options: DesktopClientOptions) {
     this.configDirectory = options.configDirectory;
+    this.executable = options.executable ?? getPythonExecutable('reachdeck');
     this.env = { ...options.env, REACHDECK_CONFIG_DIR: this.configDirectory };
   }
 
   /** Starts `reachdeck ARGS` in the background. `options.env` adds variables. */
   startCli(args: string[], options: ProcessOptions = {}): ManagedProcess {
     return this.commands.add(
-      new ManagedProcess(getPythonExecutable('reachdeck'), args, {
+      new ManagedProcess(this.executable, args, {
         cwd: this.options.cwd,
         ...options,
         env: { ...this.env, ...options.env },
@@ -61,7 +65,7 @@ export class DesktopClient {
     name?: string,
   ): Promise<void> {
     await runCommand(
-      getPythonExecutable('reachdeck'),
+      this.executable,
       [
         ...['login', '--hub', hubUrl, '--email', email, '--password-stdin'],
         ...(name ? ['--name', name] : []),

@@ -14,5 +14,8 @@ export function createRandom(seed: number): Random {
     state = (state * MULTIPLIER) % MODULUS;
     return min + Math.floor((state / MODULUS) * (max - min + 1));
   }
-  return { getInteger, pickItem: items => items[getInteger(0, items.length - 1)] };
+  return {
+    getInteger,
+    pickItem: items => items[getInteger(0, items.length - 1)],
+  };
 }

@@ -17,7 +17,9 @@ test('a capability that is turned off while serving is disabled in the app', asy
 }) => {
   const computer = await startComputer();
   await openDevice(phone, computer.name);
-  const terminalButton = phone.getByRole('button', { name: /^Terminal/ }).last();
+  const terminalButton = phone
+    .getByRole('button', { name: /^Terminal/ })
+    .last();
   await expect(terminalButton).toBeEnabled();
 
   await computer.writeSettings({ capabilities: { terminal: false } });

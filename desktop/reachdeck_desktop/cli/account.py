@@ -64,6 +64,7 @@ def log_out() -> None:
 async def _end_session() -> None:
     from reachdeck_desktop.cli.session import open_session
     from reachdeck_desktop.credentials import delete_token
+    from reachdeck_desktop.instance import stop_instance
 
     async with open_session() as session:
         delete_token()
@@ -72,6 +73,8 @@ async def _end_session() -> None:
         except SignedOutError:
             pass
         except RequestError as error:
+            # The hub can't end `serve`, which would come back online with the token that it holds.
+            stop_instance()
             raise ClientError(
                 f"Signed out on this computer, but the hub wasn't told ({error.message}). "
                 "Remove this computer in the app to end its session there."
