@@ -6,7 +6,7 @@ import pytest
 
 from reachdeck_desktop.agent.job_follower import create_control
 from reachdeck_desktop.agent.settings import AgentSettings
-from reachdeck_desktop.settings import load_settings
+from reachdeck_desktop.settings import load_settings, write_section
 from tests.agent.model_server import create_call, create_completion
 from tests.support.wait import TIMEOUT_SECONDS
 
@@ -62,3 +62,10 @@ async def test_setup_keeps_the_limits_and_drops_the_old_key(cli, agent_settings,
     settings = load_settings().read_section("agent", AgentSettings)
     assert "serves this model" in result.stdout
     assert (settings.max_steps, settings.api_key) == (5, None)
+
+
+async def test_status_checks_the_endpoint(cli, account, model):
+    await account.sign_in_computer()
+    write_section("agent", {"url": model.url, "model": "missing-model"})
+
+    assert "no model named missing-model" in (await cli.run("status")).stdout
