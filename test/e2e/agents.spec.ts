@@ -247,3 +247,31 @@ test('a computer without a model says how to set one up', async ({
 
   await expect(phone.getByText(/reachdeck jobs setup/)).toBeVisible();
 });
+
+test('a job runs in the chosen folder, and one tap opens a terminal there', async ({
+  phone,
+  startComputer,
+}) => {
+  const computer = await startComputer();
+  await computer.writeHomeFile('site/index.html', '');
+  await openAgents(phone);
+  await getButton(phone, 'New job').first().click();
+  await getButton(phone, 'Working folder, Home').click();
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Home/ })
+    .first()
+    .click();
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: /^site/ })
+    .click();
+  await getButton(phone, 'Use “site”').click();
+  await phone.getByLabel('Instruction', { exact: true }).fill('list files');
+  await getButton(phone, 'Start job').click();
+  await expect(getButton(phone, 'List ~/site, Succeeded')).toBeVisible();
+
+  await getButton(phone, 'Open a terminal in the job’s folder').click();
+
+  await expect(phone.getByText('~/site $')).toBeVisible();
+});

@@ -9,9 +9,9 @@ from typing import TypeVar
 
 import cv2
 import numpy as np
-import simplejpeg
 
 from reachdeck_desktop.screen.backend import Display, ScreenBackend
+from reachdeck_desktop.screen.jpeg import encode_jpeg
 
 # Vision models shrink larger pictures, and then report coordinates at an unknown scale.
 _MAX_SCREENSHOT_SIDE = 1280
@@ -60,5 +60,5 @@ def _capture_screenshot(backend: ScreenBackend) -> Screenshot:
     width, height = round(display.pixel_width * scale), round(display.pixel_height * scale)
     pixels = backend.capture.capture(display)
     scaled = np.asarray(cv2.resize(pixels, (width, height), interpolation=cv2.INTER_AREA))
-    jpeg = simplejpeg.encode_jpeg(scaled, quality=_JPEG_QUALITY, colorspace="BGRX")
+    jpeg = encode_jpeg(scaled, _JPEG_QUALITY)
     return Screenshot(jpeg, width, height, display)
