@@ -38,6 +38,10 @@ export class EchoPredictor {
 
   constructor(private readonly emulator: TerminalEmulator) {}
 
+  get isEchoConfirmed(): boolean {
+    return this.inputStartIndex !== null;
+  }
+
   /** Records that `data` was typed, and that the input stream ends at `endOffset` with it. */
   handleInput(data: string, endOffset: number): void {
     const key = parseEditKey(data);

@@ -16,6 +16,7 @@ import type { ExtraModes } from './parser-hooks';
 
 export const SCROLLBACK_LINE_COUNT = 10_000;
 
+const MAX_ECHO_SIZE = 256;
 const CANCEL_SEQUENCE = '\x18';
 const LEAVE_ALTERNATE_SCREEN = '\x1b[?1049l';
 const RESET_MODES = '\x1b[!p\x1b[?1000l\x1b[?1006l';
@@ -148,11 +149,6 @@ export class TerminalEmulator {
     this.enqueue({ createChunk, onParsed });
   }
 
-  /** Makes xterm parse the next write at once, instead of after a timer. */
-  expectEcho(): void {
-    this.terminal.input('');
-  }
-
   dispose(): void {
     this.queue.length = 0;
     this.terminal.dispose();
@@ -172,6 +168,10 @@ export class TerminalEmulator {
     this.isReplaying = isReplay;
     if (size && !isSameSize(size, this.size)) {
       this.resize(size);
+    }
+    if (data.length <= MAX_ECHO_SIZE) {
+      // After user input, xterm parses the next write at once instead of on a timer.
+      this.terminal.input('');
     }
     this.terminal.write(data, () => {
       if (this.queue[0] !== write) {

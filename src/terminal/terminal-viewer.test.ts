@@ -204,3 +204,12 @@ test.each([
 
   expect(viewer.isReadingSecret.get()).toBe(expected);
 });
+
+test('does not take the typed word "password:" for a prompt', async () => {
+  const { viewer } = await openTerminal();
+
+  viewer.typeText('password:');
+  await advanceTime();
+
+  expect(viewer.isReadingSecret.get()).toBe(false);
+});

@@ -184,14 +184,15 @@ export class TerminalViewer {
   }
 
   private publishInput(): void {
-    this.emulator.expectEcho();
     this.inputs.emit();
     this.changes.emit();
   }
 
   private publishChange(): void {
     this.isReadingSecret.set(
-      this.hostReadsSecret || isAtPasswordPrompt(this.emulator),
+      this.hostReadsSecret ||
+        // Text that the user is typing, such as `password:` in an editor, is not a prompt.
+        (!this.predictor.isEchoConfirmed && isAtPasswordPrompt(this.emulator)),
     );
     this.changes.emit();
   }

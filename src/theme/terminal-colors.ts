@@ -3,6 +3,8 @@ import { PALETTES } from './colors';
 export const TERMINAL_COLORS = {
   background: PALETTES.dark.terminal,
   foreground: '#E8E8ED',
+  // Android treats a colour of 0 as unset, so this is not `transparent`.
+  invisible: `${PALETTES.dark.white}00`,
   cursor: PALETTES.dark.link,
   selection: `${PALETTES.dark.link}59`,
   match: `${PALETTES.dark.warning}40`,

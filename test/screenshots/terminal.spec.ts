@@ -137,3 +137,32 @@ test('notices and exit', async ({ terminal, context }) => {
   await expect(page.getByText('Shell exited with status 3')).toBeVisible();
   await capture(terminal, 'exited');
 });
+
+test('password, paste and opening', async ({ terminal, computer, context }) => {
+  const { page } = terminal;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await terminal.run("read -s -p 'Password: '");
+  await expect(terminal.input).toHaveAttribute('type', 'password');
+  await capture(terminal, 'password');
+
+  await terminal.run('');
+  await terminal.run('seq 300; cat');
+  await terminal.expectRow('300');
+  await terminal.swipe(150);
+  await capture(terminal, 'scrollback');
+  await terminal.longPressRow(
+    (await terminal.rows.nth(36).getAttribute('aria-label'))!,
+  );
+  await terminal.tap('Select all');
+  await terminal.tap('Copy');
+  await terminal.tap('Paste');
+  await capture(terminal, 'paste');
+  await terminal.tap('Cancel');
+
+  computer.serveProcess!.sendSignal('SIGSTOP');
+  await terminal.tap('New terminal');
+  await capture(terminal, 'connecting');
+  await computer.stopServing('SIGKILL');
+  await expect(page.getByText('Device went offline')).toBeVisible();
+  await capture(terminal, 'unreachable');
+});

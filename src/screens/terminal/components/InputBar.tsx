@@ -13,6 +13,7 @@ import { IconButton, Text } from '../../../components';
 import { useAppDispatch } from '../../../store/hooks';
 import { setInputMode } from '../../../terminal/terminal-slice';
 import { MONOSPACE_FONTS, useColors } from '../../../theme';
+import { TERMINAL_COLORS } from '../../../theme/terminal-colors';
 import type { InputLine } from '../hooks/useInputLine';
 
 interface InputBarProps {
@@ -125,7 +126,6 @@ export function InputBar({
 }
 
 const styles = StyleSheet.create({
-  // Android treats a colour of 0 as unset, so this is white with no opacity.
-  invisible: { color: '#FFFFFF00' },
+  invisible: { color: TERMINAL_COLORS.invisible },
   draft: { fontFamily: MONOSPACE_FONTS.regular, fontSize: 15 },
 });

@@ -33,7 +33,7 @@ export function SelectionHandle({
   const { t } = useTranslation();
   const dragStart = useRef(position);
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 0,
     onBegin: () => {
       dragStart.current = position;

@@ -133,10 +133,7 @@ export function useScrollback(
     isFollowing: pinnedLine === null,
     scrollBy(distance) {
       const [min, max] = getOffsetRange();
-      offset.set(current => {
-        'worklet';
-        return clamp(current + distance, min, max);
-      });
+      offset.set(clamp(offset.get() + distance, min, max));
     },
     fling,
     stop: () => cancelAnimation(offset),

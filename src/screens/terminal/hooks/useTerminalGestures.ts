@@ -76,7 +76,7 @@ export function useTerminalGestures({
   }
 
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxPointers: 1,
     activeOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
     onActivate: () => {
@@ -96,19 +96,19 @@ export function useTerminalGestures({
     },
   });
   const pinch = usePinchGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: () => {
       pinchStartSize.current = fontSize;
     },
     onUpdate: ({ scale }) => setFontSize(pinchStartSize.current * scale),
   });
   const longPress = useLongPressGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDuration: LONG_PRESS_MS,
     onActivate: event => onLongPress(getPosition(event)),
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: PAN_THRESHOLD,
     onBegin: () => scrollback.stop(),
     onActivate: event => onTap(getPosition(event), getScreenCell(event)),
