@@ -78,6 +78,14 @@ test('the first URL loads again after a link has led away from it', () => {
   expect(mockWebView.props.source).not.toEqual(source);
 });
 
+test('on iOS, a history change does not finish a pending load', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { onStatusChange } = renderPage();
+  emitEvent('onLoadStart', { url: SECOND_URL });
+  emitEvent('onLoad', { url: SECOND_URL, loading: true });
+  expect(onStatusChange.mock.lastCall[0].progress).toBeLessThan(1);
+});
+
 describe('after a failed load on iOS', () => {
   function renderFailedPage() {
     jest.replaceProperty(Platform, 'OS', 'ios');

@@ -113,6 +113,16 @@ export function NativeWebPage({
     }
   }
 
+  /**
+   * iOS also reports `pushState` as a finished load, with the URL of any pending request.
+   * Trusting that would put a lock beside an address that the page does not belong to.
+   */
+  function handleLoad(event: WebViewNavigation): void {
+    if (isAndroid || !event.loading) {
+      handleLoadEnd(event);
+    }
+  }
+
   function handleProgress({ nativeEvent }: WebViewProgressEvent): void {
     if (nativeEvent.progress < 1) {
       onStatusChange({ progress: nativeEvent.progress });
@@ -141,7 +151,7 @@ export function NativeWebPage({
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleShouldStartLoad}
       onLoadStart={event => handleLoadStart(event.nativeEvent)}
-      onLoad={event => handleLoadEnd(event.nativeEvent)}
+      onLoad={event => handleLoad(event.nativeEvent)}
       onLoadProgress={handleProgress}
       onError={handleError}
       onOpenWindow={event => onOpenWindow(event.nativeEvent.targetUrl)}

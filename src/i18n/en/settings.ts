@@ -16,7 +16,7 @@ export const settingsStrings = {
   'settings.email.unconfirmed': 'Email not confirmed',
   'settings.email.title': 'Confirm your email',
   'settings.email.explanation':
-    'A six-digit code proves that {{email}} is yours, and that you can sign in if you forget your password.',
+    'Your hub will send a six-digit code to {{email}}. Enter it here to show that the address is yours.',
   'settings.email.confirm': 'Confirm email',
 
   'settings.hub': 'Hub',

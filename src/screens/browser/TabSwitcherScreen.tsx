@@ -81,7 +81,6 @@ export function TabSwitcherScreen({
           </View>
         ))}
       </View>
-      <OtherDeviceTabs />
       {tabs.length > 1 && (
         <Button
           label={t('browser.closeAll')}
@@ -89,6 +88,7 @@ export function TabSwitcherScreen({
           onPress={() => setIsClosingAll(true)}
         />
       )}
+      <OtherDeviceTabs />
       <ConfirmDialog
         visible={isClosingAll}
         destructive

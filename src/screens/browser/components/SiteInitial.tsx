@@ -21,7 +21,7 @@ export function getSiteBadge(url: string): {
 } {
   const host = formatHost(url);
   const checksum = [...host].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 251,
     0,
   );
   const initial = /[a-z\d]/.exec(host)?.[0].toUpperCase() ?? '';
