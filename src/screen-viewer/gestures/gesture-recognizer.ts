@@ -1,26 +1,26 @@
+import { getDistance, type Point } from '../geometry';
+import { handleMove } from './gesture-movement';
 import {
-  getDistance,
-  getMidpoint,
-  scalePoint,
-  subtractPoints,
-  type Point,
-} from '../geometry';
+  enterPhase,
+  getAbortActions,
+  HIDE_MAGNIFIER,
+  LEFT_CLICK,
+  LEFT_DOWN,
+  LEFT_UP,
+  RIGHT_CLICK,
+} from './gesture-steps';
 import {
   DOUBLE_TAP_SLOP,
   DOUBLE_TAP_TIMEOUT_MS,
   FLING_TIMEOUT_MS,
   LONG_PRESS_MS,
   MIN_FLING_SPEED,
-  PINCH_SLOP,
   TAP_DRAG_TIMEOUT_MS,
   TAP_TIMEOUT_MS,
-  TOUCH_SLOP,
-  TWO_FINGER_SCROLL_SLOP,
 } from './gesture-thresholds';
 import type {
   GestureAction,
   GestureMode,
-  GesturePhase,
   GestureState,
   GestureStep,
   TouchInput,
@@ -38,62 +38,6 @@ export const IDLE_GESTURE: GestureState = {
   lastTap: null,
   deadline: null,
 };
-
-const LEFT_DOWN: GestureAction = {
-  type: 'button',
-  button: 'left',
-  state: 'down',
-};
-const LEFT_UP: GestureAction = { type: 'button', button: 'left', state: 'up' };
-const LEFT_CLICK: GestureAction = {
-  type: 'button',
-  button: 'left',
-  state: 'press',
-};
-const RIGHT_CLICK: GestureAction = {
-  type: 'button',
-  button: 'right',
-  state: 'press',
-};
-const HIDE_MAGNIFIER: GestureAction = { type: 'magnifier', isVisible: false };
-
-function enterPhase(
-  state: GestureState,
-  phase: GesturePhase,
-  actions: GestureAction[],
-): GestureStep {
-  'worklet';
-  return { state: { ...state, phase, deadline: null }, actions };
-}
-
-/** Returns the actions that undo whatever `phase` holds. */
-function getAbortActions(
-  phase: GesturePhase,
-  mode: GestureMode,
-): GestureAction[] {
-  'worklet';
-  switch (phase) {
-    case 'holding':
-      return [HIDE_MAGNIFIER];
-    case 'dragging':
-      return mode === 'touch' ? [LEFT_UP, HIDE_MAGNIFIER] : [LEFT_UP];
-    case 'tapped':
-    case 'pressedAgain':
-      return [LEFT_UP];
-    default:
-      return [];
-  }
-}
-
-function getCentroid(points: Point[]): Point {
-  'worklet';
-  return getMidpoint(points[0], points[points.length - 1]);
-}
-
-function getSpread(points: Point[]): number {
-  'worklet';
-  return getDistance(points[0], points[points.length - 1]);
-}
 
 function handleFingerDown(
   state: GestureState,
@@ -131,103 +75,6 @@ function handleFingerDown(
     },
     isAccepted ? 'twoPressed' : 'rejected',
     getAbortActions(state.phase, mode),
-  );
-}
-
-/** Returns the phase that the fingers' travel since `startPoints` selects. */
-function classifyMovement(
-  state: GestureState,
-  points: Point[],
-  mode: GestureMode,
-): GesturePhase {
-  'worklet';
-  const travel = getDistance(
-    getCentroid(points),
-    getCentroid(state.startPoints),
-  );
-  const spreadChange = Math.abs(
-    getSpread(points) - getSpread(state.startPoints),
-  );
-  switch (state.phase) {
-    case 'pressed':
-      return travel > TOUCH_SLOP ? 'moving' : state.phase;
-    case 'holding':
-    case 'pressedAgain':
-      return travel > TOUCH_SLOP ? 'dragging' : state.phase;
-    case 'twoPressed':
-      if (mode !== 'trackpad') {
-        return Math.max(travel, spreadChange) > TOUCH_SLOP
-          ? 'pinching'
-          : state.phase;
-      }
-      if (spreadChange > Math.max(PINCH_SLOP, travel)) {
-        return 'pinching';
-      }
-      return travel > TWO_FINGER_SCROLL_SLOP && travel > spreadChange
-        ? 'twoScrolling'
-        : state.phase;
-    default:
-      return state.phase;
-  }
-}
-
-/** Returns the actions that precede the first movement of `phase` in touch mode. */
-function getStartActions(
-  state: GestureState,
-  phase: GesturePhase,
-  mode: GestureMode,
-): GestureAction[] {
-  'worklet';
-  if (mode !== 'touch' || phase === state.phase) {
-    return [];
-  }
-  if (phase === 'moving') {
-    return [{ type: 'movePointerTo', point: state.startPoints[0] }];
-  }
-  return phase === 'dragging' ? [LEFT_DOWN] : [];
-}
-
-function handleMove(
-  state: GestureState,
-  points: Point[],
-  time: number,
-  mode: GestureMode,
-): GestureStep {
-  'worklet';
-  const phase = classifyMovement(state, points, mode);
-  const focus = getCentroid(state.points);
-  const delta = subtractPoints(getCentroid(points), focus);
-  const instantVelocity = scalePoint(delta, 1 / Math.max(time - state.time, 1));
-  const velocity = getMidpoint(state.velocity, instantVelocity);
-  const isOneFinger = phase === 'moving' || phase === 'dragging';
-
-  let action: GestureAction;
-  if (phase === 'pinching') {
-    const factor =
-      Math.max(getSpread(points), 1) / Math.max(getSpread(state.points), 1);
-    action = { type: 'transform', focus, delta, factor };
-  } else if (
-    phase === 'twoScrolling' ||
-    (phase === 'moving' && mode === 'touch')
-  ) {
-    action = { type: 'scroll', delta };
-  } else if (!isOneFinger) {
-    return { state, actions: [] };
-  } else if (mode === 'trackpad') {
-    action = {
-      type: 'movePointerBy',
-      delta,
-      speed: Math.hypot(velocity.x, velocity.y),
-    };
-  } else if (mode === 'touch') {
-    action = { type: 'movePointerTo', point: points[0] };
-  } else {
-    action = { type: 'transform', focus, delta, factor: 1 };
-  }
-  return enterPhase(
-    { ...state, points, time, velocity, lastTap: null },
-    phase,
-    [...getStartActions(state, phase, mode), action],
   );
 }
 
