@@ -81,10 +81,10 @@ async function fetchSegment(
     if (hasGrown) {
       receivedSize = size;
       receivedAt = now;
-      onProgress(offset + size, entry.size);
     } else if (now - receivedAt > STALL_TIMEOUT_MS) {
       break;
     }
+    onProgress(offset + receivedSize, entry.size);
     const isPaced = isLinkShared(context);
     if (isPaced && (hasGrown || now - reportedAt > MAX_REPORT_INTERVAL_MS)) {
       reportedAt = now;

@@ -11,6 +11,8 @@ export interface PagedState<LoadedPage> {
   page?: LoadedPage;
   /** Why the last request failed. `page` is then what was loaded before it. */
   error?: unknown;
+  /** Changes when `page` answers another query, whose list starts again at the top. */
+  queryIndex?: number;
 }
 
 export type LoadPage<LoadedPage extends Page<unknown, unknown>> = (
@@ -21,6 +23,7 @@ export type LoadPage<LoadedPage extends Page<unknown, unknown>> = (
 export class PagedLoader<LoadedPage extends Page<unknown, unknown>> {
   readonly state = new ObservableValue<PagedState<LoadedPage>>({});
 
+  private queryIndex = 0;
   private pendingRequest?: object;
   private repeatLastRequest?: () => Promise<void>;
 
@@ -28,7 +31,10 @@ export class PagedLoader<LoadedPage extends Page<unknown, unknown>> {
 
   /** Starts again from the first page, optionally of another query. */
   readonly reload = (loadPage = this.loadPage): Promise<void> => {
-    this.loadPage = loadPage;
+    if (loadPage !== this.loadPage) {
+      this.loadPage = loadPage;
+      this.queryIndex += 1;
+    }
     return this.load(null, []);
   };
 
@@ -53,7 +59,10 @@ export class PagedLoader<LoadedPage extends Page<unknown, unknown>> {
     this.pendingRequest = request;
     this.repeatLastRequest = () => this.load(cursor, previousItems);
     const state = await this.loadPage(cursor).then(
-      page => ({ page: { ...page, items: previousItems.concat(page.items) } }),
+      page => ({
+        page: { ...page, items: previousItems.concat(page.items) },
+        queryIndex: this.queryIndex,
+      }),
       (error: unknown) => ({ ...this.state.get(), error }),
     );
     if (this.pendingRequest === request) {

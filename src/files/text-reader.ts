@@ -54,7 +54,9 @@ function findCutIndex(bytes: Uint8Array): number {
 function parseTextPart(bytes: Uint8Array, position: TextPosition): TextPart {
   const isLast = bytes.length < TEXT_PART_SIZE;
   const size = isLast ? bytes.length : findCutIndex(bytes);
-  const lines = decodeUtf8(bytes.subarray(0, size)).split(/\r?\n/);
+  const lines = decodeUtf8(bytes.subarray(0, size))
+    .replace(/^\ufeff/, '')
+    .split(/\r?\n/);
   const lineFeedCount = lines.length - 1;
   const endsAtLineStart = lines[lineFeedCount] === '';
   if (endsAtLineStart) {

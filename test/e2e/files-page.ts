@@ -3,13 +3,14 @@ import type { Locator, Page } from '@playwright/test';
 import { getPythonExecutable } from '../../dev/harness/prerequisites';
 import { runCommand } from '../../dev/harness/process';
 
-/** Writes a clip of `seconds` whose frames don't compress, with OpenCV's bundled encoder. */
+/** Writes a clip of a moving dot, with OpenCV's bundled encoder. */
 const VIDEO_SCRIPT = `
 import sys, cv2, numpy
 writer = cv2.VideoWriter(sys.argv[1], cv2.VideoWriter.fourcc(*"VP80"), 5, (320, 180))
 for index in range(int(sys.argv[2]) * 5):
-    noise = numpy.random.default_rng(index).integers(0, 255, (9, 16, 3), numpy.uint8)
-    writer.write(cv2.resize(noise, (320, 180), interpolation=cv2.INTER_CUBIC))
+    corners = numpy.array([[[140, 65, 40], [175, 80, 125]], [[175, 80, 125], [105, 135, 225]]], numpy.uint8)
+    frame = cv2.resize(corners, (320, 180), interpolation=cv2.INTER_CUBIC)
+    writer.write(cv2.circle(frame, (60 + index * 2 % 200, 90), 24, (255, 255, 255), -1, cv2.LINE_AA))
 writer.release()
 `;
 

@@ -199,7 +199,9 @@ test('a download resumes after the hub restarts', async ({
   const sharing = waitForSharedFile(phone);
 
   await chooseFileAction(phone, 'backup.zip', 'Share');
-  await expect(phone.getByText(/^[2-6](\.\d)? MB of 10 MB/)).toBeVisible();
+  await expect(
+    phone.getByText(/^[2-6](\.\d)? MB of 10 MB/).last(),
+  ).toBeVisible();
   await hub.stop('SIGKILL');
   await hub.start();
 

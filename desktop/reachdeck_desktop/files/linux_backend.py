@@ -25,10 +25,10 @@ class LinuxFileSystem:
         mount_points = {
             partition.mountpoint
             for partition in psutil.disk_partitions(all=True)
-            if is_user_volume(partition.device, partition.mountpoint)
+            if partition.fstype != "tmpfs" and is_user_volume(partition.device, partition.mountpoint)
         }
         mounted = [Volume(PurePosixPath(path).name, path) for path in sorted(mount_points)]
-        return [Volume("/", "/"), *mounted]
+        return [Volume("System", "/"), *mounted]
 
     def is_hidden(self, entry: os.DirEntry[str]) -> bool:
         return entry.name.startswith(".")

@@ -18,7 +18,7 @@ export const filesStrings = {
   'files.empty.sendMessage': 'Send a file from this phone to put it here.',
   'files.noFolders.title': 'No folders in here',
   'files.noMatch.title': 'No matches',
-  'files.noMatch.message': 'Nothing in this folder is named like “{{query}}”.',
+  'files.noMatch.message': 'No name in this folder contains “{{query}}”.',
   'files.noMatch.clear': 'Clear search',
 
   'files.sort': 'Sort',
@@ -54,9 +54,8 @@ export const filesStrings = {
   'files.preview.unsupported': 'No preview for this file',
   'files.preview.undecodable': 'This phone can’t show this file',
   'files.preview.empty': 'This file is empty',
-  'files.preview.saveOrShare':
-    'You can still save it, or open it in another app.',
-  'files.preview.share': 'You can still open it in another app.',
+  'files.preview.saveOrShare': 'Save it, or open it in another app.',
+  'files.preview.share': 'Open it in another app.',
   'files.preview.tooLarge': 'Too large to preview',
   'files.preview.page': '{{pageNumber}} of {{pageCount}}',
 

@@ -1,4 +1,4 @@
-import type { FileEntry } from '../../files/file-types';
+import type { FileBreadcrumb, FileEntry } from '../../files/file-types';
 import { DeviceTransfers } from '../../screens/files/DeviceTransfers';
 import { FilePreviewScreen } from '../../screens/files/FilePreviewScreen';
 import { FilesScreen } from '../../screens/files/FilesScreen';
@@ -13,8 +13,8 @@ export type FilesParams = {
     path?: string;
     /** Where a relative `path` starts. */
     basePath?: string;
-    /** The title until the device has answered. */
-    name?: string;
+    /** Shown until the device has answered. */
+    breadcrumbs?: FileBreadcrumb[];
   };
   FilePreview: { entry: FileEntry };
   Transfers: undefined;

@@ -13,6 +13,7 @@ import { Breadcrumbs } from './components/Breadcrumbs';
 import { EntryList } from './components/EntryList';
 import { FileErrorState } from './components/FileError';
 import { RootSections } from './components/RootSections';
+import { getBreadcrumbsTo } from './hooks/useFileNavigation';
 
 const HEIGHT_FRACTION = 0.7;
 
@@ -60,12 +61,7 @@ function PickerLevel({
   }
 
   function handleOpenBreadcrumb(breadcrumb?: FileBreadcrumb): void {
-    onOpen(
-      breadcrumb?.path,
-      breadcrumb
-        ? breadcrumbs.slice(0, breadcrumbs.indexOf(breadcrumb) + 1)
-        : [],
-    );
+    onOpen(breadcrumb?.path, getBreadcrumbsTo(breadcrumbs, breadcrumb));
   }
 
   function renderContent(): ReactElement {

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   BackHeader,
   IconButton,
@@ -12,7 +12,7 @@ import {
   SkeletonRows,
 } from '../../components';
 import { useDevice } from '../../devices/useDevice';
-import type { FileEntry } from '../../files/file-types';
+import type { FileBreadcrumb, FileEntry } from '../../files/file-types';
 import { sendFiles } from '../../files/transfer-actions';
 import { selectSentCount } from '../../files/transfers-slice';
 import type { DeviceFiles } from '../../files/useFileSource';
@@ -32,6 +32,8 @@ import { FileSheet } from './sheets/FileSheet';
 import { SortSheet } from './sheets/SortSheet';
 
 const MAX_QUERY_LENGTH = 255;
+/** Below it, as in landscape, the breadcrumbs and the search field share a row. */
+const SHORT_WINDOW_HEIGHT = 480;
 const DEVICE_OFFLINE = { code: 'device_offline' };
 
 function useReloadAfterSend(deviceId: string, { page, reload }: Listing): void {
@@ -50,6 +52,7 @@ function useReloadAfterSend(deviceId: string, { page, reload }: Listing): void {
 interface DirectoryViewProps {
   deviceId: string;
   title: string;
+  breadcrumbs: FileBreadcrumb[];
   files: DeviceFiles;
   listing: Listing;
   searchText: string;
@@ -59,6 +62,7 @@ interface DirectoryViewProps {
 export function DirectoryView({
   deviceId,
   title,
+  breadcrumbs,
   files,
   listing,
   searchText,
@@ -70,11 +74,13 @@ export function DirectoryView({
   const showError = useErrorToast();
   const device = useDevice(deviceId);
   const isOnline = useIsOnline();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const [openSheet, setOpenSheet] = useState<
     'sort' | 'directory' | FileEntry
   >();
   const { openEntry, openBreadcrumb } = useFileNavigation(
     deviceId,
+    breadcrumbs,
     setOpenSheet,
   );
   const actions = useFileActions(files);
@@ -121,6 +127,7 @@ export function DirectoryView({
   if (!page && listing.error) {
     return (
       <Screen scroll={false} header={header}>
+        <Breadcrumbs breadcrumbs={breadcrumbs} onOpen={openBreadcrumb} />
         <FileErrorState error={listing.error} onRetry={listing.retry} />
       </Screen>
     );
@@ -133,17 +140,18 @@ export function DirectoryView({
         {page && error && (isOnline || files.localFiles) ? (
           <FileErrorBanner error={error} onRetry={listing.reload} />
         ) : null}
-        <Breadcrumbs
-          breadcrumbs={page?.breadcrumbs ?? []}
-          onOpen={openBreadcrumb}
-        />
-        <SearchField
-          label={t('files.search')}
-          value={searchText}
-          maxLength={MAX_QUERY_LENGTH}
-          onChangeText={onChangeSearchText}
-          className="px-4 pb-3"
-        />
+        <View className={isShortWindow ? 'flex-row' : undefined}>
+          <View className={isShortWindow ? 'flex-1' : undefined}>
+            <Breadcrumbs breadcrumbs={breadcrumbs} onOpen={openBreadcrumb} />
+          </View>
+          <SearchField
+            label={t('files.search')}
+            value={searchText}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={onChangeSearchText}
+            className={isShortWindow ? 'w-72 pb-2 pr-4' : 'px-4 pb-3'}
+          />
+        </View>
         {page ? (
           <EntryList
             listing={listing}

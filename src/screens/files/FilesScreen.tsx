@@ -7,6 +7,7 @@ import type { AppParams, ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { DirectoryView } from './DirectoryView';
 import { useDebouncedValue } from './hooks/useDebouncedValue';
+import { NO_BREADCRUMBS } from './hooks/useFileNavigation';
 import { FilePreview } from './preview/FilePreview';
 import { RootsView } from './RootsView';
 
@@ -19,7 +20,7 @@ function PathView({
   deviceId,
   path,
   basePath,
-  name,
+  breadcrumbs: knownBreadcrumbs = NO_BREADCRUMBS,
 }: PathViewProps): ReactElement {
   const files = useFileSource(deviceId);
   const preferences = useAppSelector(state => state.filePreferences);
@@ -27,15 +28,15 @@ function PathView({
   const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const listing = useListing(files, { ...preferences, path, basePath, query });
   const entry = listing.page?.entry;
+  const breadcrumbs = listing.page?.breadcrumbs ?? knownBreadcrumbs;
   if (entry && !entry.isDir) {
-    return (
-      <FilePreview entry={entry} parent={listing.page?.breadcrumbs.at(-1)} />
-    );
+    return <FilePreview entry={entry} breadcrumbs={breadcrumbs} />;
   }
   return (
     <DirectoryView
       deviceId={deviceId}
-      title={getDisplayName(entry?.name ?? name ?? path)}
+      title={getDisplayName(breadcrumbs.at(-1)?.name ?? path)}
+      breadcrumbs={breadcrumbs}
       files={files}
       listing={listing}
       searchText={searchText}

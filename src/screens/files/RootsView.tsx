@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { FileErrorState } from './components/FileError';
 import { RootSections } from './components/RootSections';
 import { useTransferBar } from './hooks/useTransferBar';
-import { useFileNavigation } from './hooks/useFileNavigation';
+import { NO_BREADCRUMBS, useFileNavigation } from './hooks/useFileNavigation';
 
 interface RootsViewProps {
   deviceId: string;
@@ -23,7 +23,7 @@ export function RootsView({ deviceId }: RootsViewProps): ReactElement {
   const device = useDevice(deviceId);
   const files = useFileSource(deviceId);
   const { page, error, reload, retry } = useListing(files, {});
-  const { openEntry } = useFileNavigation(deviceId);
+  const { openEntry } = useFileNavigation(deviceId, NO_BREADCRUMBS);
 
   function renderContent(): ReactElement {
     if (files.localFiles) {

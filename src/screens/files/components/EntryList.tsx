@@ -49,6 +49,7 @@ export function EntryList({
 
   return (
     <FlashList
+      key={listing.queryIndex}
       data={items}
       renderItem={renderEntry}
       keyExtractor={entry => entry.path}

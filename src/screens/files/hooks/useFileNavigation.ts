@@ -7,6 +7,18 @@ import { useErrorToast } from './useErrorToast';
 
 const KINDS_WITHOUT_PREVIEW = ['archive', 'document', 'spreadsheet'];
 
+export const NO_BREADCRUMBS: FileBreadcrumb[] = [];
+
+export function getBreadcrumbsTo(
+  breadcrumbs: FileBreadcrumb[],
+  last?: FileBreadcrumb,
+): FileBreadcrumb[] {
+  return breadcrumbs.slice(
+    0,
+    breadcrumbs.findIndex(({ path }) => path === last?.path) + 1,
+  );
+}
+
 export interface FileNavigation {
   openEntry: (entry: FileEntry) => void;
   /** Goes back to a directory that is in the stack, and forward to any other. */
@@ -16,6 +28,7 @@ export interface FileNavigation {
 /** Each directory is its own screen, so going back finds it as it was left. */
 export function useFileNavigation(
   deviceId: string,
+  breadcrumbs: FileBreadcrumb[],
   onShowOptions?: (entry: FileEntry) => void,
 ): FileNavigation {
   const navigation = useAppNavigation();
@@ -30,10 +43,11 @@ export function useFileNavigation(
         } else if (entry.isSpecial) {
           showError({ code: 'not_regular_file' });
         } else if (entry.isDir) {
+          const { name, path } = entry;
           navigation.push('Files', {
             deviceId,
-            path: entry.path,
-            name: entry.name,
+            path,
+            breadcrumbs: [...breadcrumbs, { name, path }],
           });
         } else if (
           onShowOptions &&
@@ -63,10 +77,14 @@ export function useFileNavigation(
         if (isDirectlyBelow) {
           navigation.pop(index + 1);
         } else {
-          navigation.push('Files', { deviceId, ...breadcrumb });
+          navigation.push('Files', {
+            deviceId,
+            path: breadcrumb?.path,
+            breadcrumbs: getBreadcrumbsTo(breadcrumbs, breadcrumb),
+          });
         }
       },
     }),
-    [navigation, deviceId, onShowOptions, showError],
+    [navigation, deviceId, breadcrumbs, onShowOptions, showError],
   );
 }

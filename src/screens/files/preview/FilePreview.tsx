@@ -8,11 +8,12 @@ import { BackHeader, IconButton, Screen } from '../../../components';
 import { getFileKind } from '../../../files/file-kind';
 import type { FileBreadcrumb, FileEntry } from '../../../files/file-types';
 import { useFileSource } from '../../../files/useFileSource';
+import { DarkScope } from '../../../theme';
 import { getEntryDetail, getEntryTitle } from '../components/entry-appearance';
 import { useTransferBar } from '../hooks/useTransferBar';
 import { useFileActions } from '../hooks/useFileActions';
 import { useFileHandoff } from '../hooks/useFileHandoff';
-import { useFileNavigation } from '../hooks/useFileNavigation';
+import { NO_BREADCRUMBS, useFileNavigation } from '../hooks/useFileNavigation';
 import { DownloadedPreview } from './DownloadedPreview';
 import { MediaPreview } from './MediaPreview';
 import { NoPreview } from './NoPreview';
@@ -25,15 +26,21 @@ const MAX_DOWNLOADED_PREVIEW_SIZE = 100_000_000;
 interface FilePreviewProps {
   entry: FileEntry;
   /** Set when the file was opened without passing through its directory. */
-  parent?: FileBreadcrumb;
+  breadcrumbs?: FileBreadcrumb[];
 }
 
-export function FilePreview({ entry, parent }: FilePreviewProps): ReactElement {
+export function FilePreview({
+  entry,
+  breadcrumbs = NO_BREADCRUMBS,
+}: FilePreviewProps): ReactElement {
   const { t } = useTranslation();
   const transferBar = useTransferBar();
   const files = useFileSource(entry.deviceId);
   const actions = useFileActions(files);
-  const { openBreadcrumb } = useFileNavigation(entry.deviceId);
+  const { openBreadcrumb } = useFileNavigation(entry.deviceId, breadcrumbs);
+  const parent = breadcrumbs.at(-1);
+  const kind = getFileKind(entry.name);
+  const isDark = kind === 'image' || kind === 'video' || kind === 'audio';
   const [localUri, setLocalUri] = useState<string>();
   const { save, share, disabledReason } = actions;
   useFileHandoff(entry);
@@ -43,7 +50,6 @@ export function FilePreview({ entry, parent }: FilePreviewProps): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    const kind = getFileKind(entry.name);
     const props = { entry, files, renderFallback };
     if (kind === 'video' || kind === 'audio') {
       return <MediaPreview {...props} />;
@@ -58,9 +64,10 @@ export function FilePreview({ entry, parent }: FilePreviewProps): ReactElement {
     );
   }
 
-  return (
+  const screen = (
     <Screen
       scroll={false}
+      background={isDark ? 'black' : 'background'}
       footer={transferBar}
       header={
         <BackHeader
@@ -100,4 +107,5 @@ export function FilePreview({ entry, parent }: FilePreviewProps): ReactElement {
       {actions.dialog}
     </Screen>
   );
+  return isDark ? <DarkScope>{screen}</DarkScope> : screen;
 }

@@ -55,7 +55,7 @@ export function MediaPreview({
     return renderFallback('undecodable');
   }
   return (
-    <View className="flex-1 justify-center bg-black">
+    <View className="flex-1 justify-center">
       {page ? (
         <VideoPlayer
           key={page.loadId}

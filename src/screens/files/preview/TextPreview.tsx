@@ -15,6 +15,9 @@ import type { PreviewProps } from './NoPreview';
 
 const CODE_FONT_SIZE = 13;
 const MIN_DIGIT_COUNT = 2;
+/** Up to 16 columns, which leaves room for the text on a narrow screen. */
+const INDENT_PATTERN = /^(\t{1,4}| {0,16})/;
+const TAB_SPACES = '    ';
 const SKELETON_WIDTHS = [
   'w-1/2',
   'w-3/4',
@@ -33,7 +36,7 @@ function TextSkeleton(): ReactElement {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className="flex-1 gap-2.5 bg-card p-4"
+      className="mx-2 flex-1 gap-2.5 rounded-card bg-card p-4"
     >
       {SKELETON_WIDTHS.map((width, index) => (
         <Skeleton key={index} className={`h-3 rounded-full ${width}`} />
@@ -75,15 +78,13 @@ export function TextPreview({
     String(page.items.length).length,
     MIN_DIGIT_COUNT,
   );
-  const gutterStyle = {
-    minWidth: Math.ceil(
-      digitCount * CODE_FONT_SIZE * MONOSPACE_WIDTH_RATIO * fontScale,
-    ),
-  };
+  const characterWidth = CODE_FONT_SIZE * MONOSPACE_WIDTH_RATIO * fontScale;
+  const gutterStyle = { minWidth: Math.ceil(digitCount * characterWidth) };
 
   function renderRow({ item }: { item: TextRow }): ReactElement {
+    const indent = INDENT_PATTERN.exec(item.text)![0];
     return (
-      <View className="flex-row gap-3 px-3">
+      <View className="flex-row gap-3 px-2.5">
         <Text
           variant="code"
           color="muted"
@@ -93,15 +94,24 @@ export function TextPreview({
         >
           {item.lineNumber}
         </Text>
-        <Text variant="code" selectable className="flex-1">
-          {item.text || ' '}
+        {/* As padding, the indent also holds for the lines that a long one wraps to. */}
+        <Text
+          variant="code"
+          selectable
+          className="flex-1"
+          style={{
+            paddingLeft:
+              indent.replaceAll('\t', TAB_SPACES).length * characterWidth,
+          }}
+        >
+          {item.text.slice(indent.length) || ' '}
         </Text>
       </View>
     );
   }
 
   return (
-    <View className="flex-1 bg-card">
+    <View className="mx-2 flex-1 overflow-hidden rounded-card bg-card">
       <FlashList
         data={page.items}
         renderItem={renderRow}
