@@ -2,6 +2,16 @@ import { HubError } from '../api/hub-error';
 import type { HubSocket } from '../realtime/hub-socket';
 import type { FileSystem } from '../services/files';
 
+export const RETRY_DELAY_MS = 2000;
+/** Failures of the connection, after which the same request may succeed. */
+export const RETRIED_CODES = [
+  'device_offline',
+  'hub_unreachable',
+  'rate_limited',
+  'transfer_interrupted',
+  'unavailable',
+];
+
 export interface TransferContext {
   socket: Pick<HubSocket, 'request' | 'emit' | 'openStreamCount'>;
   hubUrl: string;

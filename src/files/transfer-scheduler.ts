@@ -10,24 +10,16 @@ import {
   runTransfer,
 } from './run-transfer';
 import { SpeedMeter } from './speed-meter';
+import { RETRIED_CODES, RETRY_DELAY_MS } from './transfer-context';
 import type { TransferContext } from './transfer-context';
 import { transferChanged, transferDeleted } from './transfers-slice';
 import type { Transfer } from './transfers-slice';
 
 /** A small file need not wait for a large one, and the link isn't split many ways. */
 export const MAX_RUNNING_COUNT = 2;
-export const RETRY_DELAY_MS = 2000;
 /** These outlast the 30 s after which the hub lists a lost device as offline. */
-export const MAX_ATTEMPT_COUNT = 20;
+const MAX_ATTEMPT_COUNT = 20;
 const PROGRESS_INTERVAL_MS = 250;
-
-const RETRIED_CODES = [
-  'device_offline',
-  'hub_unreachable',
-  'rate_limited',
-  'transfer_interrupted',
-  'unavailable',
-];
 
 function toErrorBody(error: unknown): ErrorBody {
   return error instanceof HubError
@@ -43,12 +35,12 @@ export class TransferScheduler {
   private isStopped = false;
 
   constructor(
-    private readonly runtime: Pick<Runtime, 'store' | 'socket' | 'services'>,
+    private readonly runtime: Pick<Runtime, 'store' | 'socket'>,
     private readonly context: TransferContext,
   ) {}
 
   start(): Unsubscribe {
-    const { store, socket, services } = this.runtime;
+    const { store, socket } = this.runtime;
     for (const { id, status } of store.getState().transfers) {
       if (status === 'running') {
         this.change({ id, status: 'queued' });
@@ -56,9 +48,13 @@ export class TransferScheduler {
     }
     return combineSubscriptions(
       store.subscribe(() => this.schedule()),
-      socket.isConnected.subscribe(() => this.schedule()),
-      // A request on the previous network would stay silent until it timed out.
-      services.networkType.subscribe(() => this.abortTasks()),
+      socket.isConnected.subscribe(isConnected => {
+        if (isConnected) {
+          // Requests from before a reconnect may be on a dead path, and would stay silent.
+          this.abortTasks();
+          this.schedule();
+        }
+      }),
       () => {
         this.isStopped = true;
         this.abortTasks();

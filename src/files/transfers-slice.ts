@@ -28,6 +28,9 @@ export interface Transfer extends TransferRequest {
   finalName?: string;
 }
 
+/** Older ones leave the list, and with it the cache. */
+const MAX_FINISHED_COUNT = 50;
+
 type TransferChange = Pick<Transfer, 'id'> & Partial<Transfer>;
 
 export const transfersSlice = createSlice({
@@ -35,6 +38,10 @@ export const transfersSlice = createSlice({
   initialState: [] as Transfer[],
   reducers: {
     transferAdded(state, { payload }: PayloadAction<TransferRequest>) {
+      state
+        .filter(({ status }) => status === 'done')
+        .slice(0, -MAX_FINISHED_COUNT)
+        .forEach(transfer => (transfer.status = 'removed'));
       state.push({
         ...payload,
         status: 'queued',

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useObservable } from '../store/hooks';
 import { PagedLoader } from './paged-loader';
 import type { LoadPage, Page, PagedState } from './paged-loader';
+import { useAutomaticRetry } from './useAutomaticRetry';
 
 export interface Pages<LoadedPage> extends PagedState<LoadedPage> {
   reload(): Promise<void>;
@@ -11,7 +12,7 @@ export interface Pages<LoadedPage> extends PagedState<LoadedPage> {
 
 /**
  * Loads the first page whenever `loadPage` changes, and keeps the previous items meanwhile. A
- * failed request is repeated when `isAvailable` turns true.
+ * request that the connection lost is repeated while `isAvailable`.
  */
 export function usePages<LoadedPage extends Page<unknown, unknown>>(
   loadPage: LoadPage<LoadedPage>,
@@ -20,11 +21,8 @@ export function usePages<LoadedPage extends Page<unknown, unknown>>(
   const [loader] = useState(() => new PagedLoader(loadPage));
   const [reload] = useState(() => () => loader.reload());
   useEffect(() => void loader.reload(loadPage), [loader, loadPage]);
-  useEffect(() => {
-    if (isAvailable) {
-      void loader.retry();
-    }
-  }, [loader, isAvailable]);
+  const state = useObservable(loader.state);
+  useAutomaticRetry(state.error, isAvailable, loader.retry);
   const { loadMore, retry } = loader;
-  return { ...useObservable(loader.state), reload, loadMore, retry };
+  return { ...state, reload, loadMore, retry };
 }

@@ -137,6 +137,14 @@ describe('errors', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a folder loads by itself once the device answers again', async () => {
+    hub.files.refusals.set(HOME_DIRECTORY, 'device_offline');
+    await renderFiles();
+    await screen.findByText('Device went offline');
+    hub.files.refusals.clear();
+    expect(await screen.findByText('This folder is empty')).toBeOnTheScreen();
+  });
+
   test('a listing stays when its device goes offline, with Save disabled', async () => {
     hub.files.addFile('a.txt');
     await renderFiles();

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { getPreviewsDirectory } from '../../../files/file-storage';
 import type { FileEntry } from '../../../files/file-types';
+import { useAutomaticRetry } from '../../../files/useAutomaticRetry';
 import type { DeviceFiles } from '../../../files/useFileSource';
 import { useServices } from '../../../services';
 
@@ -25,13 +26,8 @@ export function usePreviewFile(
   const [result, setResult] = useState<{ uri?: string; error?: unknown }>();
   const [percent, setPercent] = useState(0);
   const isPending = result === undefined;
-  const isAvailable = unavailableReason === undefined;
-
-  useEffect(() => {
-    if (isAvailable) {
-      setResult(previous => (previous?.error ? undefined : previous));
-    }
-  }, [isAvailable]);
+  const retry = useCallback(() => setResult(undefined), []);
+  useAutomaticRetry(result?.error, unavailableReason === undefined, retry);
 
   useEffect(() => {
     if (!isPending) {
@@ -66,6 +62,6 @@ export function usePreviewFile(
   return {
     ...result,
     fraction: percent / 100,
-    retry: () => setResult(undefined),
+    retry,
   };
 }
