@@ -1,1 +1,72 @@
-export const phoneShareStrings = {} as const;
+export const phoneShareStrings = {
+  'folders.title': 'Shared folders',
+  'folders.app': 'App folder',
+  'folders.app.ios': 'In Files, under Reachdeck',
+  'folders.app.android': 'In your file browser, under Reachdeck',
+  'folders.summary_one': 'App folder and {{count}} more',
+  'folders.summary_other': 'App folder and {{count}} more',
+  'folders.summary.broken_one': '{{count}} folder needs re-adding',
+  'folders.summary.broken_other': '{{count}} folders need re-adding',
+  'folders.unregistered': 'Connect to your hub once to set this up',
+  'folders.addedAt': 'Added {{time}}',
+  'folders.add': 'Add folder',
+  'folders.addFailed': 'That folder couldn’t be added',
+  'folders.duplicate': 'That folder is already shared',
+  'folders.scope':
+    'Your other devices can browse and download from these folders while Reachdeck is open. They can’t change them, or see anything else on this phone.',
+  'folders.scope.unreachable':
+    '“Be reachable” is off, so your other devices can’t see these folders.',
+  'folders.remove': 'Remove {{name}}',
+  'folders.remove.title': 'Stop sharing “{{name}}”?',
+  'folders.remove.message':
+    'Your other devices lose access to it. The folder and its files stay on this phone.',
+
+  'share.title': 'Share this phone',
+  'share.row': 'Others can watch, not control',
+  'share.start': 'Start',
+  'share.stop': 'Stop',
+  'share.stopSharing': 'Stop sharing',
+  'share.notSharing': 'Start “Share this phone” on it first',
+  'share.viewerLimit': 'At most {{count}} devices can watch a phone at once.',
+  'share.banner': 'Sharing this app',
+  'share.banner.viewers_one': 'Sharing this app · {{count}} viewer',
+  'share.banner.viewers_other': 'Sharing this app · {{count}} viewers',
+  'share.viewers_one': '{{count}} viewer',
+  'share.viewers_other': '{{count}} viewers',
+  'share.watching.now': 'Just joined',
+  'share.watching': 'Watching for {{duration}}',
+  'share.nobody': 'Nobody is watching yet',
+  'share.nobody.detail':
+    'On another phone, open this one in Devices. On a computer, run:',
+  'share.needsReachable': 'Turn on “Be reachable” to share',
+  'share.facts.app': 'Only this app',
+  'share.facts.app.detail': 'Not other apps or your notifications',
+  'share.facts.viewOnly': 'View-only',
+  'share.facts.viewOnly.detail': 'Nobody can tap or type',
+  'share.facts.account': 'Only your devices',
+  'share.facts.account.detail': 'You see who is watching',
+
+  'share.idle.title': 'Show this app on another device',
+  'share.idle.message': 'Your phone asks for permission before sharing starts.',
+  'share.requested.title': 'Waiting for permission',
+  'share.requested.message': 'Allow screen recording when your phone asks.',
+  'share.live.title': 'You’re sharing',
+  'share.live.message':
+    'Your other devices see what this app shows. They can’t tap or type. Leaving the app ends the share.',
+  'share.stopped.title': 'Sharing ended',
+  'share.stopped.message': 'Nobody can see this app any more.',
+  'share.system.title': 'Sharing ended',
+  'share.system.message': 'Your phone stopped the screen recording.',
+  'share.background.title': 'Sharing ended',
+  'share.background.message': 'It stopped when you left the app.',
+  'share.unreachable.title': 'Sharing ended',
+  'share.unreachable.message': 'It stopped when “Be reachable” was turned off.',
+  'share.refused.title': 'Permission not given',
+  'share.refused.message':
+    'Nothing was shared. Tap Start, then allow screen recording when your phone asks.',
+  'share.failed.title': 'Couldn’t capture the screen',
+  'share.failed.message':
+    'Stop any other recording or screen mirroring, then try again.',
+
+  'error.outside_shared_folders': 'This is outside shared folders',
+} as const;

@@ -1,0 +1,102 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import Eye from 'lucide-react-native/icons/eye';
+import ScreenShare from 'lucide-react-native/icons/screen-share';
+import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BackHeader,
+  Button,
+  Card,
+  IconTile,
+  Row,
+  Screen,
+  Text,
+} from '../../components';
+import { endShare, startShare } from '../../phone-share/share-actions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useOfflineReason } from '../../store/useOfflineReason';
+import { ViewerList } from './ViewerList';
+
+const READY = { icon: ScreenShare, tone: 'link' } as const;
+const ENDED = { icon: ScreenShareOff, tone: 'muted' } as const;
+const APPEARANCES = {
+  idle: READY,
+  requested: READY,
+  live: { icon: ScreenShare, tone: 'danger' },
+  stopped: ENDED,
+  system: ENDED,
+  background: ENDED,
+  unreachable: ENDED,
+  refused: { icon: ShieldX, tone: 'warning' },
+  failed: { icon: TriangleAlert, tone: 'danger' },
+} as const;
+
+const FACTS = [
+  { key: 'app', icon: AppWindow, tone: 'link' },
+  { key: 'viewOnly', icon: Eye, tone: 'agent' },
+  { key: 'account', icon: ShieldCheck, tone: 'success' },
+] as const;
+
+function ShareButton(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const state = useAppSelector(root => root.screenShare.state);
+  const isReachable = useAppSelector(root => root.thisPhone.isReachable);
+  const offlineReason = useOfflineReason();
+  return state === 'live' ? (
+    <Button
+      label={t('share.stop')}
+      variant="destructive"
+      onPress={() => dispatch(endShare('stopped'))}
+    />
+  ) : (
+    <Button
+      label={t('share.start')}
+      busy={state === 'requested'}
+      disabledReason={isReachable ? offlineReason : t('share.needsReachable')}
+      onPress={() => void dispatch(startShare())}
+    />
+  );
+}
+
+export function SharePhoneScreen(): ReactElement {
+  const { t } = useTranslation();
+  const status = useAppSelector(({ screenShare }) =>
+    'reason' in screenShare ? screenShare.reason : screenShare.state,
+  );
+  return (
+    <Screen
+      header={<BackHeader title={t('share.title')} />}
+      footer={<ShareButton />}
+    >
+      <View aria-live="polite" className="items-center px-3 pb-3 pt-8">
+        <IconTile {...APPEARANCES[status]} size="large" />
+        <Text variant="heading" role="heading" className="mt-5 text-center">
+          {t(`share.${status}.title`)}
+        </Text>
+        <Text color="muted" className="mt-2 max-w-80 text-center">
+          {t(`share.${status}.message`)}
+        </Text>
+      </View>
+      {status === 'live' ? (
+        <ViewerList />
+      ) : (
+        <Card dividers="tile" className="mt-3">
+          {FACTS.map(({ key, ...appearance }) => (
+            <Row
+              key={key}
+              {...appearance}
+              title={t(`share.facts.${key}`)}
+              detail={t(`share.facts.${key}.detail`)}
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}
