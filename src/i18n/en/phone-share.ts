@@ -38,6 +38,7 @@ export const phoneShareStrings = {
   'share.nobody': 'Nobody is watching yet',
   'share.nobody.detail':
     'On another phone, open this one in Devices. On a computer, run:',
+  'share.copyCommand': 'Copy the command',
   'share.needsReachable': 'Turn on “Be reachable” to share',
   'share.facts.app': 'Only this app',
   'share.facts.app.detail': 'Not other apps or your notifications',

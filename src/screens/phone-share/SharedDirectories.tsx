@@ -110,7 +110,7 @@ export function SharedDirectories(): ReactElement {
       />
       <ConfirmDialog
         visible={grantToRemove !== undefined}
-        title={t('folders.remove.title', { name: grantToRemove?.displayName })}
+        title={t('folders.remove.title', { name: grantToRemove?.displayName ?? '' })}
         message={t('folders.remove.message')}
         confirmLabel={t('common.remove')}
         destructive

@@ -55,7 +55,7 @@ export function ViewerList(): ReactElement {
         ))}
       </Section>
       {isEmpty && thisDevice && (
-        <CommandCard command={getViewCommand(thisDevice)} />
+        <CommandCard command={getViewCommand(thisDevice)} copyLabel={t('share.copyCommand')} />
       )}
     </>
   );

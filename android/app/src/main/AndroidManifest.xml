@@ -2,6 +2,8 @@
     xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION" />
 
     <!-- Libraries add these, and the app uses none of them. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -32,5 +34,21 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <service
+        android:name=".capture.ScreenCaptureService"
+        android:foregroundServiceType="mediaProjection"
+        android:stopWithTask="true"
+        android:exported="false" />
+      <!-- Only the system holds MANAGE_DOCUMENTS. Other apps get what the user picks for them. -->
+      <provider
+        android:name=".directories.AppDocumentsProvider"
+        android:authorities="${applicationId}.documents"
+        android:permission="android.permission.MANAGE_DOCUMENTS"
+        android:grantUriPermissions="true"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="android.content.action.DOCUMENTS_PROVIDER" />
+        </intent-filter>
+      </provider>
     </application>
 </manifest>
