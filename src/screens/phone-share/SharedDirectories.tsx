@@ -36,11 +36,7 @@ export function SharedDirectories(): ReactElement {
   const [grantToRemove, setGrantToRemove] = useState<FolderGrant>();
 
   function handleOpen(name: string): void {
-    navigation.push('Files', {
-      deviceId: deviceId!,
-      path: name,
-      breadcrumbs: [{ name, path: name }],
-    });
+    navigation.push('Files', { deviceId: deviceId!, path: name });
   }
 
   async function handleAdd(brokenGrant?: FolderGrant): Promise<void> {
@@ -110,7 +106,9 @@ export function SharedDirectories(): ReactElement {
       />
       <ConfirmDialog
         visible={grantToRemove !== undefined}
-        title={t('folders.remove.title', { name: grantToRemove?.displayName ?? '' })}
+        title={t('folders.remove.title', {
+          name: grantToRemove?.displayName ?? '',
+        })}
         message={t('folders.remove.message')}
         confirmLabel={t('common.remove')}
         destructive
