@@ -19,6 +19,8 @@ export const terminalStrings = {
   'terminal.exited.message': 'Its text stays here until you leave.',
   'terminal.offline.message':
     'If the shell is still running when the computer returns, it continues here.',
+  'terminal.offline.unopened':
+    'The terminal opens as soon as the computer is back.',
   'terminal.ended.title': 'This terminal has ended',
   'terminal.ended.message':
     'It was closed on another device, or the computer restarted.',

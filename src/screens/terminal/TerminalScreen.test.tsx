@@ -230,6 +230,18 @@ describe('sessions', () => {
     expect(hub.terminal.shells.size).toBe(0);
   });
 
+  test('tells the user that input was dropped after a long cut', async () => {
+    const { services } = await renderTerminal();
+    act(() => services.networkType.set('none'));
+    await changeInput('rm -r build');
+    await advanceTime(10_000);
+
+    act(() => services.networkType.set('wifi'));
+    await advanceTime();
+
+    expect(screen.getByText('Some typing wasn’t sent')).toBeOnTheScreen();
+  });
+
   test('shows why the computer refused to start a shell', async () => {
     const hub = createFakeHub();
     hub.on('term:open', () => {

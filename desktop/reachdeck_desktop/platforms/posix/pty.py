@@ -5,7 +5,7 @@ import contextlib
 import errno
 import os
 import sys
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from pathlib import Path
 
 import psutil
@@ -75,13 +75,7 @@ class PosixPty:
             output = self._read_available(max_size)
             if output or has_exited:
                 return output
-            self._readable.clear()
-            self._loop.add_reader(self._master_fd, self._readable.set)
-            try:
-                await self._readable.wait()
-            finally:
-                if not self._is_closed:
-                    self._loop.remove_reader(self._master_fd)
+            await self._wait_for_fd(self._readable, self._loop.add_reader, self._loop.remove_reader)
         return b""
 
     async def write(self, data: bytes) -> None:
@@ -90,13 +84,9 @@ class PosixPty:
             try:
                 remaining = remaining[os.write(self._master_fd, remaining) :]
             except BlockingIOError:
-                self._writable.clear()
-                self._loop.add_writer(self._master_fd, self._writable.set)
-                try:
-                    await self._writable.wait()
-                finally:
-                    if not self._is_closed:
-                        self._loop.remove_writer(self._master_fd)
+                await self._wait_for_fd(
+                    self._writable, self._loop.add_writer, self._loop.remove_writer
+                )
 
     def resize(self, cols: int, rows: int) -> None:
         if not self._is_closed:
@@ -152,6 +142,21 @@ class PosixPty:
             with contextlib.suppress(psutil.Error):
                 process.kill()
         await self._exit
+
+    async def _wait_for_fd(
+        self,
+        ready: asyncio.Event,
+        add_watch: Callable[[int, Callable[[], None]], None],
+        remove_watch: Callable[[int], object],
+    ) -> None:
+        ready.clear()
+        add_watch(self._master_fd, ready.set)
+        try:
+            await ready.wait()
+        finally:
+            # After `close`, the descriptor's number may belong to another file.
+            if not self._is_closed:
+                remove_watch(self._master_fd)
 
     def _read_available(self, max_size: int) -> bytes:
         output = b""

@@ -78,7 +78,13 @@ export function ClosedPanel({
   if (viewer.session.get() === null) {
     return (
       <View role="alert" className="absolute inset-0 bg-terminal">
-        <EmptyState {...description} message={message} action={action} />
+        <EmptyState
+          {...description}
+          message={
+            state.phase === 'offline' ? t('terminal.offline.unopened') : message
+          }
+          action={action}
+        />
       </View>
     );
   }

@@ -71,7 +71,7 @@ export function TerminalPane({
   }, [viewer, device]);
 
   return (
-    <>
+    <View className="flex-1">
       <View className="flex-1">
         <TerminalView
           viewer={viewer}
@@ -123,6 +123,6 @@ export function TerminalPane({
         <SnippetsSheet onInsert={pasteText} onClose={closeTool} />
       )}
       {pasteDialog}
-    </>
+    </View>
   );
 }
