@@ -9,6 +9,7 @@ import { useObservable } from '../../../store/hooks';
 import { isClosedState } from '../../../terminal/terminal-channel';
 import type { TabsState, TerminalTabs } from '../../../terminal/terminal-tabs';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
+import { SharingBanner } from '../../phone-share/SharingBanner';
 import { CloseDialog } from './CloseDialog';
 import { TabStrip } from './TabStrip';
 import { TerminalHeader } from './TerminalHeader';
@@ -84,6 +85,7 @@ export function TerminalWorkspace({
           }
         />
       )}
+      <SharingBanner />
       <TerminalPane
         key={terminalId}
         viewer={viewer}
