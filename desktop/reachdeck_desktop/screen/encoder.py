@@ -2,7 +2,7 @@
 
 import itertools
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from reachdeck_desktop.screen.backend import Pixels
 from reachdeck_desktop.screen.geometry import Mask, Rect, cover_mask, get_bounding_box
@@ -29,6 +29,9 @@ MOVED_REFINE_DELAY_SECONDS = 1.0
 # A change of at most this many viewer pixels, such as a typed character, is final at once.
 MAX_IMMEDIATE_FINAL_PIXEL_COUNT = 60_000
 MAX_REFINE_BAND_COUNT = 10
+# Noise can be far larger than predicted, and the hub disconnects the sender of a 4 MB message.
+MAX_FRAME_BYTES = 3_000_000
+FALLBACK_QUALITY = 20
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,6 +61,7 @@ class FrameEncoder:
         self._previous: Pixels | None = None
         self._detector = MotionDetector()
         self._sizes = SizeModel()
+        self._changed_at = 0.0
         self._unsent: dict[Placement, tuple[Patch, Level]] = {}
         # When `encode` has something to send even if the capture is unchanged.
         self.refine_at: float | None = None
@@ -75,6 +79,10 @@ class FrameEncoder:
         changes += self._find_coarse_rects(view)
         has_changes = motion is not None or bool(changes)
 
+        if has_changes:
+            if now - self._changed_at > REFINE_DELAY_SECONDS:
+                self._sizes.expect_new_content()
+            self._changed_at = now
         pixel_count = sum(view.count_pixels(rect) for rect in changes)
         levels = profile.scroll_levels if motion else profile.motion_levels
         if not motion and pixel_count <= MAX_IMMEDIATE_FINAL_PIXEL_COUNT:
@@ -90,10 +98,11 @@ class FrameEncoder:
         if has_changes or self._unsent:
             merge_level = level if has_changes else profile.final_level
             self._limit_image_count(mounted, view, merge_level, motion, now)
+        images = self._encode_unsent(pixels)
         self.refine_at = min((item.refine_at for item in self._find_drafts(view)), default=None)
-        if not has_changes and not self._unsent:
+        if not has_changes and not images:
             return None
-        return EncodedFrame(self._encode_unsent(pixels), self._scene.layers, has_changes)
+        return EncodedFrame(images, self._scene.layers, has_changes)
 
     def _find_changes(self, pixels: Pixels, now: float) -> tuple[Motion | None, list[Rect]]:
         """Apply any motion to the scene, and return it with the rectangles left to repaint."""
@@ -206,5 +215,14 @@ class FrameEncoder:
                 self._sizes.record(level, patch.bounds.area * item.scale**2, len(data))
                 x, y = patch.columns.start - layer.offset_x, patch.rows.start - layer.offset_y
                 images.append(EncodedImage(item.image_id, x, y, patch, data))
+        if sum(len(image.data) for image in images) > MAX_FRAME_BYTES:
+            for item in self._unsent:
+                item.is_final = False
+            images = [_encode_coarsely(image, pixels) for image in images]
         self._unsent.clear()
         return images
+
+
+def _encode_coarsely(image: EncodedImage, pixels: Pixels) -> EncodedImage:
+    patch = replace(image.patch, encoding=replace(image.patch.encoding, quality=FALLBACK_QUALITY))
+    return replace(image, patch=patch, data=encode_patch(pixels, patch))

@@ -54,7 +54,7 @@ AUTO = Profile(
 )
 SHARP = Profile(
     final_level=FINAL,
-    motion_levels=(FINAL, HIGH),
+    motion_levels=(Level(1, 84, 1.4), HIGH),
     scroll_levels=SCROLL_LEVELS,
     max_frame_rate=60,
     frame_seconds=0.08,
@@ -81,6 +81,10 @@ class SizeModel:
 
     def __init__(self) -> None:
         self._bytes_per_pixel = TEXT_BYTES_PER_PIXEL
+
+    def expect_new_content(self) -> None:
+        """Assume text again, since a blank picture says nothing of the page that replaces it."""
+        self._bytes_per_pixel = max(self._bytes_per_pixel, TEXT_BYTES_PER_PIXEL)
 
     def estimate_bytes(self, level: Level, pixel_count: float) -> float:
         """`pixel_count` is at the viewer's resolution."""

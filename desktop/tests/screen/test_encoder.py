@@ -1,9 +1,10 @@
 import cv2
+import numpy as np
 import pytest
 
 from reachdeck_desktop.generated.models import ScreenRectangle
 from reachdeck_desktop.screen.geometry import Rect
-from reachdeck_desktop.screen.quality import DATA_SAVER
+from reachdeck_desktop.screen.quality import DATA_SAVER, SHARP
 from tests.screen.composer import scale_picture
 from tests.screen.desktop import EncodedViewer, SimulatedDesktop
 
@@ -85,6 +86,15 @@ def test_starts_over_after_a_change_of_resolution(viewer):
     frame = viewer.show(SimulatedDesktop(640, 480).capture())
 
     assert [layer.image_ids for layer in frame.layers] == [[frame.images[0].id]]
+
+
+def test_keeps_a_frame_of_noise_within_the_message_limit():
+    viewer = EncodedViewer(2560)
+    viewer.profile = SHARP
+    viewer.byte_budget = 1e9
+    noise = np.random.default_rng(1).integers(0, 2, (1600, 2560, 4), np.uint8) * 255
+
+    assert len(viewer.show(noise).data) < 3_000_000
 
 
 def test_sends_fewer_bytes_in_data_saver(desktop, viewer):

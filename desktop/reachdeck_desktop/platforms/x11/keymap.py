@@ -57,6 +57,7 @@ class Keymap:
 
     def __init__(self, connection: X11Connection) -> None:
         self._connection = connection
+        self._mapping = b""
         self._strokes: dict[int, KeyStroke] = {}
         self._free_keycodes: list[int] = []
         # Maps each borrowed keycode to its keysym and last use, least recently used first.
@@ -66,6 +67,9 @@ class Keymap:
         setup = self._connection.xcb.setup
         keycodes = range(setup.min_keycode, setup.max_keycode + 1)
         reply = self._connection.core.GetKeyboardMapping(keycodes[0], len(keycodes)).reply()
+        if reply.keysyms.buf() == self._mapping:
+            return
+        self._mapping = reply.keysyms.buf()
         width = reply.keysyms_per_keycode
         rows = {code: reply.keysyms[i * width : (i + 1) * width] for i, code in enumerate(keycodes)}
         self._strokes = {}
@@ -112,5 +116,6 @@ class Keymap:
         return keycode
 
     def _map_keycode(self, keycode: int, keysym: int) -> None:
+        self._mapping = b""
         # With one keysym only, the server would put a letter's lower case on the first level.
         self._connection.core.ChangeKeyboardMapping(1, keycode, 2, [keysym, keysym])

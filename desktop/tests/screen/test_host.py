@@ -1,0 +1,167 @@
+"""The rules that the host keeps by itself, whatever the hub lets through."""
+
+from uuid import uuid4
+
+import pytest
+
+from reachdeck_desktop.capabilities import Capability
+from reachdeck_desktop.connection.hub_connection import HubConnection
+from reachdeck_desktop.errors import RequestError
+from reachdeck_desktop.feature import FeatureContext
+from reachdeck_desktop.generated import models
+from reachdeck_desktop.screen.backend import ScreenError
+from reachdeck_desktop.screen.host import MAX_STREAM_COUNT, ScreenHost
+from reachdeck_desktop.settings import Settings
+from tests.screen.composer import Composer
+from tests.screen.fake_backend import FakeBackend
+from tests.screen.viewer import VIEWPORT, create_button
+from tests.support.wait import wait_until
+
+ORIGIN = models.RequestOrigin(device_id=uuid4(), name="Pixel", kind="phone")
+
+
+class RecordingConnection(HubConnection):
+    """A connection that is never opened."""
+
+    def __init__(self):
+        super().__init__("http://localhost", "token")
+        self.emitted = []
+
+    def emit(self, event, payload):
+        self.emitted.append((event, payload))
+
+    def list_payloads(self, event):
+        return [payload for name, payload in self.emitted if name == event]
+
+
+@pytest.fixture
+async def context():
+    context = FeatureContext(
+        connection=RecordingConnection(), api=None, device_id=uuid4(), settings=Settings()
+    )
+    context.update_capabilities({Capability.SCREEN_VIEW: None, Capability.SCREEN_CONTROL: None})
+    context.notifications = []
+    context.notify_user = lambda _title, message: context.notifications.append(message)
+    yield context
+    await context.close()
+
+
+@pytest.fixture
+def backend():
+    return FakeBackend()
+
+
+@pytest.fixture
+async def host(context, backend):
+    host = ScreenHost(context, lambda: backend)
+    yield host
+    await host.close()
+
+
+async def open_stream(host, mode="control", session_id=None, display_id=None):
+    request = models.ScreenOpen(
+        device_id=uuid4(),
+        stream_id=uuid4(),
+        session_id=session_id or uuid4(),
+        origin=ORIGIN,
+        mode=mode,
+        viewport=VIEWPORT,
+        display_id=display_id,
+    )
+    await host.open_stream(request)
+    return request.stream_id
+
+
+async def click(host, stream_id, x, y):
+    payload = models.ScreenInput(stream_id=stream_id, sequence=1, actions=[create_button(x, y)])
+    await host.get_stream(stream_id).handle_input(payload)
+
+
+async def test_clicks_the_logical_centre_of_a_scaled_display(host, backend):
+    stream_id = await open_stream(host, display_id="left")
+
+    await click(host, stream_id, 1920, 1080)
+
+    assert backend.calls == [("move", -960, 540), ("left", True), ("left", False)]
+
+
+async def test_refuses_input_to_a_view_only_stream(host, context, backend):
+    stream_id = await open_stream(host, mode="view")
+
+    await click(host, stream_id, 10, 10)
+
+    assert context.connection.list_payloads("screen:inputAck")[0].error_code == "view_only"
+    assert backend.calls == []
+
+
+async def test_refuses_the_clipboard_to_a_view_only_stream(host):
+    stream_id = await open_stream(host, mode="view")
+
+    with pytest.raises(RequestError, match="view-only"):
+        await host.get_stream(stream_id).read_clipboard(None)
+
+
+async def test_refuses_control_when_it_is_turned_off(host, context):
+    context.update_capabilities({Capability.SCREEN_VIEW: None, Capability.SCREEN_CONTROL: "Off"})
+
+    with pytest.raises(RequestError, match="Off"):
+        await open_stream(host)
+
+
+async def test_notifies_once_for_a_session_that_reopens(host, context):
+    session_id = uuid4()
+
+    for mode in ("control", "view", "control"):
+        await open_stream(host, mode, session_id)
+
+    assert context.notifications == ["Pixel is viewing and controlling this screen."]
+
+
+async def test_notifies_again_when_a_viewer_takes_control(host, context):
+    session_id = uuid4()
+
+    for mode in ("view", "control"):
+        await open_stream(host, mode, session_id)
+
+    assert len(context.notifications) == 2
+
+
+async def test_refuses_more_viewers_than_the_limit(host):
+    for _ in range(MAX_STREAM_COUNT):
+        await open_stream(host)
+
+    with pytest.raises(RequestError, match="already watching"):
+        await open_stream(host)
+
+
+async def test_notices_a_change_on_a_platform_without_change_events(host, context, backend):
+    def get_shown_brightness():
+        composer = Composer()
+        for frame in context.connection.list_payloads("screen:frame"):
+            composer.apply(frame)
+        return composer.frame and composer.compose()[0, 0, 0]
+
+    await open_stream(host)
+    await wait_until(lambda: get_shown_brightness() == 0)
+
+    backend.brightness = 200
+
+    await wait_until(lambda: get_shown_brightness() == 200)
+
+
+async def test_refuses_to_open_with_the_reason_when_the_back_end_fails(context):
+    def create_backend():
+        raise ScreenError("Allow Screen Recording.")
+
+    with pytest.raises(RequestError, match="Allow Screen Recording"):
+        await open_stream(ScreenHost(context, create_backend))
+
+
+async def test_reports_a_failed_capture_and_closes_the_back_end(host, context, backend):
+    await open_stream(host)
+
+    backend.capture_error = "The desktop is locked."
+
+    await wait_until(lambda: ("close",) in backend.calls)
+    [failure] = context.connection.list_payloads("screen:failure")
+    assert (failure.code, failure.message) == ("capture_failed", "The desktop is locked.")
