@@ -144,3 +144,11 @@ async def test_sync_after_a_restart_keeps_a_queued_job(queued_job, computer):
     await computer.request("job:sync", {"runnerId": str(uuid4())})
 
     assert await queued_job.fetch_state() == "queued"
+
+
+async def test_removing_the_computer_fails_its_job_and_keeps_it(job, phone, computer):
+    await phone.http.delete(f"/devices/{computer.id}")
+
+    kept_job = await job.fetch()
+
+    assert (kept_job["deviceId"], kept_job["failure"]["code"]) == (None, "device_removed")
