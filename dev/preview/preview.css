@@ -40,3 +40,9 @@ textarea {
   font-family: JetBrainsMonoNL-BoldItalic;
   src: url('../../assets/fonts/JetBrainsMonoNL-BoldItalic.ttf');
 }
+
+/* A phone keeps the layout, and so the scroll position, of a screen that another one covers. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

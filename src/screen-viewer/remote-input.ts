@@ -2,7 +2,7 @@ import { clamp } from '../utils/math';
 import { scalePoint, type Point } from './geometry';
 import type { PointerCommand } from './gestures/canvas-state';
 import { MAX_SCROLL_DELTA, MOTION_INTERVAL_MS } from './input-queue';
-import { undoSmartPunctuation } from '../terminal/keys';
+import { undoSmartPunctuation } from '../utils/smart-punctuation';
 import { Emitter, ObservableValue } from '../utils/emitter';
 import type { ScreenAction, ScreenModifier } from './screen-types';
 import {
@@ -11,7 +11,7 @@ import {
   NO_MODIFIERS,
   releaseLatchedModifiers,
 } from './sticky-modifiers';
-import type { TextEdit } from './text-field-diff';
+import type { TextEdit } from '../utils/text-diff';
 import { TextFieldTracker } from './text-field-tracker';
 
 /** The protocol's limit for one text action, in code points. */

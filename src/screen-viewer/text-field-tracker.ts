@@ -1,4 +1,4 @@
-import { diffText, type TextEdit } from './text-field-diff';
+import { diffText, type TextEdit } from '../utils/text-diff';
 
 /**
  * The field starts with padding, so that Backspace always changes it. Short words keep a held

@@ -54,28 +54,11 @@ const CONTROL_ALIASES: Record<string, string> = {
   '\x7f': '\b',
 };
 
-/** What the iOS keyboard's Smart Punctuation substitutes. React Native cannot turn it off. */
-const SMART_PUNCTUATION: [RegExp, string][] = [
-  [/[‘’‚]/g, "'"],
-  [/[“”„]/g, '"'],
-  [/—/g, '--'],
-  [/–/g, '-'],
-  [/…/g, '...'],
-  [/\u00a0/g, ' '],
-];
-
 function hasKey<Table extends object>(
   table: Table,
   key: PropertyKey,
 ): key is keyof Table {
   return key in table;
-}
-
-export function undoSmartPunctuation(text: string): string {
-  return SMART_PUNCTUATION.reduce(
-    (result, [pattern, typed]) => result.replace(pattern, typed),
-    text,
-  );
 }
 
 export function encodeCharacter(

@@ -1,6 +1,6 @@
-import { diffText } from '../screen-viewer/text-field-diff';
-import type { TextEdit } from '../screen-viewer/text-field-diff';
-import { undoSmartPunctuation } from './keys';
+import { diffText } from '../utils/text-diff';
+import type { TextEdit } from '../utils/text-diff';
+import { undoSmartPunctuation } from '../utils/smart-punctuation';
 
 /** Turns the changes of a text field into the keys that the user pressed. */
 export class LiveInput {

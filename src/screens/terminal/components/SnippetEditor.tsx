@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Sheet, TextField } from '../../../components';
 import { useAppDispatch } from '../../../store/hooks';
-import { undoSmartPunctuation } from '../../../terminal/keys';
+import { undoSmartPunctuation } from '../../../utils/smart-punctuation';
 import { deleteSnippet, saveSnippet } from '../../../terminal/terminal-slice';
 import type { Snippet } from '../../../terminal/terminal-slice';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { diffText } from '../../../screen-viewer/text-field-diff';
+import { diffText } from '../../../utils/text-diff';
 import { useAppSelector, useObservable } from '../../../store/hooks';
-import { undoSmartPunctuation } from '../../../terminal/keys';
+import { undoSmartPunctuation } from '../../../utils/smart-punctuation';
 import { LiveInput } from '../../../terminal/live-input';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
 import { useKeyInput } from './useKeyInput';

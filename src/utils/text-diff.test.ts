@@ -1,4 +1,4 @@
-import { diffText } from './text-field-diff';
+import { diffText } from './text-diff';
 
 test.each([
   ['appended text', 'a', 'aâêË 日本語 🙂', 0, 'âêË 日本語 🙂'],
