@@ -1,14 +1,14 @@
 """The connection pool and the declarative base."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, MetaData, Text, exc
+from sqlalchemy import ARRAY, URL, ColumnElement, DateTime, MetaData, Text, any_, exc, literal
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 CONNECT_TIMEOUT_SECONDS = 5
 # Below the 10 s after which clients give up, so that they see the reason.
@@ -29,6 +29,11 @@ class Base(DeclarativeBase):
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Like `column.in_`, with one array parameter, so that thousands of values stay cheap."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 class Database:

@@ -10,7 +10,7 @@ from sqlalchemy import delete, select
 
 from reachdeck_hub.auth.models import Attempt, EmailCode, Session
 from reachdeck_hub.auth.sessions import delete_sessions
-from reachdeck_hub.database import get_current_time
+from reachdeck_hub.database import get_current_time, match_any
 from reachdeck_hub.devices.presence import SYNC_INTERVAL_SECONDS, Presence
 from reachdeck_hub.errors import convert_exception
 from reachdeck_hub.hub import Hub
@@ -39,7 +39,7 @@ class Maintenance:
         user_ids = {item.session_id: item.user_id for item in self._hub.connections}
         async with self._hub.database.begin() as database:
             valid_ids = set(
-                await database.scalars(select(Session.id).where(Session.id.in_(user_ids)))
+                await database.scalars(select(Session.id).where(match_any(Session.id, user_ids)))
             )
         for session_id in user_ids.keys() - valid_ids:
             await self._hub.relay.disconnect_sessions(user_ids[session_id], [session_id])

@@ -11,7 +11,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, and_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reachdeck_hub.database import get_current_time
+from reachdeck_hub.database import get_current_time, match_any
 from reachdeck_hub.devices.models import DeviceRecord
 from reachdeck_hub.devices.service import announce_device
 from reachdeck_hub.errors import convert_exception
@@ -25,8 +25,8 @@ SYNC_INTERVAL_SECONDS = 2
 def match_sockets(connections: Sequence[Connection]) -> ColumnElement[bool]:
     """Matches the devices whose latest registration came from one of `connections`."""
     return and_(
-        DeviceRecord.id.in_([connection.device_id for connection in connections]),
-        DeviceRecord.socket_id.in_([connection.socket_id for connection in connections]),
+        match_any(DeviceRecord.id, (item.device_id for item in connections)),
+        match_any(DeviceRecord.socket_id, (item.socket_id for item in connections)),
     )
 
 
@@ -94,7 +94,8 @@ class Presence:
         try:
             async with self._hub.database.begin() as database:
                 await database.execute(
-                    update(DeviceRecord).where(is_alive).values(last_seen_at=get_current_time())
+                    update(DeviceRecord).where(is_alive).values(last_seen_at=get_current_time()),
+                    execution_options={"synchronize_session": False},
                 )
                 returned_devices = await update_devices(
                     database,

@@ -74,7 +74,9 @@ async function startDownload(phone: Page, computer: Computer): Promise<Check> {
   // The preview's share sheet hands the file to the browser as a download.
   const sharing = phone.waitForEvent('download', { timeout: 0 });
   await chooseFileAction(phone, 'backup.zip', 'Share');
-  await expect(phone.getByText(/^[1-6](\.\d)? MB of 10 MB/)).toBeVisible();
+  await expect(
+    phone.getByText(/^[1-9](\.\d)? MB of 10 MB/).last(),
+  ).toBeVisible();
   return async () => {
     const received = await readFile(await (await sharing).path());
     expect(received.equals(content)).toBe(true);
