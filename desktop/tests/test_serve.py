@@ -112,3 +112,12 @@ async def test_devices_does_not_take_presence_from_serve(cli, account):
     assert [(item["name"], item["online"]) for item in json.loads(result.stdout)] == [
         ("Laptop", True)
     ]
+
+
+async def test_any_name_is_printed_to_a_pipe_with_a_legacy_encoding(cli, account, monkeypatch):
+    await account.sign_in_computer("書斎")
+    monkeypatch.setenv("PYTHONIOENCODING", "cp1252")
+
+    result = await cli.run("devices")
+
+    assert "書斎" in result.stdout

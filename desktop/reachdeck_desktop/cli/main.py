@@ -1,5 +1,7 @@
 """The `reachdeck` command. Commands import their dependencies when run, so `--help` is quick."""
 
+import io
+import sys
 from typing import Annotated
 
 import typer
@@ -26,10 +28,14 @@ def print_version(is_requested: bool) -> None:
 
 
 @app.callback()
-def parse_global_options(
+def prepare_command(
     _version: Annotated[
         bool,
         typer.Option("--version", callback=print_version, is_eager=True, help="Show the version."),
     ] = False,
 ) -> None:
     """Make this computer reachable from your Reachdeck account, and reach your other devices."""
+    # Windows gives a pipe its legacy code page, which can't hold most file and device names.
+    for stream in (sys.stdin, sys.stdout):
+        if isinstance(stream, io.TextIOWrapper):
+            stream.reconfigure(encoding="utf-8", errors="replace")

@@ -3,6 +3,7 @@
 import contextlib
 import logging
 import signal
+import sys
 
 import typer
 
@@ -66,10 +67,8 @@ async def _serve_until_stopped() -> None:
 
 
 def _get_stop_signals() -> list[signal.Signals]:
-    """Leave out a signal that the parent process ignored, as `nohup` does with SIGHUP."""
-    return [
-        signal_number
-        for signal_number in signal.Signals
-        if signal_number.name in ("SIGINT", "SIGTERM", "SIGHUP")
-        and signal.getsignal(signal_number) != signal.SIG_IGN
-    ]
+    stop_signals = [signal.SIGINT, signal.SIGTERM]
+    # `nohup` ignores SIGHUP, and it must stay ignored.
+    if sys.platform != "win32" and signal.getsignal(signal.SIGHUP) != signal.SIG_IGN:
+        stop_signals.append(signal.SIGHUP)
+    return stop_signals

@@ -2,9 +2,11 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
+from uuid import uuid4
 
 import pytest
 
+from reachdeck_desktop.generated.models import ScreenFrame, ScreenOpen, ScreenOpened
 from reachdeck_desktop.platforms.selection import (
     check_screen_support,
     create_screen_backend,
@@ -16,8 +18,9 @@ from reachdeck_desktop.platforms.wayland.input import WaylandInput
 from reachdeck_desktop.platforms.wayland.portal import Portal
 from reachdeck_desktop.platforms.wayland.session import PortalSession
 from reachdeck_desktop.screen.backend import ScreenError
+from reachdeck_desktop.screen.feature import ScreenFeature
 from tests.platforms.gnome import MONITOR_SIZE, poll_until, run_gnome
-from tests.support.wait import TIMEOUT_SECONDS
+from tests.support.wait import TIMEOUT_SECONDS, wait_until
 
 # wev, the Wayland event viewer, fills its window with these two greys.
 EVENT_VIEWER_GREYS = (0x66, 0xEE)
@@ -107,6 +110,25 @@ def test_capture_reports_a_new_window(allowed_gnome, event_log):
         open_event_viewer(allowed_gnome, backend.capture, event_log)
 
         assert backend.capture.get_change_count() > change_count
+
+
+async def test_phone_receives_the_screen(allowed_gnome, account, phone):
+    computer = await account.serve_features(ScreenFeature())
+    frames = []
+    phone.connection.on("screen:frame", ScreenFrame, frames.append)
+    request = ScreenOpen(
+        device_id=computer.id,
+        stream_id=uuid4(),
+        session_id=uuid4(),
+        mode="view",
+        viewport={"pixel_width": 512, "pixel_height": 384},
+    )
+
+    await phone.connection.request("screen:open", request, ScreenOpened)
+
+    frame, *_ = await wait_until(lambda: frames)
+    assert (frame.width, frame.height) == MONITOR_SIZE
+    assert frame.images
 
 
 def test_clipboard_keeps_unicode_text(allowed_gnome):
