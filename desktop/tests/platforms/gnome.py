@@ -23,9 +23,10 @@ LEFT_BUTTON = 0x110
 SHIFT_KEY = 42
 
 # Points in the portal's dialogs, as GNOME 43 (Debian 12) lays them out on this monitor.
-DIALOG_BACKGROUND = (512, 515)
+# The dialog grows from its centre, so its edge is light only once the animation is over.
+DIALOG_EDGE = (253, 500)
 CANCEL_BUTTON = (302, 257)
-SHARE_BUTTON = (724, 257)
+SHARE_BUTTON = (695, 257)
 MONITOR_ROW = (512, 410)
 INTERACTION_SWITCH = (690, 456)
 
@@ -87,12 +88,12 @@ class GnomeSession:
 
     def allow_screen_cast(self):
         self._click_in_dialog(MONITOR_ROW)
+        self._wait_until_blue(SHARE_BUTTON)
         self._end_dialog(SHARE_BUTTON)
 
     def allow_remote_desktop(self):
         self._click_in_dialog(INTERACTION_SWITCH)
-        # The switch counts as on when it has turned blue, after its animation.
-        poll_until(lambda: self._read_red_level(INTERACTION_SWITCH) < 100)
+        self._wait_until_blue(INTERACTION_SWITCH)
         self._end_dialog(SHARE_BUTTON)
 
     def cancel_dialog(self):
@@ -108,8 +109,12 @@ class GnomeSession:
         for is_down in (True, False):
             self._call(self._input, "NotifyPointerButton", "ib", (LEFT_BUTTON, is_down))
 
+    def _wait_until_blue(self, point):
+        """A switch turns blue once it is on, and the Share button once it is enabled."""
+        poll_until(lambda: self._read_red_level(point) < 100)
+
     def _is_dialog_open(self):
-        return self._read_red_level(DIALOG_BACKGROUND) > 240
+        return self._read_red_level(DIALOG_EDGE) > 240
 
     def _read_red_level(self, point):
         x, y = point
