@@ -21,6 +21,16 @@ MUTTER_INPUT = "org.gnome.Mutter.RemoteDesktop"
 MUTTER_CAST = "org.gnome.Mutter.ScreenCast"
 LEFT_BUTTON = 0x110
 SHIFT_KEY = 42
+# This bus starts no service by itself. The document portal would leave a FUSE mount behind.
+BUS_CONFIG = """
+<busconfig>
+  <type>session</type>
+  <listen>{address}</listen>
+  <policy context="default">
+    <allow send_destination="*"/><allow receive_sender="*"/><allow own="*"/>
+  </policy>
+</busconfig>
+"""
 
 # Points in the portal's dialogs, as GNOME 43 (Debian 12) lays them out on this monitor.
 # The dialog grows from its centre, so its edge is light only once the animation is over.
@@ -52,7 +62,9 @@ class GnomeSession:
 
     def start(self):
         bus_address = self.environment["DBUS_SESSION_BUS_ADDRESS"]
-        self.start_program("dbus-daemon", "--session", f"--address={bus_address}")
+        config_path = self._directory / "bus.conf"
+        config_path.write_text(BUS_CONFIG.format(address=bus_address))
+        self.start_program("dbus-daemon", f"--config-file={config_path}")
         self.start_program("pipewire")
         poll_until(lambda: all((self._directory / name).exists() for name in ("bus", "pipewire-0")))
         bus = open_dbus_connection(bus_address, auth_timeout=TIMEOUT_SECONDS)
@@ -67,6 +79,9 @@ class GnomeSession:
         self._attach_user()
         self._start_service(
             "org.freedesktop.impl.portal.desktop.gnome", "/usr/libexec/xdg-desktop-portal-gnome"
+        )
+        self._start_service(
+            "org.freedesktop.impl.portal.PermissionStore", "/usr/libexec/xdg-permission-store"
         )
         self._start_service("org.freedesktop.portal.Desktop", "/usr/libexec/xdg-desktop-portal")
 
