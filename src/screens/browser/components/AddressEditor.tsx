@@ -21,6 +21,7 @@ import {
   useBackHandler,
 } from '../../../components';
 import { useAppSelector } from '../../../store/hooks';
+import { SharingBanner } from '../../phone-share/SharingBanner';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { getPageTitle } from '../page-title';
 import { SearchEngineSheet } from './SearchEngineSheet';
@@ -88,6 +89,9 @@ export function AddressEditor({
           </View>
         }
       >
+        <View className="-mx-4 -mb-3">
+          <SharingBanner />
+        </View>
         {isEdited && address.kind === 'url' && (
           <Card>
             <Row
