@@ -17,7 +17,7 @@ import {
   sendFile,
   writeVideo,
 } from '../e2e/files-page';
-import { captureScreenshots, expect, test } from '../e2e/support';
+import { captureScreenshots, expect, openDevice, test } from '../e2e/support';
 
 const REPORTS = 'Documents/Reports';
 const BARS = [90, 140, 120, 200, 170, 260]
@@ -165,6 +165,31 @@ test('transfers', async ({ phone, hub, cleanup, startComputer }) => {
   await chooseDirectoryAction(phone, 'Transfers');
   await expect(phone.getByRole('alert')).toBeHidden();
   await captureScreenshots(phone, 'files/transfers');
+
+  await phone.getByRole('tab', { name: 'Devices' }).click();
+  await openDevice(phone, computer.name);
+  await phone
+    .getByRole('heading', { name: 'Transfers' })
+    .scrollIntoViewIfNeeded();
+  await captureScreenshots(phone, 'files/device-detail');
+});
+
+test('directory picker', async ({ phone, startComputer }) => {
+  const computer = await startComputer({ name: 'Work laptop' });
+  await writeReports(phone, computer);
+  await phone
+    .getByRole('button', { name: `Agent on ${computer.name}` })
+    .click();
+  await getRow(phone, 'Working folder').click();
+  await expect(getRow(phone, 'Documents')).toBeVisible();
+  await captureScreenshots(phone, 'files/picker-start');
+
+  await getRow(phone, 'Documents').click();
+  await getRow(phone, 'Reports').click();
+  await expect(getRow(phone, 'Drafts')).toBeVisible();
+  await captureScreenshots(phone, 'files/picker', {
+    sizes: ['standard', 'landscape'],
+  });
 });
 
 test('errors', async ({ phone, context, startComputer }) => {

@@ -25,7 +25,8 @@ class LinuxFileSystem:
         mount_points = {
             partition.mountpoint
             for partition in psutil.disk_partitions(all=True)
-            if partition.fstype != "tmpfs" and is_user_volume(partition.device, partition.mountpoint)
+            if partition.fstype != "tmpfs"
+            and is_user_volume(partition.device, partition.mountpoint)
         }
         mounted = [Volume(PurePosixPath(path).name, path) for path in sorted(mount_points)]
         return [Volume("System", "/"), *mounted]

@@ -98,7 +98,7 @@ export function TextPreview({
         <Text
           variant="code"
           selectable
-          className="flex-1"
+          className="min-w-0 flex-1"
           style={{
             paddingLeft:
               indent.replaceAll('\t', TAB_SPACES).length * characterWidth,
