@@ -1,4 +1,6 @@
 /** `npm run dev`: the hub, a mailbox, the scripted model, this computer, Metro and the preview. */
+import { stripVTControlCharacters } from 'node:util';
+
 import { startDevComputer } from './dev-computer';
 import { ensureDevAccount, loadDevSecrets } from './dev-state';
 import type { CleanupStack } from './harness/cleanup';
@@ -32,7 +34,7 @@ async function choosePort(
 function createLogger(name: string): (line: string) => void {
   return line => {
     // Leaves out blank lines and Metro's logo.
-    if (/\w/.test(line)) {
+    if (/\w/.test(stripVTControlCharacters(line))) {
       console.log(`[${name}] ${line}`);
     }
   };
