@@ -41,12 +41,22 @@ const SEPARATE_WINDOWS = {
   message: 'Window capture omits these. Use Sheet or ConfirmDialog.',
 };
 
+const UNMANAGED_INSETS = {
+  name: 'react-native',
+  importNames: ['KeyboardAvoidingView', 'SafeAreaView'],
+  message: 'These fail edge to edge on Android. Use Screen or Sheet.',
+};
+
 function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
       {
-        paths: [{ ...ALL_ICONS, allowTypeImports: true }, SEPARATE_WINDOWS],
+        paths: [
+          { ...ALL_ICONS, allowTypeImports: true },
+          SEPARATE_WINDOWS,
+          UNMANAGED_INSETS,
+        ],
         patterns: patterns.map(item => ({ ...item, allowTypeImports: true })),
       },
     ],
@@ -89,11 +99,6 @@ const HERMES_RULES = {
       selector:
         "BinaryExpression[left.object.name='Platform'][right.value='web']",
       message: 'The app has no web branch. Pass a service from dev/preview.',
-    },
-    {
-      selector:
-        "JSXOpeningElement[name.object.name='Animated'] > JSXAttribute[name.name='className']",
-      message: 'Animated components drop className. Use an inner View.',
     },
   ],
 };

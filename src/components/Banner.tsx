@@ -63,7 +63,6 @@ export function Banner({
   return (
     <View
       role="status"
-      aria-live="polite"
       testID={testID}
       className="flex-row items-center rounded-card pr-1"
       style={{ backgroundColor: colors[tone] + TINT_ALPHA_HEX }}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { CODE_LENGTH } from '../auth/credentials';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 interface CodeInputProps {
@@ -47,17 +48,7 @@ export function CodeInput({
           </View>
         )}
       />
-      {error !== undefined && (
-        <Text
-          variant="detail"
-          color="danger"
-          role="alert"
-          aria-live="polite"
-          className="px-1"
-        >
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} variant="detail" className="px-1" />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 import { Overlay } from './Overlay';
 import { Portal } from './Portal';
 import { Text } from './Text';
@@ -54,11 +55,7 @@ export function ConfirmDialog({
           </Text>
           {message !== undefined && <Text color="muted">{message}</Text>}
           {children}
-          {error !== undefined && (
-            <Text color="danger" role="alert" aria-live="polite">
-              {error}
-            </Text>
-          )}
+          <ErrorText message={error} />
           <View className="mt-2 gap-2">
             <Button
               label={confirmLabel}

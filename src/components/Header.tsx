@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -40,7 +41,7 @@ interface BackHeaderProps extends LargeHeaderProps {
   subtitle?: string;
   /** Puts a status dot of this tone before `subtitle`. */
   status?: Tone;
-  /** Replaces going back, for this control and for Android's back button. */
+  /** Replaces going back, for this control and Android's back button, and turns off iOS's swipe. */
   onBack?: () => void;
 }
 
@@ -55,7 +56,14 @@ export function BackHeader({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const handleBack = onBack ?? (() => navigation.goBack());
-  useBackHandler(handleBack, isFocused && onBack !== undefined);
+  const hasCustomBack = onBack !== undefined;
+  useBackHandler(handleBack, isFocused && hasCustomBack);
+  useEffect(() => {
+    if (hasCustomBack) {
+      navigation.setOptions({ gestureEnabled: false });
+      return () => navigation.setOptions({ gestureEnabled: true });
+    }
+  }, [hasCustomBack, navigation]);
   return (
     <View className="min-h-[60px] flex-row items-center py-1.5 pr-1">
       <IconButton

@@ -21,11 +21,14 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   /** Defaults to `muted` for `detail` and `label`, and otherwise `foreground`. */
   color?: ColorName;
+  /** Gives all digits one width, so that a changing number does not jitter. */
+  tabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
   color,
+  tabular = false,
   className,
   style,
   ...props
@@ -39,6 +42,7 @@ export function Text({
       style={[
         { color: colors[color ?? defaultColor] },
         variant === 'code' && styles.code,
+        tabular && styles.tabular,
         style,
       ]}
       {...props}
@@ -48,4 +52,5 @@ export function Text({
 
 const styles = StyleSheet.create({
   code: { fontFamily: MONOSPACE_FONTS.regular },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { useColors, useScheme } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -119,15 +120,7 @@ export function TextField({
         {action}
       </View>
       {error ? (
-        <Text
-          variant="detail"
-          color="danger"
-          role="alert"
-          aria-live="polite"
-          className="px-1"
-        >
-          {error}
-        </Text>
+        <ErrorText message={error} variant="detail" className="px-1" />
       ) : (
         hint !== undefined && (
           <Text variant="detail" className="px-1">

@@ -3,8 +3,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '../components';
+import type { EventPayload } from '../api/types';
+import { Banner, useAnnouncement } from '../components';
 import { signInNoticeChanged } from '../devices/devices-slice';
+import { i18n } from '../i18n';
 import { formatDate, formatRelativeTime } from '../i18n/format';
 import { useNow } from '../i18n/useNow';
 import {
@@ -38,6 +40,14 @@ function OfflineBanner(): ReactElement {
   );
 }
 
+function getSignInTitle({
+  deviceName,
+}: EventPayload<'account:signIn'>): string {
+  return deviceName === null
+    ? i18n.t('devices.signInNotice.unnamed')
+    : i18n.t('devices.signInNotice.title', { name: deviceName });
+}
+
 function SignInNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -49,11 +59,7 @@ function SignInNotice(): ReactElement | null {
     <View className="mx-4 mb-3">
       <Banner
         icon={ShieldAlert}
-        title={
-          notice.deviceName === null
-            ? t('devices.signInNotice.unnamed')
-            : t('devices.signInNotice.title', { name: notice.deviceName })
-        }
+        title={getSignInTitle(notice)}
         detail={t('devices.signInNotice.detail', {
           time: formatDate(notice.at),
         })}
@@ -61,6 +67,16 @@ function SignInNotice(): ReactElement | null {
       />
     </View>
   );
+}
+
+/** Speaks the banners once, although every mounted screen draws them. */
+export function BannerAnnouncements(): null {
+  const { t } = useTranslation();
+  const isOffline = useConnectionStatus() === 'offline';
+  const notice = useAppSelector(state => state.devices.signInNotice);
+  useAnnouncement(isOffline ? t('offline.title') : undefined);
+  useAnnouncement(notice === null ? undefined : getSignInTitle(notice));
+  return null;
 }
 
 interface AppBannersProps {

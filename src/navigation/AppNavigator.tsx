@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { BannersContext, PortalHost } from '../components';
-import { AppBanners } from './AppBanners';
+import { AppBanners, BannerAnnouncements } from './AppBanners';
 import { coreUi } from './core-routes';
 import { FEATURE_UIS } from './features';
 import { TabBar } from './TabBar';
@@ -85,6 +85,7 @@ export function AppNavigator(): ReactElement {
     (children, { Provider }) =>
       Provider ? <Provider>{children}</Provider> : children,
     <BannersContext value={BANNERS}>
+      <BannerAnnouncements />
       <PortalHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

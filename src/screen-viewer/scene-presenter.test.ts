@@ -117,6 +117,16 @@ test('cropping keeps the images that a scrolled layer shows in the region', () =
   expect(layer.images.map(({ image }) => image.id)).toEqual([2]);
 });
 
+test("the magnifier's copies leave less room for decoding ahead", () => {
+  const { presenter, present, getMountedIds } = createPresenter();
+  const createIds = (firstId: number) =>
+    Array.from({ length: MAX_IMAGE_COUNT / 2 }, (_, index) => firstId + index);
+  presenter.magnifiedRegion = { x: 0, y: 0, width: 500, height: 500 };
+  present(createIds(0));
+  present(createIds(100));
+  expect(getMountedIds()).toEqual(createIds(0));
+});
+
 test('in any order of frames and loads, only whole decoded scenes show, within the image limit', () => {
   const steps = fc.array(
     fc.oneof(

@@ -114,6 +114,8 @@ export class ScenePresenter {
     scene: null,
     layers: [],
   });
+  /** The magnifier mounts a second copy of the images in this region. They count towards the limit. */
+  magnifiedRegion: Rect | null = null;
   private shown: Scene | null = null;
   private loading: { scene: Scene; layers: MountedLayer[] }[] = [];
   /** Oldest first. The host's credit window bounds its length. */
@@ -195,7 +197,8 @@ export class ScenePresenter {
       const isLastResort = index === 0 && this.loading.length === 0;
       if (
         isLastResort ||
-        countImages(mergeLayers(mountedLayers, layers)) <= MAX_IMAGE_COUNT
+        this.countMountedImages(mergeLayers(mountedLayers, layers)) <=
+          MAX_IMAGE_COUNT
       ) {
         this.loading.push({ scene, layers });
         this.queued = this.queued.slice(index + 1);
@@ -203,6 +206,14 @@ export class ScenePresenter {
       }
     }
     return false;
+  }
+
+  private countMountedImages(layers: MountedLayer[]): number {
+    const region = this.magnifiedRegion;
+    return countImages([
+      ...layers,
+      ...(region ? cropLayers(layers, region) : []),
+    ]);
   }
 
   private getMountedLayers(): MountedLayer[] {

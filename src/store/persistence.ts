@@ -4,28 +4,41 @@ import type { AppStore, RootState, StateKey } from './types';
 /** Limits writes while a slice changes many times a second. */
 const SAVE_DELAY_MS = 500;
 
+/** Increase it when a saved slice changes shape, and convert the older format in `parseSlice`. */
+const FORMAT_VERSION = 1;
+
 function getStorageKey(key: StateKey): string {
   return `state.${key}`;
+}
+
+function parseSlice(text: string): unknown {
+  const { version, value } = JSON.parse(text);
+  if (version !== FORMAT_VERSION) {
+    throw new Error(`Expected format ${FORMAT_VERSION}, but found ${version}`);
+  }
+  return value;
 }
 
 /** Reads the slices `keys`. A missing or unreadable slice starts from its initial state. */
 export async function loadState(
   storage: StorageService,
   keys: StateKey[],
-): Promise<Partial<RootState>> {
-  const results = await Promise.allSettled(
-    keys.map(async key => [
-      key,
-      JSON.parse((await storage.getItem(getStorageKey(key))) ?? 'null'),
-    ]),
+): Promise<{ savedState: Partial<RootState>; unreadableKeys: StateKey[] }> {
+  const entries: [StateKey, unknown][] = [];
+  const unreadableKeys: StateKey[] = [];
+  await Promise.all(
+    keys.map(async key => {
+      try {
+        const text = await storage.getItem(getStorageKey(key));
+        if (text !== null) {
+          entries.push([key, parseSlice(text)]);
+        }
+      } catch {
+        unreadableKeys.push(key);
+      }
+    }),
   );
-  return Object.fromEntries(
-    results.flatMap(result =>
-      result.status === 'fulfilled' && result.value[1] !== null
-        ? [result.value]
-        : [],
-    ),
-  );
+  return { savedState: Object.fromEntries(entries), unreadableKeys };
 }
 
 /** Writes each of the slices `keys` to storage when it has changed. */
@@ -52,7 +65,10 @@ export class StateWriter {
     )) {
       this.savedState[key] = state[key];
       this.storage
-        .setItem(getStorageKey(key), JSON.stringify(state[key]))
+        .setItem(
+          getStorageKey(key),
+          JSON.stringify({ version: FORMAT_VERSION, value: state[key] }),
+        )
         .catch(() => {
           // The next save tries this slice again.
           delete this.savedState[key];

@@ -39,6 +39,21 @@ describe('a restart', () => {
     expect(selectComputers(store.getState())).toEqual([laptop]);
   });
 
+  test('ignores a slice in another format', async () => {
+    const services = createFakeServices(hub);
+    services.storage.items.set('state.appearance', '{"version":2,"value":{}}');
+    const { store } = await startTestRuntime({ hub, services });
+    expect(store.getState().appearance).toBe('system');
+  });
+
+  test("forgets the token when its hub's address is unreadable", async () => {
+    const services = createFakeServices(hub);
+    services.storage.items.set('state.hub', '{"version":');
+    const { store } = await startTestRuntime({ hub, services });
+    expect(store.getState().session.token).toBeNull();
+    expect(await services.keychain.getToken()).toBeNull();
+  });
+
   test('signs out when the session was revoked meanwhile', async () => {
     const { services, stop } = await startTestRuntime({ hub });
     stop();

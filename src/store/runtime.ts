@@ -134,11 +134,17 @@ export async function startRuntime(
   const persistedKeys = STORE_FEATURES.flatMap(
     feature => feature.persistedKeys ?? [],
   );
-  const [savedState, token] = await Promise.all([
+  const [{ savedState, unreadableKeys }, savedToken] = await Promise.all([
     loadState(services.storage, persistedKeys),
     // An unreadable keychain means signing in again.
     services.keychain.getToken().catch(() => null),
   ]);
+  // Without its hub's address, the token would be sent to the default hub.
+  const isHubUnknown = unreadableKeys.includes('hub');
+  if (isHubUnknown) {
+    await Promise.allSettled([services.keychain.clearToken()]);
+  }
+  const token = isHubUnknown ? null : savedToken;
   const runtime = createRuntime(
     services,
     token === null ? pickRetainedState(savedState) : savedState,

@@ -6,6 +6,8 @@ import type { Device } from '../../api/types';
 import { Icon, Row } from '../../components';
 import { useUnavailableReason } from '../../devices/useDevice';
 import { FEATURE_UIS } from '../../navigation/features';
+import { lastPictures } from '../../screen-viewer/last-pictures';
+import { useObservable } from '../../store/hooks';
 import type { DeviceAction } from '../devices/useDeviceActions';
 import { ScreenIllustration } from './ScreenIllustration';
 
@@ -17,6 +19,8 @@ interface ScreenCardProps {
 export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
   const { t } = useTranslation();
   const viewOnlyReason = useUnavailableReason(device.id, 'screenControl');
+  const displayCount =
+    useObservable(lastPictures)[device.id]?.displayCount ?? 1;
   const isDisabled = action.disabledReason !== undefined;
 
   function getDetail(): string {
@@ -26,7 +30,7 @@ export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
     return (
       action.disabledReason ??
       (viewOnlyReason === undefined
-        ? t('devices.detail.control')
+        ? t('devices.detail.control', { count: displayCount })
         : t('devices.detail.viewOnly', { reason: viewOnlyReason }))
     );
   }

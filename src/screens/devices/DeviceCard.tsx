@@ -9,6 +9,7 @@ import { describeDeviceStatus } from '../../devices/device-status';
 import { useNow } from '../../i18n/useNow';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useIsOnline } from '../../store/hooks';
+import { useTerminalSessions } from '../../terminal/useTerminalSessions';
 import { useDeviceActions } from './useDeviceActions';
 import type { DeviceAction } from './useDeviceActions';
 
@@ -53,8 +54,10 @@ interface DeviceCardProps {
 }
 
 export function DeviceCard({ device }: DeviceCardProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = describeDeviceStatus(device, useIsOnline(), useNow());
+  const terminalCount = useTerminalSessions(device.id)?.length ?? 0;
   const { icon, tone } = getDeviceIcon(device);
   const { screen, terminal, files, agent } = useDeviceActions(device);
   const actions =
@@ -68,7 +71,11 @@ export function DeviceCard({ device }: DeviceCardProps): ReactElement {
         tone={device.online ? tone : 'muted'}
         title={device.name}
         status={status.tone}
-        detail={status.label}
+        detail={
+          terminalCount === 0
+            ? status.label
+            : `${status.label} · ${t('terminal.list.count', { count: terminalCount })}`
+        }
         onPress={() =>
           navigation.navigate('DeviceDetail', { deviceId: device.id })
         }

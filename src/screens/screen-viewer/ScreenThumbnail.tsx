@@ -17,7 +17,7 @@ export function ScreenThumbnail({
   device,
 }: DeviceSlotProps): ReactElement | null {
   const { t } = useTranslation();
-  const scene = useObservable(lastPictures)[device.id];
+  const scene = useObservable(lastPictures)[device.id]?.scene;
   const [card, setCard] = useState<Size>({ width: 0, height: 0 });
   if (!scene) {
     return null;

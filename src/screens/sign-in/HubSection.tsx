@@ -5,7 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatHubUrl } from '../../auth/hub-url';
 import type { HubCheck } from '../../auth/useHubCheck';
-import { Button, Icon, Row, Section, Sheet } from '../../components';
+import {
+  Button,
+  Icon,
+  Row,
+  Section,
+  Sheet,
+  useAnnouncement,
+} from '../../components';
 import { useAppSelector } from '../../store/hooks';
 import { describeHubCheck } from './hub-status';
 import { HubForm } from './HubForm';
@@ -15,6 +22,7 @@ export function HubSection(hubCheck: HubCheck): ReactElement {
   const host = useAppSelector(state => formatHubUrl(state.hub.url));
   const [isEditing, setIsEditing] = useState(false);
   const status = describeHubCheck(hubCheck.result);
+  useAnnouncement(status.title);
   return (
     <>
       <Section title={t('auth.hub.section')} footer={status.detail}>

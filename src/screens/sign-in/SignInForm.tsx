@@ -18,7 +18,13 @@ import {
   signInWithPassword,
   signUp,
 } from '../../auth/session-actions';
-import { Button, Text, TextField, useSubmission } from '../../components';
+import {
+  Button,
+  ErrorText,
+  Text,
+  TextField,
+  useSubmission,
+} from '../../components';
 import { useAppDispatch } from '../../store/hooks';
 
 interface SignInFormProps {
@@ -126,11 +132,7 @@ export function SignInForm({
         returnKeyType="go"
         onSubmitEditing={passwordSubmission.submit}
       />
-      {formError !== undefined && (
-        <Text color="danger" role="alert" aria-live="polite" className="px-1">
-          {formError}
-        </Text>
-      )}
+      <ErrorText message={formError} className="px-1" />
       <Button
         label={t(isSignUp ? 'auth.signUp' : 'auth.signIn')}
         className="mt-1"

@@ -69,7 +69,7 @@ export function TransferRow({
           <Text
             variant="detail"
             color={status === 'failed' ? 'danger' : undefined}
-            className="tabular-nums"
+            tabular
           >
             {detail}
           </Text>

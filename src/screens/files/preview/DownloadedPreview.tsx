@@ -81,7 +81,7 @@ export function DownloadedPreview({
         <View className="mt-3 w-48">
           <ProgressBar fraction={fraction} label={t('common.loading')} />
         </View>
-        <Text variant="detail" className="tabular-nums">
+        <Text variant="detail" tabular>
           {formatProgress(fraction * entry.size, entry.size)}
         </Text>
       </View>

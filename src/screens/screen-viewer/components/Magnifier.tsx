@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -113,7 +113,7 @@ function Lens({
 
 /** Shows what is under the finger during a long press. It mounts only the images near that point. */
 export function Magnifier(props: MagnifierProps): ReactElement | null {
-  const { canvas } = props;
+  const { canvas, presenter } = props;
   const [region, setRegion] = useState<Rect | null>(null);
   useAnimatedReaction(
     () => getMagnifiedRegion(canvas.get()),
@@ -123,6 +123,9 @@ export function Magnifier(props: MagnifierProps): ReactElement | null {
       }
     },
   );
+  useEffect(() => {
+    presenter.magnifiedRegion = region;
+  }, [presenter, region]);
   return region && <Lens {...props} region={region} />;
 }
 

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { StatusDot, Text } from '../../../components';
+import { View } from 'react-native';
+import { StatusDot, Text, useAnnouncement } from '../../../components';
 import type { ScreenSession } from '../../../screen-viewer/screen-session';
 import { useObservable } from '../../../store/hooks';
 
@@ -29,10 +30,7 @@ export function StatusChip({
   const { frameRate, latencyMs, isSlow } = useObservable(session.metrics);
   const condition = state === 'live' && isSlow ? 'slow' : state;
   const conditionText = t(`screen.status.${condition}`);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(conditionText),
-    [conditionText],
-  );
+  useAnnouncement(conditionText);
 
   function getLines(): string[] {
     if (state !== 'live' || latencyMs === null) {
@@ -68,15 +66,11 @@ export function StatusChip({
         color={isCompact ? 'muted' : 'foreground'}
         numberOfLines={isCompact ? 2 : 1}
         maxFontSizeMultiplier={isCompact ? 1 : 1.4}
-        className="shrink text-center"
-        style={styles.figures}
+        tabular
+        className={clsx('shrink text-center', !isCompact && 'font-medium')}
       >
         {lines.join(isCompact ? '\n' : ' · ')}
       </Text>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { fontVariant: ['tabular-nums'], fontWeight: '500' },
-});

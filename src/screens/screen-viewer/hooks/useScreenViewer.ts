@@ -25,7 +25,7 @@ export function useScreenViewer(
       pixelWidth: PixelRatio.getPixelSizeForLayoutSize(width),
       pixelHeight: PixelRatio.getPixelSizeForLayoutSize(height),
     };
-    const lastScene = lastPictures.get()[deviceId];
+    const lastScene = lastPictures.get()[deviceId]?.scene;
     return new ScreenViewer(
       socket,
       deviceId,
@@ -60,9 +60,17 @@ export function useScreenViewer(
     return () => {
       session.suspend();
       const { scene } = presenter.presentation.get();
+      const displayCount = session.displays.get().length;
       // A sign-out also closes the viewer, and must leave no picture behind.
-      if (scene && store.getState().session.token !== null) {
-        lastPictures.set({ ...lastPictures.get(), [deviceId]: scene });
+      if (
+        scene &&
+        displayCount > 0 &&
+        store.getState().session.token !== null
+      ) {
+        lastPictures.set({
+          ...lastPictures.get(),
+          [deviceId]: { scene, displayCount },
+        });
       }
     };
   }, [deviceId, isVisible, presenter, session, store]);

@@ -1,4 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import { useBackHandler } from '../../../components';
 
 /** Returns the action of Stop, which Android's back button shares. It leads to Device Detail, wherever the viewer was opened. */
@@ -15,6 +19,6 @@ export function useStopViewing(deviceId: string): () => void {
       StackActions.popTo('Tabs', { screen: 'DevicesTab', params }),
     );
   }
-  useBackHandler(stopViewing);
+  useBackHandler(stopViewing, useIsFocused());
   return stopViewing;
 }

@@ -1,25 +1,34 @@
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyCap } from '../../../components';
 import { describeKey } from '../../../screen-viewer/key-names';
 import { MODIFIERS } from '../../../screen-viewer/sticky-modifiers';
 import { RemoteKey, type KeyboardProps } from '../components/RemoteKey';
 import { useObservable } from '../../../store/hooks';
 
-const LEADING_KEYS = ['Escape', 'Tab'];
-const ARROW_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];
-const KEY_CLASS = 'min-w-11 grow';
+const KEY_CLASS = 'min-w-11 grow basis-0';
+/** The arrows form an inverted T. The panel's toggle ends the first row. */
+const KEY_ROWS = [
+  ['Escape', 'Tab', 'Shift', 'Enter', 'ArrowUp'],
+  ['Control', 'Alt', 'Meta', 'ArrowLeft', 'ArrowDown', 'ArrowRight'],
+];
+const SINGLE_ROW = [
+  ...['Escape', 'Tab', ...MODIFIERS],
+  ...['ArrowLeft', 'ArrowDown', 'ArrowUp', 'ArrowRight'],
+];
+/** In a lower window, two rows and the keyboard would leave no room for the picture. */
+const MIN_TWO_ROW_HEIGHT = 640;
 
 interface KeyBarProps extends KeyboardProps {
   isPanelOpen: boolean;
   onTogglePanel: () => void;
 }
 
-/** The keys that a phone's keyboard lacks. The row scrolls where it is wider than the phone. */
+/** The keys that a phone's keyboard lacks. */
 export function KeyBar({
   isPanelOpen,
   onTogglePanel,
@@ -28,10 +37,49 @@ export function KeyBar({
   const { t } = useTranslation();
   const { input, platform, disabled } = keyboard;
   const modifiers = useObservable(input.modifiers);
-  const renderKey = (name: string): ReactElement => (
-    <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
+  const hasTwoRows = useWindowDimensions().height >= MIN_TWO_ROW_HEIGHT;
+
+  function renderKey(name: string): ReactElement {
+    const modifier = MODIFIERS.find(item => item === name);
+    if (modifier === undefined) {
+      return (
+        <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
+      );
+    }
+    const { label, legend } = describeKey(modifier, platform);
+    return (
+      <KeyCap
+        key={modifier}
+        label={label}
+        text={legend}
+        icon={modifier === 'Shift' ? ArrowBigUp : undefined}
+        sticky={modifiers[modifier]}
+        disabled={disabled}
+        className={KEY_CLASS}
+        onPress={() => input.toggleModifier(modifier)}
+      />
+    );
+  }
+
+  const panelToggle = (
+    <KeyCap
+      label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
+      icon={isPanelOpen ? ChevronDown : Ellipsis}
+      disabled={disabled}
+      className={hasTwoRows ? KEY_CLASS : 'w-11'}
+      onPress={onTogglePanel}
+    />
   );
-  return (
+  return hasTwoRows ? (
+    <View className="w-full max-w-[560px] self-center px-2 pt-1">
+      {KEY_ROWS.map((row, index) => (
+        <View key={row[0]} className="flex-row gap-1.5">
+          {row.map(renderKey)}
+          {index === 0 && panelToggle}
+        </View>
+      ))}
+    </View>
+  ) : (
     <View className="flex-row pt-1">
       <ScrollView
         horizontal
@@ -40,32 +88,9 @@ export function KeyBar({
         className="flex-1"
         contentContainerClassName="grow"
       >
-        {LEADING_KEYS.map(renderKey)}
-        {MODIFIERS.map(modifier => {
-          const { label, legend } = describeKey(modifier, platform);
-          return (
-            <KeyCap
-              key={modifier}
-              label={label}
-              text={legend}
-              icon={modifier === 'Shift' ? ArrowBigUp : undefined}
-              sticky={modifiers[modifier]}
-              disabled={disabled}
-              className={KEY_CLASS}
-              onPress={() => input.toggleModifier(modifier)}
-            />
-          );
-        })}
-        {ARROW_KEYS.map(renderKey)}
+        {SINGLE_ROW.map(renderKey)}
       </ScrollView>
-
-      <KeyCap
-        label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
-        icon={isPanelOpen ? ChevronDown : ChevronUp}
-        disabled={disabled}
-        className="w-11"
-        onPress={onTogglePanel}
-      />
+      {panelToggle}
     </View>
   );
 }
