@@ -108,6 +108,28 @@ test('stops predicting when a key has no echo', async () => {
   expect(shell.predictor.getPrediction()).toBeNull();
 });
 
+test('resumes after an echo that comes late', async () => {
+  const shell = await createShell();
+  shell.type('l');
+  shell.expire();
+
+  await shell.print('l');
+  shell.type('s');
+
+  expect(shell.getDrawnText()).toBe('s');
+});
+
+test('resumes after a key that is a command, such as i in vim', async () => {
+  const shell = await createShell();
+  shell.type('i');
+  shell.expire();
+  shell.type('a', 'b');
+
+  await shell.print('a', 1);
+
+  expect(shell.getDrawnText()).toBe('b');
+});
+
 test.each([
   ['no echo', ''],
   ['an asterisk', '*'],
@@ -131,6 +153,16 @@ test('does not take output that preceded a key for its echo', async () => {
   shell.type(':', 'x');
 
   await shell.print(':', 2);
+
+  expect(shell.predictor.getPrediction()).toBeNull();
+});
+
+test('does not take a corrected typo in a password for an echo', async () => {
+  const shell = await createShell('Secret: ');
+  shell.type('x', BACKSPACE);
+
+  await shell.print('\x07');
+  shell.type('h');
 
   expect(shell.predictor.getPrediction()).toBeNull();
 });

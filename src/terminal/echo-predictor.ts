@@ -16,12 +16,15 @@ interface PendingKey {
   key: EditKey;
   /** The input offset just past this key. */
   endOffset: number;
+  /** Its echo is late, or will never come. */
+  isOverdue: boolean;
 }
 
 /** Password prompts echo these in place of the typed character, so they prove nothing. */
 const MASK_CHARACTERS = ['*', '•'];
 /** Bounds the work per frame when the host stops answering. */
 const MAX_PENDING_KEY_COUNT = 256;
+const MAX_OVERDUE_KEY_COUNT = 4;
 
 /**
  * Predicts the echo of keys that are still on their way to the host.
@@ -52,7 +55,7 @@ export class EchoPredictor {
     if (this.pendingKeys.length === 0) {
       this.base = readEditState(this.emulator);
     }
-    this.pendingKeys.push({ key, endOffset });
+    this.pendingKeys.push({ key, endOffset, isOverdue: false });
   }
 
   /** Compares the screen with the predictions. The host had received input up to `inputOffset`. */
@@ -61,27 +64,30 @@ export class EchoPredictor {
       return;
     }
     const actual = readEditState(this.emulator);
-    const echoedCount = this.countEchoedKeys(this.base, actual, inputOffset);
-    if (echoedCount === null) {
-      this.inputStartIndex = null;
-    } else {
-      const echoedKeys = this.pendingKeys.splice(0, echoedCount);
-      if (echoedKeys.some(({ key }) => provesEcho(key))) {
+    const echo = this.findEcho(this.base, actual, inputOffset);
+    if (echo) {
+      const echoedKeys = this.pendingKeys.splice(0, echo.end).slice(echo.start);
+      // A character and a backspace also explain a screen on which nothing was echoed.
+      const hasAdvanced = actual.cursorIndex > this.base.cursorIndex;
+      if (hasAdvanced && echoedKeys.some(({ key }) => provesEcho(key))) {
         this.inputStartIndex ??= this.base.cursorIndex;
       }
+    } else if (!isSameEdit(this.base, actual)) {
+      this.inputStartIndex = null;
     }
     this.base = actual;
   }
 
-  /** Input before `inputOffset` has had time to be echoed, so what is still pending was wrong. */
+  /** Input before `inputOffset` has had time to be echoed. A late echo can still confirm it. */
   handleEchoTimeout(inputOffset: number): void {
-    const expired = this.pendingKeys.filter(
+    const overdueKeys = this.pendingKeys.filter(
       ({ endOffset }) => endOffset <= inputOffset,
     );
-    if (expired.length > 0) {
-      this.pendingKeys.splice(0, expired.length);
+    for (const pendingKey of overdueKeys) {
+      pendingKey.isOverdue = true;
       this.inputStartIndex = null;
     }
+    this.pendingKeys.splice(0, overdueKeys.length - MAX_OVERDUE_KEY_COUNT);
   }
 
   reset(): void {
@@ -92,7 +98,8 @@ export class EchoPredictor {
 
   getPrediction(): Prediction | null {
     const { base, inputStartIndex } = this;
-    if (!base || inputStartIndex === null || this.pendingKeys.length === 0) {
+    const [firstKey] = this.pendingKeys;
+    if (!base || inputStartIndex === null || !firstKey || firstKey.isOverdue) {
       return null;
     }
     const predicted = this.pendingKeys.reduce(
@@ -112,24 +119,34 @@ export class EchoPredictor {
     return { cells, cursor: toPosition(predicted.cursorIndex) };
   }
 
-  /** Returns how many pending keys explain `actual`, or null if no number of them does. */
-  private countEchoedKeys(
+  /** Returns the run of pending keys that explains `actual`. Only overdue keys may precede it. */
+  private findEcho(
     base: EditState,
     actual: EditState,
     inputOffset: number,
-  ): number | null {
-    let state = base;
-    let echoedCount = isSameEdit(state, actual) ? 0 : null;
-    for (const [index, { key, endOffset }] of this.pendingKeys.entries()) {
-      if (endOffset > inputOffset) {
+  ): { start: number; end: number } | null {
+    const receivedKeys = this.pendingKeys.filter(
+      ({ endOffset }) => endOffset <= inputOffset,
+    );
+    for (let start = 0; start < receivedKeys.length; start += 1) {
+      let state = base;
+      let end = start;
+      for (let index = start; index < receivedKeys.length; index += 1) {
+        state = applyKey(
+          state,
+          receivedKeys[index].key,
+          this.inputStartIndex ?? base.startIndex,
+        );
+        end = isSameEdit(state, actual) ? index + 1 : end;
+      }
+      if (end > start) {
+        return { start, end };
+      }
+      if (!receivedKeys[start].isOverdue) {
         break;
       }
-      state = applyKey(state, key, this.inputStartIndex ?? base.startIndex);
-      if (isSameEdit(state, actual)) {
-        echoedCount = index + 1;
-      }
     }
-    return echoedCount;
+    return null;
   }
 }
 

@@ -73,7 +73,7 @@ export class TerminalViewer {
       onInputAcknowledged: offset =>
         this.emulator.write({ data: '' }, () => {
           this.predictor.handleEchoTimeout(offset);
-          this.echoTimer.cancel(offset);
+          this.echoTimer.handleEchoTimeout(offset);
           this.publishChange();
         }),
       onInputDropped: () => this.notices.emit({ kind: 'inputDropped' }),
