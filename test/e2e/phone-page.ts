@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Computer } from '../../dev/harness/computer';
+import { getPythonExecutable } from '../../dev/harness/prerequisites';
 import { getButton } from './support/browser';
 
 /** Writes a file to the phone's storage, as its system file browser would. */
@@ -49,4 +51,23 @@ export async function startSharing(phone: Page): Promise<void> {
   await getButton(phone, /^Share this phone/).click();
   await answerConsent(phone, true);
   await expect(phone.getByText('You’re sharing')).toBeVisible();
+}
+
+const COUNT_RED_SCRIPT = `
+import mss, numpy
+screen = mss.MSS()
+pixels = numpy.asarray(screen.grab(screen.monitors[0]))[..., :3].astype(int)
+print((abs(pixels - (0x20, 0x2D, 0xD9)).max(axis=2) < 16).sum())
+`;
+
+/** Counts the pixels on the computer's display that have the sharing banner's colour. */
+export async function countBannerPixels({
+  display,
+}: Computer): Promise<number> {
+  return Number(
+    await display.runProgram(getPythonExecutable('python'), [
+      '-c',
+      COUNT_RED_SCRIPT,
+    ]),
+  );
 }

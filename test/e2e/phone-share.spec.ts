@@ -6,7 +6,7 @@ import { waitUntil } from '../../dev/harness/wait';
 import { HubSocket } from '../../src/realtime/hub-socket';
 import { createSocketTransport } from '../../src/realtime/transport';
 import { ViewerPage } from '../screen-viewer/viewer-page';
-import { answerConsent, startSharing } from './phone-page';
+import { answerConsent, countBannerPixels, startSharing } from './phone-page';
 import { expect, openDevice, setForeground, test } from './support';
 import { getButton, openAppTab } from './support/browser';
 
@@ -96,6 +96,34 @@ test('acceptance check 6: a tap from the computer is refused', async ({
   ).toBeVisible();
   await expect(phone.getByLabel(INDICATOR_LABEL)).toBeVisible();
   viewer.assertRunning();
+});
+
+test('reachdeck view draws what the phone shows', async ({
+  phone,
+  account,
+  computer,
+}) => {
+  await startSharing(phone);
+  await waitForShare(account);
+  expect(await countBannerPixels(computer)).toBe(0);
+
+  computer.startCli(['view', 'Pixel']);
+
+  await expect.poll(() => countBannerPixels(computer)).toBeGreaterThan(10_000);
+});
+
+test('the banner stops the share from the terminal', async ({
+  phone,
+  computer,
+}) => {
+  await startSharing(phone);
+  await getButton(phone, 'Back').click();
+
+  await getButton(phone, `Terminal on ${computer.name}`).click();
+  await expect(phone.getByText('~ $').first()).toBeVisible();
+  await getButton(phone, 'Stop sharing').click();
+
+  await expect(phone.getByLabel(INDICATOR_LABEL)).toBeHidden();
 });
 
 test('reachdeck view outlasts a hub restart, and ends with the share', async ({

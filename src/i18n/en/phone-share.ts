@@ -37,7 +37,7 @@ export const phoneShareStrings = {
   'share.watching': 'Watching for {{duration}}',
   'share.nobody': 'Nobody is watching yet',
   'share.nobody.detail':
-    'On another phone, open this one in Devices. On a computer, run:',
+    'Open this phone from another one, or run this on a computer:',
   'share.copyCommand': 'Copy the command',
   'share.needsReachable': 'Turn on “Be reachable” to share',
   'share.facts.app': 'Only this app',
@@ -48,7 +48,7 @@ export const phoneShareStrings = {
   'share.facts.account.detail': 'You see who is watching',
 
   'share.idle.title': 'Show this app on another device',
-  'share.idle.message': 'Your phone asks for permission before sharing starts.',
+  'share.idle.message': 'Your phone asks for permission first.',
   'share.requested.title': 'Waiting for permission',
   'share.requested.message': 'Allow screen recording when your phone asks.',
   'share.live.title': 'You’re sharing',

@@ -79,7 +79,7 @@ export function SharePhoneScreen(): ReactElement {
         <Text variant="heading" role="heading" className="mt-5 text-center">
           {t(`share.${status}.title`)}
         </Text>
-        <Text color="muted" className="mt-2 max-w-80 text-center">
+        <Text color="muted" className="mt-2 max-w-72 text-center">
           {t(`share.${status}.message`)}
         </Text>
       </View>

@@ -64,6 +64,7 @@ export function SharedDirectories(): ReactElement {
         icon={isBroken ? FolderLock : Folder}
         tone={isBroken ? 'warning' : 'link'}
         title={name}
+        status={isBroken ? 'warning' : undefined}
         detail={
           isBroken
             ? t('error.permission_lost')
