@@ -16,6 +16,7 @@ import {
   Row,
   Screen,
   Text,
+  useAnnouncement,
 } from '../../components';
 import { endShare, startShare } from '../../phone-share/share-actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -69,15 +70,17 @@ export function SharePhoneScreen(): ReactElement {
   const status = useAppSelector(({ screenShare }) =>
     'reason' in screenShare ? screenShare.reason : screenShare.state,
   );
+  const title = t(`share.${status}.title`);
+  useAnnouncement(title);
   return (
     <Screen
       header={<BackHeader title={t('share.title')} />}
       footer={<ShareButton />}
     >
-      <View aria-live="polite" className="items-center px-3 pb-3 pt-8">
+      <View className="items-center px-3 pb-3 pt-8">
         <IconTile {...APPEARANCES[status]} size="large" />
         <Text variant="heading" role="heading" className="mt-5 text-center">
-          {t(`share.${status}.title`)}
+          {title}
         </Text>
         <Text color="muted" className="mt-2 max-w-72 text-center">
           {t(`share.${status}.message`)}

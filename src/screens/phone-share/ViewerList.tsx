@@ -55,7 +55,10 @@ export function ViewerList(): ReactElement {
         ))}
       </Section>
       {isEmpty && thisDevice && (
-        <CommandCard command={getViewCommand(thisDevice)} copyLabel={t('share.copyCommand')} />
+        <CommandCard
+          command={getViewCommand(thisDevice)}
+          copyLabel={t('share.copyCommand')}
+        />
       )}
     </>
   );
