@@ -61,7 +61,8 @@ class FrameEncoder:
         self._previous: Pixels | None = None
         self._detector = MotionDetector()
         self._sizes = SizeModel()
-        self._changed_at = 0.0
+        self._changed_at = self._moved_at = -math.inf
+        self._moved_region = Rect(0, 0, 0, 0)
         self._unsent: dict[Placement, tuple[Patch, Level]] = {}
         # When `encode` has something to send even if the capture is unchanged.
         self.refine_at: float | None = None
@@ -93,8 +94,9 @@ class FrameEncoder:
             self._paint_change(rect, view, level, motion, now)
 
         spare_bytes = byte_budget - self._sizes.estimate_bytes(level, pixel_count)
-        if not has_changes or (not motion and spare_bytes > byte_budget / 2):
-            self._refine(view, profile.final_level, spare_bytes, now)
+        if spare_bytes > byte_budget / 2 and not (motion and motion.is_drag):
+            # Half of the spare time is left free, so that the next change does not wait long.
+            self._refine(view, profile.final_level, spare_bytes / 2, now)
         if has_changes or self._unsent:
             merge_level = level if has_changes else profile.final_level
             self._limit_image_count(mounted, view, merge_level, motion, now)
@@ -123,6 +125,7 @@ class FrameEncoder:
             return None, cover_mask(changed, box, MAX_CHANGE_RECT_COUNT)
 
         region, destination = motion.region, motion.destination
+        self._moved_region, self._moved_at = region, now
         changed[destination.slices] = compare_pixels(
             previous[motion.source.slices], pixels[destination.slices]
         )
@@ -161,7 +164,15 @@ class FrameEncoder:
         if not due:
             return
         mask: Mask = self._scene.create_mask(due.__contains__)
-        rect = cover_mask(mask, view.detail, MAX_CHANGE_RECT_COUNT)[0]
+        # An image that reached into a region that is still moving would be discarded with it.
+        is_moving = now < self._moved_at + REFINE_DELAY_SECONDS
+        parts = view.detail.subtract(self._moved_region) if is_moving else [view.detail]
+        rects = (rect for part in parts for rect in cover_mask(mask, part, MAX_CHANGE_RECT_COUNT))
+        rect = next(rects, None)
+        if rect is None:
+            for item in due:
+                item.refine_at = now + REFINE_DELAY_SECONDS
+            return
         pixel_count = max(
             byte_budget / (level.cost * TEXT_BYTES_PER_PIXEL),
             view.count_pixels(view.detail) / MAX_REFINE_BAND_COUNT,

@@ -95,7 +95,8 @@ def cover_mask(mask: Mask, within: Rect, max_count: int) -> list[Rect]:
         return []
     if box.area <= IMAGE_OVERHEAD_AREA:
         return [box]
-    rects = _find_block_runs(mask, box)
+    # Equal runs are stacked first, or a thin outline would be filled in, one cheap row at a time.
+    rects = _merge_neighbours(_find_block_runs(mask, box), max_waste=0)
     max_waste = IMAGE_OVERHEAD_AREA
     while len(rects := _merge_neighbours(rects, max_waste)) > max_count:
         max_waste *= 2

@@ -42,6 +42,11 @@ class Motion:
     dy: int
 
     @property
+    def is_drag(self) -> bool:
+        """Diagonal motion is taken for a dragged window, whose region travels with it."""
+        return self.dx != 0 and self.dy != 0
+
+    @property
     def destination(self) -> Rect:
         return self.region.intersect(self.region.translate(self.dx, self.dy))
 
@@ -90,7 +95,8 @@ class MotionDetector:
         if len(vectors) > 1:
             vectors.sort(key=lambda vector: -scorer.score_motion(Motion(box, *vector)))
         dx, dy = vectors[0]
-        kept = Motion(self._region, dx, dy) if self._region else None
+        is_scroll = not Motion(box, dx, dy).is_drag
+        kept = Motion(self._region, dx, dy) if self._region and is_scroll else None
         kept_score = scorer.score_motion(kept) if kept else 0
         best_possible_score = scorer.count_changed(Motion(box, dx, dy).destination)
         if kept_score >= PREVIOUS_REGION_SCORE_RATIO * best_possible_score > 0:

@@ -1,6 +1,6 @@
 """Chooses how sharply to encode, from the viewer's setting and a frame's byte budget."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from reachdeck_desktop.screen.jpeg import Encoding
 
@@ -15,6 +15,8 @@ class Level:
     is_final: bool = False
     # A scrolled image lands between the viewer's pixel rows. With twice the rows it stays sharp.
     has_extra_rows: bool = False
+    # How far it may exceed the byte budget, and so lower the frame rate, before the next is used.
+    budget_factor: float = 1
 
     def create_encoding(self, scale: float) -> Encoding:
         """Return the encoding for a viewer with `scale` physical pixels per display pixel."""
@@ -46,7 +48,7 @@ class Profile:
 
 AUTO = Profile(
     final_level=FINAL,
-    motion_levels=(HIGH, MEDIUM, *REDUCED_LEVELS),
+    motion_levels=(HIGH, MEDIUM, replace(REDUCED_LEVELS[0], budget_factor=2), *REDUCED_LEVELS[1:]),
     scroll_levels=(*SCROLL_LEVELS, MEDIUM, *REDUCED_LEVELS),
     max_frame_rate=60,
     frame_seconds=0.028,
@@ -91,8 +93,10 @@ class SizeModel:
         return pixel_count * level.cost * self._bytes_per_pixel
 
     def choose_level(self, levels: tuple[Level, ...], pixel_count: float, budget: float) -> Level:
-        fitting = (level for level in levels if self.estimate_bytes(level, pixel_count) <= budget)
-        return next(fitting, levels[-1])
+        for level in levels:
+            if self.estimate_bytes(level, pixel_count) <= budget * level.budget_factor:
+                return level
+        return levels[-1]
 
     def record(self, level: Level, pixel_count: float, byte_count: int) -> None:
         if pixel_count >= MIN_SAMPLE_PIXEL_COUNT:
