@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { HubError } from '../src/api/hub-error';
 import { addDirectory } from '../src/phone-share/grant-actions';
 
-export const ORIGIN = {
+// These tests may never yield to a timer, so the store's batched notification is still pending.
+afterAll(() => new Promise(resolve => requestAnimationFrame(resolve)));
+
+const ORIGIN = {
   deviceId: randomUUID(),
   name: 'Work laptop',
   kind: 'computer',
