@@ -6,6 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Testing Library's own cleanup first yields to timers, which would update the tree outside `act`.
+afterEach(() => require('@testing-library/react-native').cleanup());
+
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });

@@ -1,14 +1,21 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import '../i18n';
 import { ServicesContext } from '../services';
 import {
+  BackHeader,
   Button,
   ErrorBoundary,
   KeyCap,
   PortalHost,
   Sheet,
   Text,
+  TextField,
 } from './index';
 
 afterEach(() => {
@@ -29,6 +36,28 @@ test('a Button does not fire again until its promise settles', async () => {
 
   await act(async () => finishAction());
   expect(screen.getByRole('button')).toBeEnabled();
+});
+
+test("a TextField's error is announced", () => {
+  render(<TextField label="Email" value="" error="Enter your email" />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter your email',
+  );
+});
+
+test("a BackHeader with its own action turns off iOS's swipe", () => {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Editor">
+          {() => <BackHeader title="Editor" onBack={jest.fn()} />}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  expect(navigation.getCurrentOptions()).toEqual({ gestureEnabled: false });
 });
 
 describe('a Sheet', () => {

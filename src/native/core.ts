@@ -64,7 +64,8 @@ const shareSheet: ShareSheetService = {
   async shareFile({ uri, name, mimeType }) {
     await Share.open({
       url: uri,
-      filename: name,
+      // For a `data:` URI, Android appends the extension of `type`.
+      filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,
       type: mimeType,
       failOnCancel: false,
       useInternalStorage: true,

@@ -2,29 +2,38 @@ import type { Computer } from '../../dev/harness/computer';
 import type { Device } from '../../src/api/types';
 import { expect, openDevice, setForeground, test } from './support';
 
-async function isPhoneOnline(computer: Computer): Promise<boolean | undefined> {
+async function getListedPhone(computer: Computer): Promise<Device | undefined> {
   const { stdout } = await computer.runCli(['devices', '--json']);
   return (JSON.parse(stdout) as Device[]).find(
     device => device.kind === 'phone',
-  )?.online;
+  );
 }
 
 test('acceptance check 5: the phone is offline in the background and online on return', async ({
   phone,
+  account,
   startComputer,
 }) => {
   const computer = await startComputer();
-  await expect.poll(() => isPhoneOnline(computer)).toBe(true);
-  await phone.clock.install();
+  const isPhoneOnline = async () => (await getListedPhone(computer))?.online;
+  await expect.poll(isPhoneOnline).toBe(true);
 
   await setForeground(phone, false);
-  await phone.clock.runFor(40_000);
-  await expect.poll(() => isPhoneOnline(computer)).toBe(false);
+  await expect.poll(isPhoneOnline).toBe(false);
+  await account.waitForDevice(
+    device =>
+      device.kind === 'phone' &&
+      Date.now() - Date.parse(device.lastSeenAt) >= 40_000,
+  );
+  expect(await isPhoneOnline()).toBe(false);
 
-  // With the app's clock paused, coming back cannot depend on a retry delay.
-  await phone.clock.pauseAt((await phone.evaluate(() => Date.now())) + 5000);
+  const returnTime = Date.now();
   await setForeground(phone, true);
-  await expect.poll(() => isPhoneOnline(computer)).toBe(true);
+  const { lastSeenAt } = await account.waitForDevice(
+    device => device.kind === 'phone' && device.online,
+  );
+  expect(Date.parse(lastSeenAt) - returnTime).toBeLessThan(10_000);
+  expect(await isPhoneOnline()).toBe(true);
 });
 
 test('acceptance check 12: airplane mode shows the banner and read-only lists', async ({

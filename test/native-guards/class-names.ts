@@ -1,13 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import ts from 'typescript';
+import { compileNativeStyles } from './compile-styles';
 import {
   checker,
   createFinding,
   findNodes,
   getOriginalDeclaration,
   isLibraryNode,
-  PROJECT_DIRECTORY,
   VIOLATIONS_PATH,
   type Finding,
 } from './project';
@@ -18,27 +16,7 @@ const STYLED_TAG =
 const CLASS_ATTRIBUTE = /^className$|ClassName$/;
 const CLASS_VARIABLE = /_CLASS(ES)?$|Class(Name)?$|^className$/;
 
-/** Compiles the classes as Metro does for a phone. */
-const { rules = {} } = cssToReactNativeRuntime(
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('tailwindcss/lib/cli.js'),
-      '--input=global.css',
-      `--content=./src/**/*.{ts,tsx},${VIOLATIONS_PATH}`,
-    ],
-    {
-      cwd: PROJECT_DIRECTORY,
-      env: {
-        ...process.env,
-        NATIVEWIND_OS: 'android',
-        BROWSERSLIST: 'last 1 chrome version',
-      },
-      stdio: 'pipe',
-    },
-  ),
-  { inlineRem: 16, ignorePropertyWarningRegex: ['^--tw-'] },
-);
+const { rules = {} } = compileNativeStyles(VIOLATIONS_PATH);
 
 /** Returns the strings that `value` can evaluate to or contain, leaving out conditions and keys. */
 function getStrings(value: ts.Node): ts.LiteralLikeNode[] {

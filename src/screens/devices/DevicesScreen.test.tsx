@@ -1,6 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { App } from '../../../App';
 import { createFakeHub } from '../../../test/fake-hub';
 import { renderApp } from '../../../test/render-app';
+import { startTestRuntime } from '../../../test/test-runtime';
 import { HubError } from '../../api/hub-error';
 
 let hub;
@@ -15,6 +24,32 @@ test('a computer replaces the empty state when it signs in', async () => {
   hub.addDevice({ name: 'Studio' });
   expect(await screen.findByText('Studio')).toBeOnTheScreen();
   expect(screen.queryByText('No computers yet')).toBeNull();
+});
+
+test('a computer shows how many terminals are open', async () => {
+  hub.terminal.addShell({ id: 'shell', deviceId: hub.addDevice().id });
+  await renderApp({ hub });
+  expect(
+    await screen.findByText('Online · macOS · 1 terminal open'),
+  ).toBeOnTheScreen();
+});
+
+test('a launch shows the cached devices while the hub has not answered', async () => {
+  hub.addDevice({ name: 'Studio' });
+  const { services, stop } = await startTestRuntime({ hub });
+  stop();
+  hub.on('device:register', () => new Promise(() => {}));
+  hub.addRoute('GET /devices', () => new Promise(() => {}));
+  render(<App services={services} />);
+  expect(await screen.findByText('Studio')).toBeOnTheScreen();
+});
+
+test('going offline is announced', async () => {
+  const { services } = await renderApp({ hub });
+  act(() => services.networkType.set('none'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'You’re offline',
+  );
 });
 
 test('an offline computer shows when it was last seen', async () => {

@@ -227,6 +227,12 @@ test('Stop closes the stream and shows the last picture on Device Detail', async
   expect(screen.getByLabelText('Last picture of the screen')).toBeOnTheScreen();
 });
 
+test('Device Detail counts the displays after a session', async () => {
+  await openLiveViewer();
+  await press('Stop');
+  expect(screen.getByText('View and control · 2 displays')).toBeOnTheScreen();
+});
+
 test('signing out leaves no picture in memory', async () => {
   const { store } = await openLiveViewer();
   act(() => void store.dispatch(signedOut({ wasRevoked: false })));

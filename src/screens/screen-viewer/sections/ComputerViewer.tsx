@@ -85,6 +85,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
             {hasKeyBar && (
               <KeyBar
                 {...keyboard}
+                isTyping={isTyping}
                 isPanelOpen={isPanelOpen}
                 onTogglePanel={() => toggleOverlay('keyPanel')}
               />

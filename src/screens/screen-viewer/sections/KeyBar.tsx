@@ -24,12 +24,14 @@ const SINGLE_ROW = [
 const MIN_TWO_ROW_HEIGHT = 640;
 
 interface KeyBarProps extends KeyboardProps {
+  isTyping: boolean;
   isPanelOpen: boolean;
   onTogglePanel: () => void;
 }
 
 /** The keys that a phone's keyboard lacks. */
 export function KeyBar({
+  isTyping,
   isPanelOpen,
   onTogglePanel,
   ...keyboard
@@ -37,7 +39,9 @@ export function KeyBar({
   const { t } = useTranslation();
   const { input, platform, disabled } = keyboard;
   const modifiers = useObservable(input.modifiers);
-  const hasTwoRows = useWindowDimensions().height >= MIN_TWO_ROW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCrowded = isTyping || isPanelOpen || width > height;
+  const hasTwoRows = height >= MIN_TWO_ROW_HEIGHT || !isCrowded;
 
   function renderKey(name: string): ReactElement {
     const modifier = MODIFIERS.find(item => item === name);
