@@ -65,7 +65,14 @@ function restrictImports(...patterns) {
 
 const MISSING_IN_HERMES = 'Hermes does not implement this.';
 
-const HERMES_RULES = {
+function requireAttribute(tag, attribute) {
+  return {
+    selector: `JSXOpeningElement[name.name='${tag}']:not(:has(JSXAttribute[name.name=/^(${attribute}|aria-hidden)$/]))`,
+    message: `A ${tag} needs ${attribute} for screen readers.`,
+  };
+}
+
+const PHONE_RULES = {
   'no-restricted-globals': [
     'error',
     ...['URL', 'URLSearchParams'].map(name => ({
@@ -100,6 +107,23 @@ const HERMES_RULES = {
         "BinaryExpression[left.object.name='Platform'][right.value='web']",
       message: 'The app has no web branch. Pass a service from dev/preview.',
     },
+    requireAttribute('Pressable', 'role'),
+    {
+      selector:
+        "JSXElement[openingElement.name.name='Pressable']:not(:has(JSXIdentifier[name=/^(Text|aria-label|aria-hidden)$/]))",
+      message: 'A Pressable without Text needs aria-label for screen readers.',
+    },
+    requireAttribute('TextInput', 'aria-label'),
+    {
+      selector:
+        'JSXText[value=/[A-Za-z]{2}/], JSXAttribute[name.name=/^(aria-label|label|title|detail|message|placeholder)$/] > Literal[value=/[A-Za-z]{2}/]',
+      message: 'Text that users see or hear comes from src/i18n.',
+    },
+    {
+      selector:
+        ":not(FunctionDeclaration[id.name='useBackHandler'] *).callee[object.name='BackHandler']",
+      message: "Handle Android's back button with useBackHandler.",
+    },
   ],
 };
 
@@ -115,7 +139,7 @@ module.exports = {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
       excludedFiles: TEST_FILES,
       rules: {
-        ...HERMES_RULES,
+        ...PHONE_RULES,
         ...restrictImports(DEVELOPMENT_CODE, NATIVE_CODE, SCREENS),
         'react-native/no-color-literals': 'error',
       },
@@ -139,6 +163,11 @@ module.exports = {
       files: ['src/native/**/*.{ts,tsx}'],
       excludedFiles: TEST_FILES,
       rules: restrictImports(DEVELOPMENT_CODE, SCREENS, UPPER_LAYERS),
+    },
+    {
+      // Tests feed `javascript:` addresses to the code that must refuse them.
+      files: TEST_FILES,
+      rules: { 'no-script-url': 'off' },
     },
     {
       // Playwright's `use` fixture callback is not a React hook.

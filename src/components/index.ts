@@ -21,6 +21,7 @@ export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { BannersContext, Screen } from './Screen';
 export { SearchField } from './SearchField';
+export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { StatusDot } from './StatusDot';

@@ -3,7 +3,7 @@ import { i18n } from '../i18n';
 import { formatRelativeTime } from '../i18n/format';
 import type { Tone } from '../theme';
 
-const PLATFORM_NAMES: Record<string, string | undefined> = {
+export const PLATFORM_NAMES: Record<string, string | undefined> = {
   android: 'Android',
   ios: 'iOS',
   linux: 'Linux',

@@ -2,12 +2,11 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../../../components';
+import { SegmentedControl, Text } from '../../../components';
 import { describeKey } from '../../../screen-viewer/key-names';
 import { getShortcuts, type Shortcut } from '../../../screen-viewer/shortcuts';
 import { useServices } from '../../../services';
 import { RemoteKey, type KeyboardProps } from '../components/RemoteKey';
-import { SegmentedControl } from '../components/SegmentedControl';
 
 const PAGES = ['shortcuts', 'keys'] as const;
 const KEY_ROWS = [

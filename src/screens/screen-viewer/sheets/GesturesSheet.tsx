@@ -2,13 +2,12 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Sheet, Text } from '../../../components';
+import { Button, SegmentedControl, Sheet, Text } from '../../../components';
 import {
   INPUT_MODES,
   type InputMode,
 } from '../../../screen-viewer/gestures/gesture-types';
 import { GestureGlyph } from '../components/GestureGlyph';
-import { SegmentedControl } from '../components/SegmentedControl';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 
 const LESSONS = {

@@ -9,12 +9,12 @@ import {
   Row,
   Section,
   SectionLabel,
+  SegmentedControl,
   Sheet,
   SwitchRow,
   Text,
 } from '../../../components';
 import { ActionRow } from '../components/ActionRow';
-import { SegmentedControl } from '../components/SegmentedControl';
 import { useScreenPreferences } from '../hooks/useScreenPreferences';
 
 const QUALITIES = ['auto', 'sharp', 'dataSaver'] as const;

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Text } from '../../../components';
+import { Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {
   values: readonly Value[];
