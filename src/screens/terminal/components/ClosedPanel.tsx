@@ -8,7 +8,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, EmptyState, Row } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Row,
+  useAnnouncement,
+} from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
 import type { ClosedState } from '../../../terminal/terminal-channel';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
@@ -70,6 +76,7 @@ export function ClosedPanel({
   const { t } = useTranslation();
   const { copyAll } = useOutputActions(viewer);
   const { message, ...description } = describeState(state, t);
+  useAnnouncement(description.title);
   const action =
     state.phase === 'offline' || state.phase === 'failed'
       ? { label: t('common.retry'), onPress: () => viewer.channel.attach() }

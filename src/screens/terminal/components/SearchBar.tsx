@@ -9,6 +9,7 @@ import {
   IconButton,
   SearchField,
   Text,
+  useAnnouncement,
   useBackHandler,
 } from '../../../components';
 import { MAX_MATCH_COUNT } from '../../../terminal/search';
@@ -27,6 +28,11 @@ export function SearchBar({
   useBackHandler(onClose);
   const matchCount = matches?.length ?? 0;
   const total = matchCount === MAX_MATCH_COUNT ? `${matchCount}+` : matchCount;
+  const summary =
+    matchCount === 0
+      ? t('terminal.search.none')
+      : t('terminal.search.position', { position: index + 1, total });
+  useAnnouncement(matches ? summary : undefined);
   return (
     <View className="flex-row items-center border-t border-card py-2 pl-3 pr-1">
       <SearchField
@@ -41,13 +47,11 @@ export function SearchBar({
           matches && (
             <Text
               variant="detail"
-              aria-live="polite"
+
               maxFontSizeMultiplier={1.2}
               className="pr-3"
             >
-              {matchCount === 0
-                ? t('terminal.search.none')
-                : t('terminal.search.position', { position: index + 1, total })}
+              {summary}
             </Text>
           )
         }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button } from '../../../components';
+import { Banner, Button, useAnnouncement } from '../../../components';
 import { useServices } from '../../../services';
 import { useConnectionStatus } from '../../../store/hooks';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
@@ -36,6 +36,9 @@ export function TerminalNotices({
   const { cursor, screenTopLine, size } = viewer.emulator;
   const isCursorHigh = cursor.line - screenTopLine < size.rows / 2;
 
+  useAnnouncement(
+    wasInputDropped ? t('terminal.notice.inputDropped') : undefined,
+  );
   useEffect(() => {
     let bellAtMs = 0;
     return viewer.notices.subscribe(notice => {
