@@ -36,6 +36,8 @@ export type PickedTextFile =
 
 export interface BrowserServices {
   WebPage: ComponentType<WebPageProps>;
+  /** Deletes every site's cookies, storage and cache. */
+  clearSiteData(): Promise<void>;
   /** Resolves to null if the user cancels. A file over `maxByteCount` is not read. */
   pickTextFile(maxByteCount: number): Promise<PickedTextFile | null>;
 }

@@ -46,6 +46,7 @@ export function createBrowserServices(): FakeBrowserServices {
 
   return {
     WebPage,
+    clearSiteData: async () => {},
     pickTextFile: async () => pickedFile.current,
     pages,
     pickedFile,

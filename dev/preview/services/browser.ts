@@ -3,5 +3,10 @@ import { FrameWebPage } from './FrameWebPage';
 import { pickTextFile } from './pick-text-file';
 
 export function createBrowserServices(): BrowserServices {
-  return { WebPage: FrameWebPage, pickTextFile };
+  return {
+    WebPage: FrameWebPage,
+    // The preview cannot reach another origin's data.
+    clearSiteData: async () => {},
+    pickTextFile,
+  };
 }

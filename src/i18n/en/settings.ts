@@ -25,7 +25,7 @@ export const settingsStrings = {
   'settings.hub.switch': 'Switch to this hub',
   'settings.hub.confirmTitle': 'Switch to {{hub}}?',
   'settings.hub.confirmMessage':
-    'You’ll be signed out, and this phone’s open tabs and saved lists will be cleared. Your account stays on {{hub}}.',
+    'You’ll be signed out, and this phone’s open tabs, website sign-ins and saved lists will be cleared. Your account stays on {{hub}}.',
   'settings.hub.confirm': 'Sign out and switch',
 
   'settings.proof.password': 'Current password',
@@ -43,7 +43,7 @@ export const settingsStrings = {
   'settings.signOut': 'Sign out',
   'settings.signOut.title': 'Sign out of this phone?',
   'settings.signOut.message':
-    'Its open tabs and saved lists will be cleared. Your bookmarks, history and jobs stay on your hub.',
+    'Its open tabs, website sign-ins and saved lists will be cleared. Your bookmarks, history and jobs stay on your hub.',
   'settings.deleteDevice': 'Delete this device',
   'settings.deleteDevice.title': 'Delete {{name}}?',
   'settings.deleteDevice.message':

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from '../../../test/press';
 import { renderApp } from '../../../test/render-app';
+import { changeHub, signOut } from '../../auth/session-actions';
 import { MAX_TAB_COUNT, tabOpened } from '../../browser/tabs-slice';
 import { MAX_MOUNTED_TAB_COUNT } from './hooks/useMountedTabs';
 
@@ -235,4 +236,16 @@ describe('tabs', () => {
     await press(/^Docs/, 'link');
     expect(listMountedUrls(services)).toEqual([PAGE_URL]);
   });
+});
+
+test.each([
+  ['signing out', signOut()],
+  ['changing the hub', changeHub('https://other.example')],
+])("%s deletes the sites' data after their pages close", async (_, action) => {
+  const { store, services } = await renderPage();
+  const mountedPageCounts = [];
+  services.clearSiteData = async () =>
+    mountedPageCounts.push(services.pages.length);
+  await act(async () => store.dispatch(action));
+  await waitFor(() => expect(mountedPageCounts).toEqual([0]));
 });

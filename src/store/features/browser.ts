@@ -13,4 +13,9 @@ export const browserReducers = {
 export const browserFeature: StoreFeature = {
   persistedKeys: ['browserTabs', 'historyQueue', 'searchEngine'],
   start: startBrowserSync,
+  async clear({ services }) {
+    // React unmounts the pages first, since a mounted page could store its data again.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await services.clearSiteData();
+  },
 };
