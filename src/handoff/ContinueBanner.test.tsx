@@ -100,3 +100,28 @@ test('a changed title keeps the id of its report', async () => {
     title: 'Loaded',
   });
 });
+
+async function renderReportedPage() {
+  const runtime = await renderApp();
+  runtime.store.dispatch(tabOpened('https://example.com/'));
+  await press('Browser', 'tab');
+  await waitFor(() => expect(runtime.hub.handoff.reports).toHaveLength(1));
+  return runtime;
+}
+
+test('returning to the same page keeps the id of its report', async () => {
+  const { hub } = await renderReportedPage();
+  await press('Settings', 'tab');
+  await press('Browser', 'tab');
+  await waitFor(() => expect(hub.handoff.reports).toHaveLength(2));
+  const [first, second] = hub.handoff.reports;
+  expect(second.reportId).toBe(first.reportId);
+});
+
+test('another page gets a new report id', async () => {
+  const { hub, store } = await renderReportedPage();
+  await act(async () => store.dispatch(tabOpened('https://other.example/')));
+  await waitFor(() => expect(hub.handoff.reports).toHaveLength(2));
+  const [first, second] = hub.handoff.reports;
+  expect(second.reportId).not.toBe(first.reportId);
+});

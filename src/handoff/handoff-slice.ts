@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import uuid from 'react-native-uuid';
 import type { Schemas } from '../api/types';
 
 export type Handoff = Schemas['Handoff'];
@@ -9,15 +10,26 @@ interface HandoffState {
   items: Handoff[];
   /** The `updatedAt` of the last dismissed item, in epoch milliseconds. It also hides older ones. */
   dismissedTime: number;
-  /** This phone's item, until the hub has it. */
-  pendingReport: HandoffReport | null;
+  /** This phone's last open item. */
+  report: HandoffReport | null;
+  /** True until the hub has `report`. */
+  isReportPending: boolean;
 }
 
 const initialState: HandoffState = {
   items: [],
   dismissedTime: 0,
-  pendingReport: null,
+  report: null,
+  isReportPending: false,
 };
+
+function isSameItem(first: HandoffReport, second: HandoffReport): boolean {
+  return (
+    first.kind === second.kind &&
+    first.ref === second.ref &&
+    first.deviceId === second.deviceId
+  );
+}
 
 export const handoffSlice = createSlice({
   name: 'handoff',
@@ -37,11 +49,22 @@ export const handoffSlice = createSlice({
     handoffDismissed(state, action: PayloadAction<Handoff>) {
       state.dismissedTime = Date.parse(action.payload.updatedAt);
     },
-    reportQueued(state, action: PayloadAction<HandoffReport>) {
-      state.pendingReport = action.payload;
+    /** The same item keeps its `reportId`, so it stays dismissed on the other devices. */
+    reportQueued: {
+      prepare: (item: Omit<HandoffReport, 'reportId'>) => ({
+        payload: { ...item, reportId: uuid.v4() },
+      }),
+      reducer(state, { payload }: PayloadAction<HandoffReport>) {
+        const { report } = state;
+        state.report =
+          report !== null && isSameItem(report, payload)
+            ? { ...payload, reportId: report.reportId }
+            : payload;
+        state.isReportPending = true;
+      },
     },
     reportSent(state) {
-      state.pendingReport = null;
+      state.isReportPending = false;
     },
   },
 });

@@ -43,7 +43,8 @@ export function startHandoffSync(runtime: Runtime): Unsubscribe {
       }
     }),
     startUploader(runtime, {
-      selectPending: state => state.handoff.pendingReport,
+      selectPending: ({ handoff }) =>
+        handoff.isReportPending ? handoff.report : null,
       upload: handoffReport =>
         store
           .dispatch(
@@ -54,7 +55,7 @@ export function startHandoffSync(runtime: Runtime): Unsubscribe {
           )
           .unwrap(),
       onSettled(report) {
-        if (store.getState().handoff.pendingReport === report) {
+        if (store.getState().handoff.report === report) {
           store.dispatch(reportSent());
         }
       },
