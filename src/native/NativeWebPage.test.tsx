@@ -3,7 +3,12 @@ import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { NativeWebPage } from './NativeWebPage';
 
-const mockWebView = { props: null, reload: jest.fn(), goBack: jest.fn() };
+const mockWebView = {
+  props: null,
+  reload: jest.fn(),
+  goBack: jest.fn(),
+  goForward: jest.fn(),
+};
 
 jest.mock('react-native-webview', () => ({
   WebView(props) {
@@ -99,6 +104,16 @@ describe('after a failed load on iOS', () => {
     expect(renderFailedPage().onLoadError).toHaveBeenCalledWith({
       url: SECOND_URL,
       description: 'No host',
+    });
+  });
+
+  test('going forward finishes loading the next page', () => {
+    const { ref, onStatusChange } = renderFailedPage();
+    ref.current.goForward();
+    emitEvent('onLoad', { url: `${FIRST_URL}next` });
+    expect(onStatusChange.mock.lastCall[0]).toMatchObject({
+      url: `${FIRST_URL}next`,
+      progress: 1,
     });
   });
 

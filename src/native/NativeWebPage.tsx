@@ -69,7 +69,10 @@ export function NativeWebPage({
         webViewRef.current?.goBack();
       }
     },
-    goForward: () => webViewRef.current?.goForward(),
+    goForward() {
+      hasUncommittedErrorRef.current = false;
+      webViewRef.current?.goForward();
+    },
     stopLoading: () => webViewRef.current?.stopLoading(),
   }));
 

@@ -1,52 +1,37 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-} from '@react-native-documents/picker';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { PickedTextFile } from '../services/browser';
+import { copyToCache, pickDocuments } from './document-picker';
 
 const { fs } = ReactNativeBlobUtil;
 
-/** A provider may omit the size or serve the file from the network, so a local copy is read. */
-async function readLocalCopy(
-  uri: string,
-  maxByteCount: number,
-): Promise<PickedTextFile> {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked.txt' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    throw new Error(`Copying the picked file failed: ${copy.copyError}`);
+/** react-native-fs would decode the file in JavaScript, and block the UI meanwhile. */
+async function readText(path: string): Promise<string> {
+  const text: unknown = await fs.readFile(path, 'utf8');
+  // On iOS, invalid UTF-8 resolves to no value.
+  if (typeof text !== 'string') {
+    throw new Error('The picked file is not valid UTF-8');
   }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
-  try {
-    const { size } = await fs.stat(path);
-    return size > maxByteCount
-      ? { isTooLarge: true }
-      : { isTooLarge: false, text: await fs.readFile(path, 'utf8') };
-  } finally {
-    await fs.unlink(path);
-  }
+  return text;
 }
 
 export async function pickTextFile(
   maxByteCount: number,
 ): Promise<PickedTextFile | null> {
+  const [document] = await pickDocuments({ allowMultiSelection: false });
+  if (document === undefined) {
+    return null;
+  }
+  if (document.size !== null && document.size > maxByteCount) {
+    return { isTooLarge: true };
+  }
+  // A provider may omit the size or serve the file from the network, so a local copy is read.
+  const path = await copyToCache(document.uri);
   try {
-    const [{ uri, size }] = await pick();
-    return size !== null && size > maxByteCount
+    const { size } = await fs.stat(path);
+    return size > maxByteCount
       ? { isTooLarge: true }
-      : await readLocalCopy(uri, maxByteCount);
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return null;
-    }
-    throw error;
+      : { isTooLarge: false, text: await readText(path) };
+  } finally {
+    await fs.unlink(path);
   }
 }
