@@ -1,5 +1,6 @@
 import { hubApi } from '../api/generated/endpoints';
 import type { Schemas } from '../api/types';
+import type { AppThunk } from '../store/types';
 
 const PAGE_SIZE = 200;
 
@@ -86,4 +87,26 @@ export function listItems<Item>(
   data: { pages: { items: Item[] }[] } | undefined,
 ): Item[] | undefined {
   return data?.pages.flatMap(page => page.items);
+}
+
+/**
+ * Removes a deleted item from the cached pages of `endpointName`. The refetch that follows a
+ * delete requests every loaded page in turn, which takes seconds far down a long list.
+ */
+export function removeCachedItem(
+  endpointName: 'bookmarkPages' | 'historyPages',
+  itemId: string,
+): AppThunk {
+  const { selectCachedArgsForQuery, updateQueryData } = browserApi.util;
+  return (dispatch, getState) => {
+    for (const queryArg of selectCachedArgsForQuery(getState(), endpointName)) {
+      dispatch(
+        updateQueryData(endpointName, queryArg, ({ pages }) => {
+          for (const page of pages as { items: { id: string }[] }[]) {
+            page.items = page.items.filter(item => item.id !== itemId);
+          }
+        }),
+      );
+    }
+  };
 }

@@ -56,6 +56,17 @@ test('closing the active tab returns to the one shown before it', () => {
   expect(getActiveUrl(actions.reduce(reducer, opened))).toBe(buildUrl(0));
 });
 
+test('four tabs have four tones', () => {
+  expect(new Set(openTabs(4).tabs.map(tab => tab.tone)).size).toBe(4);
+});
+
+test("a new tab takes a closed tab's tone, and the others keep theirs", () => {
+  const opened = openTabs(4);
+  const [first, second, ...others] = opened.tabs;
+  const state = [tabClosed(second.id), tabOpened(null)].reduce(reducer, opened);
+  expect(state.tabs).toMatchObject([first, ...others, { tone: second.tone }]);
+});
+
 test('an update for a closed tab changes nothing', () => {
   const state = openTabs(1);
   expect(reducer(state, tabUpdated({ id: 'closed', title: 'Late' }))).toBe(

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import uuid from 'react-native-uuid';
+import type { Tone } from '../theme';
 import { cleanTitle } from './clean-title';
+import { findLeastUsedTone } from './site-badge';
 
 export const MAX_TAB_COUNT = 20;
 
@@ -10,14 +12,18 @@ export interface Tab {
   url: string | null;
   title: string;
   isDesktopSite: boolean;
+  /** Tells the tab from its neighbours, also on the same site. It never changes. */
+  tone: Tone;
 }
+
+type NewTab = Pick<Tab, 'id' | 'url'>;
 
 export interface TabsState {
   tabs: Tab[];
   /** Tab ids, most recently shown first. The first one is the active tab. */
   recentTabIds: string[];
   /** A tab past `MAX_TAB_COUNT`. It opens when the user closes another one. */
-  pendingTab: Tab | null;
+  pendingTab: NewTab | null;
 }
 
 const initialState: TabsState = {
@@ -37,7 +43,7 @@ function activateTab(state: TabsState, tabId: string): void {
   ];
 }
 
-function addTab(state: TabsState, tab: Tab): void {
+function addTab(state: TabsState, tab: NewTab): void {
   const activeTab = findTab(state, state.recentTabIds[0]);
   const sameTab = state.tabs.find(({ url }) => url === tab.url);
   if (sameTab !== undefined) {
@@ -47,7 +53,8 @@ function addTab(state: TabsState, tab: Tab): void {
   } else if (state.tabs.length >= MAX_TAB_COUNT) {
     state.pendingTab = tab;
   } else {
-    state.tabs.push(tab);
+    const tone = findLeastUsedTone(state.tabs.map(openTab => openTab.tone));
+    state.tabs.push({ ...tab, title: '', isDesktopSite: false, tone });
     activateTab(state, tab.id);
   }
 }
@@ -58,9 +65,7 @@ export const tabsSlice = createSlice({
   reducers: create => ({
     /** Shows `url` in the tab that has it, else in the active start page, else in a new tab. */
     tabOpened: create.preparedReducer(
-      (url: string | null) => ({
-        payload: { id: uuid.v4(), url, title: '', isDesktopSite: false },
-      }),
+      (url: string | null) => ({ payload: { id: uuid.v4(), url } }),
       (state, action) => addTab(state, action.payload),
     ),
     tabActivated: create.reducer(

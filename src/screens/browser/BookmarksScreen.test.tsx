@@ -65,6 +65,16 @@ test('a deleted bookmark leaves the list', async () => {
   await waitFor(() => expect(screen.queryByText('News')).toBeNull());
 });
 
+test('a deleted bookmark does not wait for the list to be fetched again', async () => {
+  const { hub } = await renderBookmarks();
+  await press('Delete News');
+  hub.addRoute('GET /bookmarks', () =>
+    Promise.reject(new HubError('unavailable', 'Down')),
+  );
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByText('News')).toBeNull());
+});
+
 test('offline, the list stays and cannot be changed', async () => {
   const { services } = await renderBookmarks();
   await screen.findByText('News');

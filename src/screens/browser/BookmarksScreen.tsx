@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteBookmarkMutation } from '../../api/generated/endpoints';
 import { formatHost, formatUrl } from '../../browser/address';
+import { removeCachedItem } from '../../browser/browser-api';
 import {
   BackHeader,
   ConfirmDialog,
@@ -16,6 +17,8 @@ import {
 } from '../../components';
 import { getErrorMessage } from '../../i18n/error-message';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { AddBookmarkSheet } from './components/AddBookmarkSheet';
 import { ImportSheet } from './components/ImportSheet';
 import { PageRow } from './components/PageRow';
@@ -26,7 +29,6 @@ import {
   type BookmarkEntry,
 } from './hooks/useBookmarkEntries';
 import { useBookmarkImport } from './hooks/useBookmarkImport';
-import { useOfflineReason } from '../../store/useOfflineReason';
 import { useSearchQuery } from './hooks/useSearchQuery';
 import { getPageTitle } from './page-title';
 
@@ -37,10 +39,12 @@ interface DeleteDialogProps {
 
 function DeleteDialog({ bookmark, onClose }: DeleteDialogProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [deleteBookmark, { error }] = useDeleteBookmarkMutation();
 
   async function handleConfirm(): Promise<void> {
     if (!(await deleteBookmark({ bookmarkId: bookmark.id })).error) {
+      dispatch(removeCachedItem('bookmarkPages', bookmark.id));
       onClose();
     }
   }

@@ -9,6 +9,7 @@ import {
   browserApi,
   LIST_HOOK_OPTIONS,
   listItems,
+  removeCachedItem,
 } from '../../browser/browser-api';
 import {
   BackHeader,
@@ -20,10 +21,11 @@ import {
 import { getErrorMessage } from '../../i18n/error-message';
 import { formatDate, formatTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { ClearHistoryDialog } from './components/ClearHistoryDialog';
 import { PageRow } from './components/PageRow';
 import { SearchableList } from './components/SearchableList';
-import { useOfflineReason } from '../../store/useOfflineReason';
 import { useSearchQuery } from './hooks/useSearchQuery';
 import { getPageTitle } from './page-title';
 
@@ -33,6 +35,7 @@ export function HistoryScreen({
   navigation,
 }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const isOffline = useOfflineReason() !== undefined;
   const [deleteItem] = useDeleteHistoryItemMutation();
@@ -58,6 +61,8 @@ export function HistoryScreen({
     const { error } = await deleteItem({ itemId: item.id });
     if (error) {
       showToast(getErrorMessage(error), 'danger');
+    } else {
+      dispatch(removeCachedItem('historyPages', item.id));
     }
   }
 

@@ -142,6 +142,8 @@ export function BrowserPage({
 
   return (
     <View
+      // View flattening would detach and reattach the WebView at every tab switch.
+      collapsable={false}
       aria-hidden={!isActive}
       pointerEvents={isActive ? 'auto' : 'none'}
       className={isActive ? 'absolute inset-0' : 'absolute inset-0 opacity-0'}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { getSiteTone } from '../../../browser/site-badge';
 import { useOpenUrl } from '../../../browser/useOpenUrl';
 import { Text } from '../../../components';
 import { getPageTitle } from '../page-title';
@@ -23,7 +24,11 @@ export function PageRow({ page, detail, action }: PageRowProps): ReactElement {
         onPress={() => openUrl(page.url)}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 pr-1 active:opacity-60"
       >
-        <SiteInitial url={page.url} size="regular" />
+        <SiteInitial
+          url={page.url}
+          tone={getSiteTone(page.url)}
+          size="regular"
+        />
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle" numberOfLines={1}>
             {title}

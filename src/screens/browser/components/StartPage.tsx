@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useListHistoryQuery } from '../../../api/generated/endpoints';
+import { getToneAt } from '../../../browser/site-badge';
 import {
   Card,
   EmptyState,
@@ -45,7 +46,7 @@ export function StartPage({
         <View>
           <SectionLabel title={t('browser.recent')} />
           <Card className="flex-row flex-wrap px-1 py-2">
-            {recentPages.map(page => (
+            {recentPages.map((page, index) => (
               <Pressable
                 key={page.id}
                 role="link"
@@ -53,7 +54,11 @@ export function StartPage({
                 onPress={() => onNavigate(page.url)}
                 className="w-1/4 items-center gap-1.5 px-1 py-2 active:opacity-60"
               >
-                <SiteInitial url={page.url} size="large" />
+                <SiteInitial
+                  url={page.url}
+                  tone={getToneAt(index)}
+                  size="large"
+                />
                 <Text
                   variant="detail"
                   color="foreground"

@@ -4,11 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { formatHost } from '../../../browser/address';
+import { getSiteInitial } from '../../../browser/site-badge';
 import type { Tab } from '../../../browser/tabs-slice';
 import { Icon, IconButton, Text } from '../../../components';
 import { TINT_CLASSES } from '../../../theme';
 import { getPageTitle } from '../page-title';
-import { getSiteBadge } from './SiteInitial';
 
 interface TabCardProps {
   tab: Tab;
@@ -25,7 +26,6 @@ export function TabCard({
 }: TabCardProps): ReactElement {
   const { t } = useTranslation();
   const title = getPageTitle(tab);
-  const site = tab.url === null ? undefined : getSiteBadge(tab.url);
   return (
     <View
       className={clsx(
@@ -53,18 +53,18 @@ export function TabCard({
         <View
           className={clsx(
             'min-h-[124px] items-center justify-center gap-1.5 px-2',
-            TINT_CLASSES[site?.tone ?? 'muted'],
+            TINT_CLASSES[tab.url === null ? 'muted' : tab.tone],
           )}
         >
-          {site === undefined ? (
+          {tab.url === null ? (
             <Icon icon={Globe} color="muted" size={32} />
           ) : (
             <>
-              <Text variant="title" color={site.tone} allowFontScaling={false}>
-                {site.initial}
+              <Text variant="title" color={tab.tone} allowFontScaling={false}>
+                {getSiteInitial(tab.url)}
               </Text>
               <Text variant="detail" numberOfLines={1}>
-                {site.host}
+                {formatHost(tab.url)}
               </Text>
             </>
           )}

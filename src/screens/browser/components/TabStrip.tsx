@@ -73,7 +73,9 @@ export function TabStrip({
                 onPress={() => dispatch(tabActivated(tab.id))}
                 className="h-11 flex-1 flex-row items-center gap-2 pl-3 active:opacity-60"
               >
-                {tab.url !== null && <SiteInitial url={tab.url} size="small" />}
+                {tab.url !== null && (
+                  <SiteInitial url={tab.url} tone={tab.tone} size="small" />
+                )}
                 <Text
                   variant="detail"
                   color={isActive ? 'foreground' : 'muted'}

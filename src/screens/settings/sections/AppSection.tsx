@@ -9,9 +9,9 @@ import { Row, Section } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useServices } from '../../../services';
 import { useAppSelector } from '../../../store/hooks';
+import { useOfflineReason } from '../../../store/useOfflineReason';
 import { ClearHistoryDialog } from '../../browser/components/ClearHistoryDialog';
 import { SearchEngineSheet } from '../../browser/components/SearchEngineSheet';
-import { useOfflineReason } from '../../../store/useOfflineReason';
 import { AppearanceSheet } from '../components/AppearanceSheet';
 
 export function AppSection(): ReactElement {
