@@ -21,6 +21,7 @@ from reachdeck_desktop.settings import SettingsError, load_settings
 logger = logging.getLogger(__name__)
 
 CAPABILITY_CHECK_INTERVAL_SECONDS = 10
+LEAVE_TIMEOUT_SECONDS = 2
 
 
 class Host:
@@ -76,7 +77,11 @@ class Host:
             logger.info("Online as %s on %s", device.name, self._account.hub_url)
 
     async def _leave(self) -> None:
-        self._connection.emit("device:leave", Empty())
+        # The hub fails this computer's running jobs, so the event has to arrive before the close.
+        with contextlib.suppress(RequestError):
+            await self._connection.request(
+                "device:leave", Empty(), Empty, timeout=LEAVE_TIMEOUT_SECONDS
+            )
         await self._connection.close()
 
     def _handle_disconnect(self) -> None:
