@@ -8,7 +8,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Banner, Button, EmptyState } from '../../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  useAnnouncement,
+} from '../../../components';
 import { getErrorCode, getErrorMessage } from '../../../i18n/error-message';
 
 const ERROR_ICONS = {
@@ -38,6 +43,7 @@ export function FileErrorState({
   const { t } = useTranslation();
   const code = getErrorCode(error);
   const reason = (error as Error).message;
+  useAnnouncement(getErrorMessage(error));
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyState
