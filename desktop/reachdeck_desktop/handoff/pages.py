@@ -15,8 +15,17 @@ from reachdeck_desktop.handoff.report import report_handoff
 MAX_URL_LENGTH = 8192
 # A colon that a digit follows starts a port.
 SCHEME = re.compile(r"[a-z][a-z\d+.-]*:(?!\d)", re.IGNORECASE)
+TYPED_PORT = re.compile(r"[^/?#]*:(\d+)(?:[/?#]|$)")
 # A single label, an IP address or a private domain rarely has a certificate.
 LOCAL_HOST = re.compile(r"[^.]+|[\d.]+|.+\.(localhost|local|lan|internal|home\.arpa)")
+
+
+def is_plain_http(text: str, host: str) -> bool:
+    """Return whether `text`, an address without a scheme, gets http instead of https."""
+    port_match = TYPED_PORT.match(text)
+    if port_match and port_match[1] in ("80", "443"):
+        return port_match[1] == "80"
+    return LOCAL_HOST.fullmatch(host) is not None
 
 
 def parse_address(address: str) -> str:
@@ -28,7 +37,7 @@ def parse_address(address: str) -> str:
     has_scheme = SCHEME.match(text) is not None
     try:
         url = AnyHttpUrl(text if has_scheme else f"https://{text}")
-        if not has_scheme and LOCAL_HOST.fullmatch(url.host or ""):
+        if not has_scheme and is_plain_http(text, url.host or ""):
             url = AnyHttpUrl(f"http://{text}")
     except ValidationError as error:
         raise refusal from error

@@ -6,8 +6,6 @@ import sys
 from pathlib import Path
 from uuid import UUID
 
-import typer
-
 from reachdeck_desktop.agent.job_follower import print_job_timeline
 from reachdeck_desktop.cli.output import print_line
 from reachdeck_desktop.cli.session import Session, resolve_device
@@ -17,6 +15,7 @@ from reachdeck_desktop.files.remote import open_remote_path
 from reachdeck_desktop.generated.models import Device, Handoff, HandoffPage
 from reachdeck_desktop.handoff.pages import open_page, parse_address
 from reachdeck_desktop.handoff.report import report_handoff
+from reachdeck_desktop.platforms.launcher import launch_path
 from reachdeck_desktop.terminal.attach import attach_terminal
 
 GONE_CODES = ("not_found", "file_not_found")
@@ -48,7 +47,7 @@ async def resume_file(session: Session, host_id: UUID, wire_path: str) -> None:
     if path is not None:
         print_line(str(path))
         if has_desktop() and is_viewable(path):
-            typer.launch(str(path))
+            launch_path(path)
 
 
 async def resume_item(session: Session, handoff: Handoff) -> None:

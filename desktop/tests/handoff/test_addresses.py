@@ -13,6 +13,8 @@ from reachdeck_desktop.handoff.resume import is_viewable
         ("example.com:8443/a b", "https://example.com:8443/a%20b"),
         ("localhost:3000", "http://localhost:3000/"),
         ("192.168.1.10", "http://192.168.1.10/"),
+        ("example.com:80/a", "http://example.com/a"),
+        ("nas:443", "https://nas/"),
         ("printer.local", "http://printer.local/"),
     ],
 )
