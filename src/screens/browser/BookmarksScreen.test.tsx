@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeHub } from '../../../test/fake-hub';
 import { press } from '../../../test/press';
 import { renderApp } from '../../../test/render-app';
@@ -105,6 +106,15 @@ describe('an import', () => {
     const { services } = await renderBookmarks();
     await importFile(services, { isTooLarge: false, text });
     expect(await screen.findByText('1 added, 1 skipped')).toBeOnTheScreen();
+  });
+
+  test('announces its counts to a screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const { services } = await renderBookmarks();
+    await importFile(services, { isTooLarge: false, text });
+    await waitFor(() =>
+      expect(announce).toHaveBeenCalledWith('1 added, 1 skipped'),
+    );
   });
 
   test.each([

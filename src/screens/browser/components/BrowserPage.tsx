@@ -14,7 +14,12 @@ import { formatHost, normalizeWebUrl } from '../../../browser/address';
 import { visitRecorded } from '../../../browser/history-slice';
 import { tabUpdated, type Tab } from '../../../browser/tabs-slice';
 import { useOpenUrl } from '../../../browser/useOpenUrl';
-import { EmptyState, Text, useToast } from '../../../components';
+import {
+  EmptyState,
+  Text,
+  useAnnouncement,
+  useToast,
+} from '../../../components';
 import { useServices } from '../../../services';
 import type { PageStatus, WebPageHandle } from '../../../services/browser';
 import { useAppDispatch } from '../../../store/hooks';
@@ -63,6 +68,12 @@ export function BrowserPage({
   const [mountCount, setMountCount] = useState(0);
   const [hasCrashed, setHasCrashed] = useState(false);
   const isLoaded = state.progress === 1 && state.errorDescription === null;
+
+  useAnnouncement(
+    isActive && state.errorDescription !== null
+      ? t('browser.page.errorTitle')
+      : undefined,
+  );
 
   function updateState(changes: Partial<PageState>): void {
     setState(previous => ({ ...previous, ...changes }));

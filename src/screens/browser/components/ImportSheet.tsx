@@ -3,7 +3,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ProgressBar, Sheet } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  Sheet,
+  useAnnouncement,
+} from '../../../components';
 import { formatNumber } from '../../../i18n/format';
 import type { BookmarkImport } from '../hooks/useBookmarkImport';
 
@@ -21,6 +27,9 @@ export function ImportSheet({
 }: ImportSheetProps): ReactElement {
   const { t } = useTranslation();
   const { state, start, dismiss } = bookmarkImport;
+  useAnnouncement(
+    state !== null && 'message' in state ? state.message : undefined,
+  );
   return (
     <Sheet
       visible={state !== null}

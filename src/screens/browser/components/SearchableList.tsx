@@ -2,8 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Screen, SearchField } from '../../../components';
-import { CardList, type CardListProps } from './CardList';
+import {
+  CardList,
+  EmptyState,
+  Screen,
+  SearchField,
+  type CardListProps,
+} from '../../../components';
 
 interface SearchableListProps<Item> extends CardListProps<Item> {
   header: ReactElement;

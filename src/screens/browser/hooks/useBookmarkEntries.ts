@@ -5,7 +5,7 @@ import {
   LIST_HOOK_OPTIONS,
   listItems,
 } from '../../../browser/browser-api';
-import type { PagedQuery } from '../components/CardList';
+import type { PagedQuery } from '../../../components';
 
 export type Bookmark = Schemas['Bookmark'];
 export type BookmarkEntry = Bookmark | Schemas['BookmarkFolder'];

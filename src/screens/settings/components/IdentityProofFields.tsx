@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, CodeInput, Text, TextField } from '../../../components';
+import {
+  Button,
+  CodeInput,
+  ErrorText,
+  Text,
+  TextField,
+} from '../../../components';
 import type { IdentityProofInput } from '../hooks/useIdentityProof';
 
 const REQUEST_LABEL_KEYS = {
@@ -70,11 +76,11 @@ export function IdentityProofFields({
         onPress={handleRequestCode}
         className={step === 'request' ? 'self-stretch' : '-ml-1 self-start'}
       />
-      {codeRequest.error !== undefined && (
-        <Text variant="detail" color="danger" role="alert" className="px-1">
-          {codeRequest.error}
-        </Text>
-      )}
+      <ErrorText
+        message={codeRequest.error}
+        variant="detail"
+        className="px-1"
+      />
     </View>
   );
 }
