@@ -9,7 +9,8 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   // Each worker runs a hub, a browser, a display and a desktop client.
-  workers: 1,
+  workers: '50%',
+  fullyParallel: true,
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: {
