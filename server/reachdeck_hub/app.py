@@ -19,7 +19,12 @@ from reachdeck_hub.errors import HubError, convert_exception, describe_validatio
 from reachdeck_hub.features import EVENT_DEFINITIONS, EVENT_ROUTERS, ROUTERS
 from reachdeck_hub.hub import Hub
 from reachdeck_hub.maintenance import create_scheduler
-from reachdeck_hub.middleware import BodyLimitMiddleware, OriginMiddleware, create_error_response
+from reachdeck_hub.middleware import (
+    BodyLimitMiddleware,
+    NoStoreMiddleware,
+    OriginMiddleware,
+    create_error_response,
+)
 from reachdeck_hub.realtime.gateway import Gateway
 from reachdeck_hub.schemas import ErrorBody
 
@@ -82,6 +87,7 @@ def create_app(hub: Hub) -> FastAPI:
     Gateway(hub, EVENT_DEFINITIONS)
     app.mount("/socket.io", socketio.ASGIApp(hub.socket_server, socketio_path=None))
 
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(BodyLimitMiddleware, settings=hub.settings)
     app.add_middleware(
         CORSMiddleware,

@@ -11,8 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_asyn
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 CONNECT_TIMEOUT_SECONDS = 5
-# Below the 10 s after which clients give up, so that they see the reason.
+# With CANCEL_TIMEOUT_SECONDS, below the 10 s after which clients stop waiting for the reason.
 TRANSACTION_TIMEOUT_SECONDS = 8
+CANCEL_TIMEOUT_SECONDS = 1
+# A route may import or delete hundreds of thousands of rows.
+ROUTE_TIMEOUT_SECONDS = 120
+# Frees the pool of connections to a server that vanished without closing them.
+TCP_OPTIONS = {"tcp_user_timeout": 15_000, "keepalives_idle": 10, "keepalives_interval": 5}
 
 
 class Base(DeclarativeBase):
@@ -36,6 +41,23 @@ def match_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> C
     return column == any_(literal(list(values), ARRAY(column.type)))
 
 
+@asynccontextmanager
+async def limit_duration(timeout_seconds: float) -> AsyncIterator[None]:
+    """Raises SQLAlchemy's TimeoutError if the block takes longer than `timeout_seconds`.
+
+    At the inner timeout psycopg asks PostgreSQL to cancel the query, and waits 10 s for a server
+    that hangs. The outer timeout interrupts that wait, which closes the connection.
+    """
+    try:
+        async with (
+            asyncio.timeout(timeout_seconds + CANCEL_TIMEOUT_SECONDS),
+            asyncio.timeout(timeout_seconds),
+        ):
+            yield
+    except TimeoutError as error:
+        raise exc.TimeoutError(f"transaction took over {timeout_seconds} s") from error
+
+
 class Database:
     def __init__(self, url: URL) -> None:
         self.engine = create_async_engine(
@@ -45,18 +67,15 @@ class Database:
             pool_timeout=TRANSACTION_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, **TCP_OPTIONS},
         )
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
         """Runs a short transaction, and commits it unless the block raises."""
-        try:
-            async with (
-                asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS),
-                self.create_session.begin() as database,
-            ):
-                yield database
-        except TimeoutError as error:
-            raise exc.TimeoutError("transaction timed out") from error
+        async with (
+            limit_duration(TRANSACTION_TIMEOUT_SECONDS),
+            self.create_session.begin() as database,
+        ):
+            yield database

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from reachdeck_hub.auth.models import Session
 from reachdeck_hub.auth.sessions import get_session
 from reachdeck_hub.auth.tokens import decode_token
+from reachdeck_hub.database import ROUTE_TIMEOUT_SECONDS, limit_duration
 from reachdeck_hub.errors import UnauthorizedError
 from reachdeck_hub.hub import Hub
 
@@ -22,7 +23,7 @@ HubDependency = Annotated[Hub, Depends(get_hub)]
 
 
 async def open_database_session(hub: HubDependency) -> AsyncIterator[AsyncSession]:
-    async with hub.database.create_session() as database:
+    async with limit_duration(ROUTE_TIMEOUT_SECONDS), hub.database.create_session() as database:
         yield database
         await database.commit()
 

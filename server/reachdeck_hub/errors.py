@@ -6,6 +6,7 @@ from typing import Any
 import structlog
 from pydantic import ValidationError
 from sqlalchemy import exc
+from sqlalchemy.orm.exc import StaleDataError
 
 from reachdeck_hub.schemas import ErrorBody
 
@@ -123,7 +124,7 @@ def convert_exception(error: Exception) -> HubError:
         return describe_validation_errors(error.errors(include_input=False))
     if isinstance(error, exc.DataError):
         return InvalidRequestError("A value is outside the range that the hub stores")
-    if isinstance(error, exc.IntegrityError):
+    if isinstance(error, exc.IntegrityError | StaleDataError):
         return ConflictError("Another request changed the same record. Try again.")
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.warning("database_unavailable", error_type=type(error).__name__)

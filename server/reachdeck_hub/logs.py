@@ -26,5 +26,7 @@ def configure_logging(level: str) -> None:
     # Libraries log payloads and URLs below WARNING, so LOG_LEVEL applies to the hub's lines only.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("reachdeck_hub").setLevel(level.upper())
-    # APScheduler warns of every run that it skips while the database is slow.
-    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    # These warn of every scheduled run that is skipped, and of every event without a session.
+    # Socket.IO adds a plain-text handler of its own to a logger that has no level.
+    for name in ("apscheduler", "socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)

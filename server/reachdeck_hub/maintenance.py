@@ -6,14 +6,17 @@ from contextlib import suppress
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 
 from reachdeck_hub.auth.models import Attempt, EmailCode, Session
 from reachdeck_hub.auth.sessions import delete_sessions
 from reachdeck_hub.database import get_current_time, match_any
+from reachdeck_hub.devices.models import DeviceRecord
 from reachdeck_hub.devices.presence import SYNC_INTERVAL_SECONDS, Presence
 from reachdeck_hub.errors import convert_exception
 from reachdeck_hub.hub import Hub
+from reachdeck_hub.jobs.models import JobRecord
+from reachdeck_hub.jobs.service import fail_abandoned_jobs
 
 UNBOUND_SESSION_LIFETIME = timedelta(days=30)
 
@@ -44,6 +47,12 @@ class Maintenance:
         for session_id in user_ids.keys() - valid_ids:
             await self._hub.relay.disconnect_sessions(user_ids[session_id], [session_id])
 
+    async def fail_jobs_of_signed_out_devices(self) -> None:
+        """A desktop client stops when its session ends, and can no longer report that."""
+        has_session = exists().where(Session.device_id == DeviceRecord.id)
+        signed_out_ids = select(DeviceRecord.id).where(~has_session)
+        await fail_abandoned_jobs(self._hub, JobRecord.device_id.in_(signed_out_ids))
+
     async def close_anonymous_transports(self) -> None:
         """Closes each WebSocket that has been without a session for a whole interval."""
         server = self._hub.socket_server
@@ -72,6 +81,7 @@ def create_scheduler(hub: Hub) -> AsyncIOScheduler:
     for job, interval_seconds in (
         (hub.get_service(Presence).sync_presence, SYNC_INTERVAL_SECONDS),
         (maintenance.disconnect_revoked_sessions, 15),
+        (maintenance.fail_jobs_of_signed_out_devices, 15),
         (maintenance.close_anonymous_transports, 15),
         (maintenance.delete_expired_rows, 300),
     ):

@@ -1,9 +1,9 @@
-"""Checks that run before a route sees the request."""
+"""What applies to every request and response, whatever the route."""
 
 from urllib.parse import urlsplit
 
 from fastapi.responses import JSONResponse
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from starlette.websockets import WebSocketClose
@@ -49,6 +49,21 @@ class OriginMiddleware:
         # React Native sends the hub's own URL as the Origin of a WebSocket.
         origins = (None, f"http://{host}", f"https://{host}", *self._settings.allowed_origins)
         return get_hostname(f"//{host}") in self._settings.allowed_hosts and origin in origins
+
+
+class NoStoreMiddleware:
+    """Forbids caching. iOS would keep responses, with their request's token, after a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self._app(scope, receive, send_with_header if scope["type"] == "http" else send)
 
 
 class BodyLimitMiddleware:

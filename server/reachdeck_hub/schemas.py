@@ -13,6 +13,8 @@ class WireModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        # A ValidationError that reaches the log must not quote a password or a payload.
+        hide_input_in_errors=True,
         # Any constraint makes Pydantic refuse lone surrogates, which JSON cannot encode again.
         str_min_length=0,
     )

@@ -35,7 +35,7 @@ async def send_sign_in_email(
         "A device signed in to your Reachdeck account.\n\n"
         f"Device: {notice.device_name or 'not named'}\n"
         f"Network address: {client_address}\n"
-        f"Time: {notice.at:%d %b %y, %H:%M} UTC\n\n"
+        f"Time: {notice.at:%d %b %Y, %H:%M} UTC\n\n"
         "If this was not you, change your password in Settings.\n"
         "That signs out every other device.\n",
     )

@@ -21,6 +21,11 @@ async def get_session(hub: Hub, session_id: UUID) -> Session:
     return session
 
 
+async def lock_account(database: AsyncSession, user_id: UUID) -> None:
+    """Serializes the transactions that change which sessions, devices and jobs an account has."""
+    await database.get(User, user_id, with_for_update={"key_share": True})
+
+
 async def delete_sessions(database: AsyncSession, *conditions: ColumnElement[bool]) -> list[UUID]:
     """Returns the deleted ids. Commit, then pass them to `hub.relay.disconnect_sessions`."""
     return list(await database.scalars(delete(Session).where(*conditions).returning(Session.id)))

@@ -2,6 +2,8 @@ from reachdeck_hub.devices.presence import Presence
 from reachdeck_hub.devices.schemas import Device, DeviceRegistration, DeviceRemoval
 from reachdeck_hub.devices.service import register_device
 from reachdeck_hub.hub import Hub
+from reachdeck_hub.jobs.models import JobRecord
+from reachdeck_hub.jobs.service import fail_abandoned_jobs
 from reachdeck_hub.realtime.connection import Connection, Role
 from reachdeck_hub.realtime.router import Delivery, EventRouter
 from reachdeck_hub.realtime.schemas import DeviceRequest
@@ -31,7 +33,9 @@ async def handle_heartbeat(hub: Hub, connection: Connection, _payload: Empty) ->
 @events.on("device:leave", Empty)
 async def handle_leave(hub: Hub, connection: Connection, _payload: Empty) -> None:
     await close_hosted_streams(hub, connection)
-    await hub.get_service(Presence).mark_offline(connection)
+    # A computer leaves only when its desktop client stops, which ends the jobs that it runs.
+    if await hub.get_service(Presence).mark_offline(connection):
+        await fail_abandoned_jobs(hub, JobRecord.device_id == connection.device_id)
 
 
 async def close_hosted_streams(hub: Hub, connection: Connection) -> None:

@@ -8,7 +8,7 @@ import asyncio
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, update
+from sqlalchemy import ColumnElement, and_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from reachdeck_hub.database import get_current_time, match_any
@@ -28,6 +28,12 @@ def match_sockets(connections: Sequence[Connection]) -> ColumnElement[bool]:
         match_any(DeviceRecord.id, (item.device_id for item in connections)),
         match_any(DeviceRecord.socket_id, (item.socket_id for item in connections)),
     )
+
+
+def skip_locked(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Leaves out locked rows, so that one account's long transaction delays no other account."""
+    query = select(DeviceRecord.id).where(condition).correlate(None)
+    return DeviceRecord.id.in_(query.with_for_update(key_share=True, skip_locked=True))
 
 
 async def update_devices(
@@ -50,13 +56,16 @@ class Presence:
 
     def record_disconnect(self, connection: Connection) -> None:
         # Devices return within seconds of a restart, so a stopping hub leaves them to the timeout.
-        if connection.device_id is not None and not self._hub.is_stopping:
+        if not self._hub.is_stopping:
             task = asyncio.create_task(self._store_disconnect(connection))
             self._disconnect_tasks.add(task)
             task.add_done_callback(self._disconnect_tasks.discard)
 
-    async def mark_offline(self, connection: Connection) -> None:
+    async def mark_offline(self, connection: Connection) -> bool:
+        """Returns whether `connection` was the socket that served its device."""
         connection.is_reachable = False
+        if connection.device_id is None:
+            return False
         async with self._hub.database.begin() as database:
             devices = await update_devices(
                 database,
@@ -67,6 +76,7 @@ class Presence:
             )
         for device in devices:
             await announce_device(self._hub, device)
+        return bool(devices)
 
     async def sync_presence(self) -> None:
         """Stores this process's heartbeats, then marks silent devices offline."""
@@ -79,6 +89,7 @@ class Presence:
 
     async def _store_disconnect(self, connection: Connection) -> None:
         try:
+            # A registration that is still running ends first.
             async with connection.handler_lock:
                 await self.mark_offline(connection)
         except Exception as error:
@@ -88,20 +99,17 @@ class Presence:
     async def _store_heartbeats(self) -> None:
         connections = [item for item in self._unsaved_heartbeats if item.is_reachable]
         self._unsaved_heartbeats = set()
-        if not connections:
-            return
-        is_alive = match_sockets(connections)
+        # This runs without heartbeats too, so that `sync_presence` learns of a database outage.
+        is_alive = skip_locked(match_sockets(connections))
         try:
             async with self._hub.database.begin() as database:
                 await database.execute(
                     update(DeviceRecord).where(is_alive).values(last_seen_at=get_current_time()),
                     execution_options={"synchronize_session": False},
                 )
+                is_reachable = match_sockets([item for item in connections if item.is_reachable])
                 returned_devices = await update_devices(
-                    database,
-                    match_sockets([item for item in connections if item.is_reachable])
-                    & ~DeviceRecord.online,
-                    online=True,
+                    database, skip_locked(is_reachable & ~DeviceRecord.online), online=True
                 )
         except Exception:
             self._unsaved_heartbeats.update(connections)
@@ -112,7 +120,9 @@ class Presence:
     async def _expire_devices(self) -> None:
         is_silent = DeviceRecord.last_seen_at < get_current_time() - OFFLINE_TIMEOUT
         async with self._hub.database.begin() as database:
-            devices = await update_devices(database, DeviceRecord.online & is_silent, online=False)
+            devices = await update_devices(
+                database, skip_locked(DeviceRecord.online & is_silent), online=False
+            )
         for device in devices:
             await announce_device(self._hub, device)
             if device.socket_id is not None:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 from sqlalchemy import select
 
 from reachdeck_hub.auth.models import Session
-from reachdeck_hub.auth.sessions import delete_sessions
+from reachdeck_hub.auth.sessions import delete_sessions, lock_account
 from reachdeck_hub.dependencies import CurrentSession, DatabaseSession, HubDependency
 from reachdeck_hub.devices.models import DeviceRecord
 from reachdeck_hub.devices.schemas import Device, DevicePage, DeviceRemoval, DeviceRename
@@ -36,7 +36,7 @@ async def rename_device(
     database: DatabaseSession,
     hub: HubDependency,
 ) -> Device:
-    device = await get_device(database, session.user_id, device_id)
+    device = await get_device(database, session.user_id, device_id, for_update=True)
     device.name = body.name
     await database.commit()
     await announce_device(hub, device)
@@ -48,6 +48,7 @@ async def delete_device(
     device_id: DeviceId, session: CurrentSession, database: DatabaseSession, hub: HubDependency
 ) -> None:
     """Removes the device with its handoff and tabs, and signs it out. Its active jobs fail."""
+    await lock_account(database, session.user_id)
     device = await get_device(database, session.user_id, device_id)
     session_ids = await delete_sessions(database, Session.device_id == device_id)
     failed_jobs = await fail_device_jobs(database, device_id)

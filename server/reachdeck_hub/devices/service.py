@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reachdeck_hub.auth.models import Session, User
-from reachdeck_hub.auth.sessions import delete_sessions
+from reachdeck_hub.auth.models import Session
+from reachdeck_hub.auth.sessions import delete_sessions, lock_account
 from reachdeck_hub.database import get_current_time
 from reachdeck_hub.devices.models import DeviceRecord
 from reachdeck_hub.devices.schemas import Capability, Device, DeviceKind, DeviceRegistration
@@ -25,10 +25,15 @@ from reachdeck_hub.realtime.connection import Connection
 PHONE_CAPABILITIES = {Capability.FILES, Capability.SCREEN_VIEW}
 
 
-async def get_device(database: AsyncSession, user_id: UUID, device_id: UUID) -> DeviceRecord:
+async def get_device(
+    database: AsyncSession, user_id: UUID, device_id: UUID, *, for_update: bool = False
+) -> DeviceRecord:
     """Another account's device raises the same NotFoundError as one that does not exist."""
-    device = await database.get(DeviceRecord, device_id)
-    if device is None or device.user_id != user_id:
+    query = select(DeviceRecord).where(
+        DeviceRecord.id == device_id, DeviceRecord.user_id == user_id
+    )
+    device = await database.scalar(query.with_for_update(key_share=True) if for_update else query)
+    if device is None:
         raise NotFoundError("Device not found")
     return device
 
@@ -54,8 +59,7 @@ async def register_device(
 ) -> DeviceRecord:
     replaced_session_ids: list[UUID] = []
     async with hub.database.begin() as database:
-        # One registration per account at a time, so that the device limit and the binding hold.
-        await database.get(User, connection.user_id, with_for_update={"key_share": True})
+        await lock_account(database, connection.user_id)
         session = await database.get(Session, connection.session_id)
         if session is None:
             raise UnauthorizedError
@@ -64,7 +68,7 @@ async def register_device(
             replaced_session_ids = await delete_sessions(database, Session.device_id == device.id)
             session.device_id = device.id
         else:
-            device = await get_device(database, session.user_id, session.device_id)
+            device = await get_device(database, session.user_id, session.device_id, for_update=True)
         previous_socket_id = device.socket_id
         apply_registration(device, registration)
         device.socket_id = connection.socket_id
@@ -84,11 +88,13 @@ async def find_or_create_device(
 ) -> DeviceRecord:
     is_owned = DeviceRecord.user_id == user_id
     device = await database.scalar(
-        select(DeviceRecord).where(
+        select(DeviceRecord)
+        .where(
             is_owned,
             DeviceRecord.id == registration.device_id,
             DeviceRecord.kind == registration.kind,
         )
+        .with_for_update(key_share=True)
     )
     if device is None:
         device_count = (await database.execute(select(func.count()).where(is_owned))).scalar_one()

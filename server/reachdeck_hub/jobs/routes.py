@@ -22,8 +22,8 @@ router = APIRouter(prefix="/jobs", tags=["jobs"])
 JobId = Annotated[UUID, Path(alias="jobId")]
 AfterSeq = Annotated[int | None, Query(alias="afterSeq", ge=0, le=limits.MAX_STEPS_PER_ACCOUNT)]
 
-# Whatever bytes a device stored, no browser treats them as a page, and no cache keeps them.
-IMAGE_HEADERS = {"X-Content-Type-Options": "nosniff", "Cache-Control": "no-store"}
+# Whatever bytes a device stored, no browser treats them as a page.
+IMAGE_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 
 class JpegResponse(Response):

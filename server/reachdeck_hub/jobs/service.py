@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from reachdeck_hub.auth.models import User
+from reachdeck_hub.auth.sessions import lock_account
 from reachdeck_hub.devices.schemas import Capability, DeviceKind
 from reachdeck_hub.devices.service import get_device
 from reachdeck_hub.errors import CapabilityUnavailableError, LimitExceededError, NotFoundError
@@ -75,6 +75,17 @@ async def fail_device_jobs(database: AsyncSession, device_id: UUID) -> Sequence[
     return jobs
 
 
+async def fail_abandoned_jobs(hub: Hub, condition: ColumnElement[bool]) -> None:
+    """Ends the started jobs that match `condition`, because their desktop client has stopped."""
+    query = select(JobRecord).where(IS_ACTIVE, JobRecord.runner_id.is_not(None), condition)
+    ordered = query.order_by(JobRecord.created_at, JobRecord.id)
+    async with hub.database.begin() as database:
+        jobs = (await database.scalars(ordered.with_for_update(key_share=True))).all()
+        fail_jobs(jobs, JobFailureCode.CLIENT_RESTARTED)
+    for job in jobs:
+        await announce_job(hub, job)
+
+
 def create_title(instruction: str) -> str:
     """Returns the first line that is outside a code block, or else the first line of all."""
     prose = "".join(instruction.split("```")[::2]).lstrip("`").strip() or instruction
@@ -86,8 +97,7 @@ def create_title(instruction: str) -> str:
 async def find_or_create_job(
     database: AsyncSession, user_id: UUID, creation: JobCreation
 ) -> JobRecord:
-    # One creation per account at a time, so that the limits hold and a repeat finds its job.
-    await database.get(User, user_id, with_for_update={"key_share": True})
+    await lock_account(database, user_id)
     is_repeat = (JobRecord.user_id == user_id) & (JobRecord.request_id == creation.request_id)
     if job := await database.scalar(select(JobRecord).where(is_repeat)):
         return job

@@ -1,8 +1,10 @@
 """The authenticated sockets of this process, and the stream grants that are kept with them."""
 
 import asyncio
+import marshal
 from collections import deque
 from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
@@ -15,6 +17,7 @@ from reachdeck_hub import limits
 from reachdeck_hub.errors import DeviceOfflineError, LimitExceededError, NotRegisteredError
 from reachdeck_hub.realtime.acknowledgements import create_error_acknowledgement
 from reachdeck_hub.realtime.rate_limit import TokenBucket
+from reachdeck_hub.realtime.transport import SendQueue
 
 Payload = dict[str, Any]
 
@@ -46,6 +49,7 @@ class Connection:
         self.is_reachable = False
         self.streams: dict[str, Stream] = {}
         self.pending_request_count = 0
+        self._pending_bytes = 0
         self.stream_rate = TokenBucket(limits.STREAM_EVENTS_PER_SECOND)
         self.request_rate = TokenBucket(limits.REQUEST_EVENTS_PER_SECOND)
         # python-socketio runs each event in its own task. These locks restore the sender's order,
@@ -56,9 +60,9 @@ class Connection:
 
         self._server = server
         self._transport_id = server.manager.eio_sid_from_sid(socket_id, "/")
-        self._send_queue = server.eio.sockets[self._transport_id].queue
-        self._queued_packets: deque[tuple[Stream | None, int]] = deque()
-        self._queued_bytes = 0
+        self._send_queue: SendQueue = server.eio.sockets[self._transport_id].queue
+        # Each unsent stream message: its end offset in the send queue, its size and its stream.
+        self._stream_messages: deque[tuple[int, int, Stream]] = deque()
 
     def require_device_id(self) -> UUID:
         if self.device_id is None:
@@ -72,27 +76,55 @@ class Connection:
             )
         self.streams[stream_id] = stream
 
+    @contextmanager
+    def count_pending_request(self) -> Iterator[None]:
+        if self.pending_request_count >= limits.MAX_PENDING_REQUESTS_PER_SOCKET:
+            raise LimitExceededError(
+                f"A socket can have {limits.MAX_PENDING_REQUESTS_PER_SOCKET} unanswered requests"
+            )
+        self.pending_request_count += 1
+        try:
+            yield
+        finally:
+            self.pending_request_count -= 1
+
+    @contextmanager
+    def count_pending_bytes(self, data: Payload | None) -> Iterator[None]:
+        """Bounds the payloads that the hub holds while this socket's handlers wait."""
+        # The message's own size is not passed to handlers, and this is the cheapest estimate.
+        byte_count = len(marshal.dumps(data))
+        if self._pending_bytes + byte_count > limits.MAX_PENDING_BYTES_PER_SOCKET:
+            mebibytes = limits.MAX_PENDING_BYTES_PER_SOCKET // limits.MIB
+            raise LimitExceededError(f"A socket can have {mebibytes} MiB of unanswered events")
+        self._pending_bytes += byte_count
+        try:
+            yield
+        finally:
+            self._pending_bytes -= byte_count
+
     @property
     def is_stalled(self) -> bool:
         """Whether the client has left more unread than the hub holds for one socket."""
-        self._release_sent_packets()
+        queue = self._send_queue
         return (
-            self._queued_bytes > limits.MAX_QUEUED_BYTES_PER_SOCKET
-            or self._send_queue.qsize() > limits.MAX_QUEUED_PACKETS_PER_SOCKET
+            queue.added_bytes - queue.removed_bytes > limits.MAX_QUEUED_BYTES_PER_SOCKET
+            or queue.qsize() > limits.MAX_QUEUED_PACKETS_PER_SOCKET
         )
 
     async def send_event(self, event: str, payload: Payload, stream: Stream | None = None) -> None:
-        """Queues an event and counts its bytes, since python-socketio's queue has no bound."""
+        """Queues an event. With `stream`, it also updates that stream's `queued_bytes`."""
         if self.is_stalled:
             await self.disconnect()
             return
         encoded = self._server.packet_class(packet.EVENT, data=[event, payload]).encode()
+        byte_count = 0
         for part in encoded if isinstance(encoded, list) else [encoded]:
             await self._server.eio.send(self._transport_id, part)
-            self._queued_packets.append((stream, len(part)))
-            self._queued_bytes += len(part)
-            if stream:
-                stream.queued_bytes += len(part)
+            byte_count += len(part)
+        if stream:
+            self._release_sent_messages()
+            self._stream_messages.append((self._send_queue.added_bytes, byte_count, stream))
+            stream.queued_bytes += byte_count
 
     async def send_request(self, event: str, payload: Payload, reply: asyncio.Future[Any]) -> None:
         """Emits an event whose acknowledgement resolves `reply`."""
@@ -122,12 +154,11 @@ class Connection:
     async def disconnect(self) -> None:
         await self._server.disconnect(self.socket_id, ignore_queue=True)
 
-    def _release_sent_packets(self) -> None:
-        while len(self._queued_packets) > self._send_queue.qsize():
-            stream, byte_count = self._queued_packets.popleft()
-            self._queued_bytes -= byte_count
-            if stream:
-                stream.queued_bytes -= byte_count
+    def _release_sent_messages(self) -> None:
+        messages = self._stream_messages
+        while messages and messages[0][0] <= self._send_queue.removed_bytes:
+            _end_offset, byte_count, stream = messages.popleft()
+            stream.queued_bytes -= byte_count
 
 
 class ConnectionRegistry:

@@ -16,14 +16,15 @@ from reachdeck_hub.errors import (
     convert_exception,
 )
 from reachdeck_hub.hub import Hub
-from reachdeck_hub.limits import MAX_PENDING_REQUESTS_PER_SOCKET
 from reachdeck_hub.metrics import Metrics
 from reachdeck_hub.realtime.acknowledgements import (
     create_error_acknowledgement,
     create_success_acknowledgement,
 )
+from reachdeck_hub.realtime.cluster import ClusterMessage
 from reachdeck_hub.realtime.connection import Connection
-from reachdeck_hub.realtime.router import Delivery, EventDefinition
+from reachdeck_hub.realtime.relay import SESSIONS_REVOKED_TOPIC
+from reachdeck_hub.realtime.router import Delivery, EventDefinition, EventHandler
 from reachdeck_hub.realtime.schemas import Handshake
 from reachdeck_hub.schemas import WireModel
 
@@ -38,6 +39,9 @@ class Gateway:
         self._hub = hub
         self._metrics = hub.get_service(Metrics)
         self._definitions = {definition.name: definition for definition in definitions}
+        # The session id of each socket whose handshake is waiting for the database.
+        self._pending_handshakes: dict[str, str] = {}
+        hub.cluster.subscribe(SESSIONS_REVOKED_TOPIC, self._revoke_pending_handshakes)
         hub.socket_server.on("connect", self.accept_socket)
         hub.socket_server.on("disconnect", self.release_socket)
         hub.socket_server.on("*", self.dispatch_event)
@@ -81,9 +85,20 @@ class Gateway:
         claims = decode_token(self._hub.settings, Handshake.model_validate(auth).token)
         server = self._hub.socket_server
         connection = Connection(server, socket_id, claims.user_id, claims.session_id)
-        connection.device_id = (await get_session(self._hub, claims.session_id)).device_id
+        self._pending_handshakes[socket_id] = str(claims.session_id)
+        try:
+            connection.device_id = (await get_session(self._hub, claims.session_id)).device_id
+        finally:
+            is_revoked = self._pending_handshakes.pop(socket_id, None) is None
+        if is_revoked:
+            raise UnauthorizedError
         if not server.manager.is_pre_disconnected(socket_id, "/"):
             self._hub.connections.add(connection)
+
+    async def _revoke_pending_handshakes(self, message: ClusterMessage) -> None:
+        for socket_id, session_id in list(self._pending_handshakes.items()):
+            if session_id in message["session_ids"]:
+                del self._pending_handshakes[socket_id]
 
     async def _run_handler(
         self, connection: Connection, event: str, data: object
@@ -96,18 +111,33 @@ class Gateway:
         if not isinstance(data, dict | None):
             raise InvalidRequestError("The payload must be an object")
         payload = definition.payload_model.model_validate(data or {})
-        if is_stream_message:
+        if not is_stream_message:
+            with connection.count_pending_request(), connection.count_pending_bytes(data):
+                return await self._run_request(
+                    connection, definition.delivery, definition.handler, payload
+                )
+        if not self._hub.cluster.has_peers:
             return await definition.handler(self._hub, connection, payload)
-
-        if connection.pending_request_count >= MAX_PENDING_REQUESTS_PER_SOCKET:
-            raise LimitExceededError(
-                f"A socket can have {MAX_PENDING_REQUESTS_PER_SOCKET} unanswered requests"
-            )
-        connection.pending_request_count += 1
         try:
-            if definition.delivery is not Delivery.HUB:
+            # Redis can be slower than the sender.
+            with connection.count_pending_bytes(data):
                 return await definition.handler(self._hub, connection, payload)
-            async with connection.handler_lock:
-                return await definition.handler(self._hub, connection, payload)
-        finally:
-            connection.pending_request_count -= 1
+        except LimitExceededError:
+            # Dropping one message would leave a gap in its stream.
+            await connection.disconnect()
+            raise
+
+    async def _run_request(
+        self,
+        connection: Connection,
+        delivery: Delivery,
+        handler: EventHandler,
+        payload: WireModel,
+    ) -> WireModel | None:
+        if delivery is not Delivery.HUB:
+            return await handler(self._hub, connection, payload)
+        async with connection.handler_lock:
+            # The socket may have been revoked or replaced while this event was queued.
+            if self._hub.connections.get(connection.socket_id) is None:
+                raise UnauthorizedError
+            return await handler(self._hub, connection, payload)

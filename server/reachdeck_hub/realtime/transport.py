@@ -1,5 +1,6 @@
 """The Socket.IO server and its wire encoding."""
 
+import asyncio
 import json
 from typing import Any
 
@@ -51,8 +52,29 @@ class FieldPacket(Packet):  # type: ignore[misc]
         return [extract_binary_fields(item, attachments) for item in data], attachments
 
 
+def get_packet_size(packet: Any) -> int:
+    """`packet` is an Engine.IO packet, or the None that ends a queue."""
+    return len(packet.data) if packet and isinstance(packet.data, str | bytes) else 0
+
+
+class SendQueue(asyncio.Queue[Any]):
+    """A socket's unsent packets. It counts their bytes, since python-socketio sets no bound."""
+
+    added_bytes = 0
+    removed_bytes = 0
+
+    def put_nowait(self, item: Any) -> None:
+        super().put_nowait(item)
+        self.added_bytes += get_packet_size(item)
+
+    def get_nowait(self) -> Any:
+        item = super().get_nowait()
+        self.removed_bytes += get_packet_size(item)
+        return item
+
+
 def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:
-    return socketio.AsyncServer(
+    server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=manager,
         serializer=FieldPacket,
@@ -62,3 +84,5 @@ def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer
         # OriginMiddleware checks the Origin header for sockets and routes alike.
         cors_allowed_origins=[],
     )
+    server.eio.create_queue = SendQueue
+    return server

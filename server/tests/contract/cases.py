@@ -21,7 +21,7 @@ PUBLIC_ROUTES = {
     "POST /auth/code/request",
     "POST /auth/code/verify",
 }
-# Its URL carries a ticket in place of the bearer token. test_isolation.py has its own cases.
+# Its URL carries a ticket in place of the bearer token. See test_download_tickets.py.
 DOWNLOAD_ROUTE = "GET /files/download"
 
 

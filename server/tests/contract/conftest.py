@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import delete
 
+from reachdeck_hub.auth.models import User
 from tests.contract.resources import PRIVATE_TEXT, create_resources
 from tests.support.database import create_migrated_database
 from tests.support.server import run_hub
@@ -21,3 +23,11 @@ async def computer(account):
 @pytest.fixture
 async def ids(phone, computer):
     return await create_resources(phone, computer)
+
+
+@pytest.fixture(scope="module", autouse=True)
+async def delete_accounts(hub):
+    """Keeps the tables small for the next module."""
+    yield
+    async with hub.database.create_session.begin() as database:
+        await database.execute(delete(User))

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import text
 
 from reachdeck_hub.database import Base
 from tests.jobs.job_driver import create_job
@@ -127,15 +127,19 @@ async def create_resources(phone, computer):
     return ids
 
 
-async def read_rows(hub):
-    """Returns every row by table name, without the time that heartbeats keep changing."""
+async def read_rows(hub, containing=""):
+    """Returns the rows that match the regular expression `containing`, as JSON, by table name.
+
+    It leaves out the time that heartbeats keep changing.
+    """
+    all_rows = " UNION ALL ".join(
+        f"SELECT '{name}' AS name, CAST(to_jsonb({name}) - 'last_seen_at' AS text) AS value "
+        f"FROM {name}"
+        for name in Base.metadata.tables
+    )
+    query = text(f"SELECT * FROM ({all_rows}) AS all_rows WHERE value ~ :pattern")
+    rows = {name: set() for name in Base.metadata.tables}
     async with hub.database.begin() as database:
-        return {
-            name: {
-                repr(row)
-                for row in await database.execute(
-                    select(*(column for column in table.c if column.name != "last_seen_at"))
-                )
-            }
-            for name, table in Base.metadata.tables.items()
-        }
+        for name, value in await database.execute(query, {"pattern": containing}):
+            rows[name].add(value)
+    return rows

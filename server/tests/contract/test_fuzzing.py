@@ -10,8 +10,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from tests.contract import cases
+from tests.contract.operations import BEARER_ROUTES, CLIENT_EVENTS
 from tests.contract.requests import send_route_case
-from tests.contract.test_isolation import BEARER_ROUTES, CLIENT_EVENTS
 from tests.support.raw_socket import open_raw_socket
 
 AWKWARD_VALUES = st.sampled_from(

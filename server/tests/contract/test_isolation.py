@@ -2,21 +2,41 @@
 
 import pytest
 
-from reachdeck_hub.app import create_api
-from reachdeck_hub.features import EVENT_DEFINITIONS
 from tests.contract import cases
+from tests.contract.operations import BEARER_ROUTES, CLIENT_EVENTS, HUB_EVENTS
 from tests.contract.requests import send_route_case
-from tests.contract.resources import PRIVATE_TEXT, ResourceIds, read_rows
+from tests.contract.resources import PRIVATE_TEXT, ResourceIds, create_resources, read_rows
+from tests.support.clients import ClientFactory
 from tests.support.raw_socket import open_raw_socket
 
-ROUTES = [
-    f"{method.upper()} {path}"
-    for path, operations in create_api().openapi()["paths"].items()
-    for method in operations
-]
-BEARER_ROUTES = sorted(set(ROUTES) - cases.PUBLIC_ROUTES - {cases.DOWNLOAD_ROUTE})
-CLIENT_EVENTS = [item.name for item in EVENT_DEFINITIONS if item.handler]
-HUB_EVENTS = [item.name for item in EVENT_DEFINITIONS if not item.handler]
+
+@pytest.fixture(scope="module")
+async def account(hub):
+    """The owner. No test here may change it, so they all share it, with its devices and `ids`."""
+    async with ClientFactory() as factory:
+        yield await factory.create_account(hub.url)
+
+
+@pytest.fixture(scope="module")
+async def phone(account):
+    return await account.connect_device("phone")
+
+
+@pytest.fixture(scope="module")
+async def computer(account):
+    return await account.connect_device("computer", name=PRIVATE_TEXT)
+
+
+@pytest.fixture(scope="module")
+async def ids(phone, computer):
+    return await create_resources(phone, computer)
+
+
+@pytest.fixture(autouse=True)
+async def send_heartbeats(phone, computer):
+    """Keeps the owner's devices online for as long as the module runs."""
+    for device in (phone, computer):
+        await device.request("device:heartbeat")
 
 
 @pytest.fixture
@@ -37,10 +57,10 @@ async def assert_owner_untouched(hub, ids, account, phone, computer):
         return sum(queue.qsize() for item in (phone, computer) for queue in item.events.values())
 
     async def read_owner_rows():
-        rows = set().union(*(await read_rows(hub)).values())
-        return {row for row in rows if account.id in row or ids.job in row}
+        return await read_rows(hub, containing=f"{account.id}|{ids.job}")
 
     expected = (await read_owner_rows(), await count_events())
+    assert expected[0]["agent_steps"]
 
     async def check():
         assert (await read_owner_rows(), await count_events()) == expected
@@ -53,15 +73,6 @@ def describe_response(response):
 
 
 @pytest.mark.parametrize("route", BEARER_ROUTES)
-async def test_route_case_is_valid_for_the_owner(route, ids, phone):
-    case = cases.create_route_cases(ids)[route]
-
-    response = await send_route_case(phone, route, case)
-
-    assert (response.json()["code"] if response.is_error else None) == case.expected_error
-
-
-@pytest.mark.parametrize("route", BEARER_ROUTES)
 async def test_route_refuses_a_missing_token(route, anonymous):
     case = cases.create_route_cases(ResourceIds())[route]
 
@@ -69,11 +80,11 @@ async def test_route_refuses_a_missing_token(route, anonymous):
 
 
 @pytest.mark.parametrize("route", BEARER_ROUTES)
-async def test_route_refuses_a_revoked_token(route, phone):
+async def test_route_refuses_a_revoked_token(route, other_account):
     case = cases.create_route_cases(ResourceIds())[route]
-    await phone.http.post("/auth/logout")
+    await other_account.http.post("/auth/logout")
 
-    assert (await send_route_case(phone, route, case)).json()["code"] == "unauthorized"
+    assert (await send_route_case(other_account, route, case)).json()["code"] == "unauthorized"
 
 
 @pytest.mark.parametrize("route", BEARER_ROUTES)
@@ -89,40 +100,6 @@ async def test_route_treats_another_accounts_ids_as_unknown(
     assert describe_response(responses[0]) == describe_response(responses[1])
     assert PRIVATE_TEXT not in responses[0].text
     await assert_owner_untouched()
-
-
-async def get_download_url(client, ids):
-    return (await client.request("files:get", {"deviceId": ids.computer, "path": "/file"}))["url"]
-
-
-async def test_download_works_with_its_ticket_alone(ids, phone, anonymous):
-    assert (await anonymous.http.get(await get_download_url(phone, ids))).content == b"x"
-
-
-async def test_download_refuses_a_missing_ticket(phone):
-    assert (await phone.http.get("/files/download")).is_client_error
-
-
-async def test_download_refuses_the_ticket_of_a_revoked_session(ids, phone, anonymous):
-    url = await get_download_url(phone, ids)
-    await phone.http.post("/auth/logout")
-
-    assert (await anonymous.http.get(url)).json()["code"] == "unauthorized"
-
-
-async def test_download_refuses_a_session_token_as_its_ticket(phone):
-    response = await phone.http.get("/files/download", params={"ticket": phone.token})
-
-    assert response.is_client_error
-
-
-@pytest.mark.parametrize("event", CLIENT_EVENTS)
-async def test_event_case_is_valid_for_the_owner(event, ids, phone, computer):
-    sender = computer if event in cases.create_host_events(ids) else phone
-
-    acknowledgement = await sender.call(event, cases.create_event_cases(ids)[event])
-
-    assert acknowledgement["ok"], acknowledgement
 
 
 async def assert_event_is_ignored(socket, event, ids):

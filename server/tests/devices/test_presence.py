@@ -1,9 +1,11 @@
+import asyncio
 from datetime import timedelta
 
 from sqlalchemy import update
 
 from reachdeck_hub.database import get_current_time
 from reachdeck_hub.devices.models import DeviceRecord
+from tests.support.database import wait_until_blocking
 from tests.support.waiting import wait_until
 
 
@@ -100,5 +102,34 @@ async def test_socket_that_never_registered_does_not_change_presence(
     await command.connect()
 
     await command.request("device:leave")
+
+    assert (await get_device(account, computer))["online"]
+
+
+async def test_locked_device_does_not_delay_the_presence_of_another(hub, account, computer, phone):
+    await backdate_last_heartbeat(hub, computer, seconds=30)
+    await wait_for_presence(account, computer, is_online=False)
+
+    async with hub.database.create_session.begin() as database:
+        await database.get(DeviceRecord, phone.id, with_for_update=True)
+        await phone.request("device:heartbeat")
+        await computer.request("device:heartbeat")
+
+        assert await wait_for_presence(account, computer, is_online=True)
+
+
+async def test_reconnect_that_waits_for_the_old_sockets_disconnect_ends_online(
+    hub, clients, account, computer
+):
+    reconnected = clients.create_client(hub.url, computer.token)
+    await reconnected.connect()
+
+    async with hub.database.create_session.begin() as database:
+        await database.execute(
+            update(DeviceRecord).where(DeviceRecord.id == computer.id).values(online=False)
+        )
+        registration = asyncio.create_task(reconnected.register())
+        await wait_until_blocking(database)
+    await registration
 
     assert (await get_device(account, computer))["online"]

@@ -20,6 +20,10 @@ async def test_hub_with_a_database_is_ready(anonymous):
     assert (await anonymous.http.get("/ready")).status_code == 204
 
 
+async def test_response_may_not_be_cached(account):
+    assert (await account.http.get("/devices")).headers["Cache-Control"] == "no-store"
+
+
 async def test_oversized_body_is_refused_before_it_is_sent(hub, account):
     reader, writer = await asyncio.open_connection("127.0.0.1", urlsplit(hub.url).port)
     writer.write(

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from reachdeck_hub.realtime import gateway, relay
+from reachdeck_hub import limits
+from reachdeck_hub.realtime import relay
 from tests.support.streams import create_screen_request
 from tests.support.waiting import wait_until
 
@@ -88,7 +89,7 @@ async def test_pending_request_fails_when_the_device_disconnects(monkeypatch, hu
 
 
 async def test_request_past_the_pending_limit_is_refused(monkeypatch, phone, computer):
-    monkeypatch.setattr(gateway, "MAX_PENDING_REQUESTS_PER_SOCKET", 1)
+    monkeypatch.setattr(limits, "MAX_PENDING_REQUESTS_PER_SOCKET", 1)
     computer.socket.on("device:ping", wait_forever)
 
     await phone.socket.emit("device:ping", {"deviceId": computer.id})

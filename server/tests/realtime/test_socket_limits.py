@@ -1,5 +1,5 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
@@ -95,3 +95,41 @@ async def test_socket_that_never_signs_in_is_closed(hub, raw_socket):
     await maintenance.close_anonymous_transports()
 
     assert await raw_socket.receive_until("1") == ["1"]
+
+
+async def test_socket_that_does_not_read_its_acknowledgements_is_disconnected(
+    hub, raw_socket, account, computer
+):
+    computer.answer("files:read", {"data": FRAME_DATA})
+    await raw_socket.sign_in(computer.token)
+    request = {"deviceId": computer.id, "path": "/file", "offset": 0, "length": len(FRAME_DATA)}
+
+    def count_sockets():
+        return len(hub.connections.list_for_account(UUID(account.id)))
+
+    for request_count in range(1, 4 * limits.MAX_QUEUED_BYTES_PER_SOCKET // len(FRAME_DATA)):
+        await raw_socket.send_event("files:read", request)
+        await wait_until(
+            lambda count=request_count: (
+                computer.events["files:read"].qsize() == count or count_sockets() == 1
+            )
+        )
+        if count_sockets() == 1:
+            break
+
+    assert count_sockets() == 1
+
+
+async def test_request_past_the_unanswered_bytes_is_refused(
+    monkeypatch, hub, account, computer, raw_socket
+):
+    monkeypatch.setattr(limits, "MAX_PENDING_BYTES_PER_SOCKET", 15 * limits.KIB)
+    await raw_socket.sign_in(computer.token)
+    registration = {"name": "Silent", "kind": "computer", "platform": "linux", "capabilities": []}
+    await raw_socket.call("device:register", registration)
+    phone = await account.connect_device("phone")
+    request = {"deviceId": computer.id, "padding": bytes(10 * limits.KIB)}
+
+    await phone.socket.emit("device:ping", request)
+
+    assert await phone.get_error_code("device:ping", request) == "limit_exceeded"

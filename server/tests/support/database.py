@@ -3,10 +3,11 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
 from reachdeck_hub.schema_migration import migrate_database
 from reachdeck_hub.settings import DatabaseSettings
+from tests.support.waiting import wait_until
 
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432/postgres"))
 
@@ -26,3 +27,9 @@ def create_migrated_database():
             yield get_database_url(name)
         finally:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+async def wait_until_blocking(database):
+    """Waits until another transaction waits for a lock that the session `database` holds."""
+    query = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    await wait_until(lambda: database.scalar(query))
