@@ -5,6 +5,8 @@ const HIDDEN_CHARACTER =
 const ESCAPE_SEQUENCE =
   // eslint-disable-next-line no-control-regex
   /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\))/g;
+const ROW_LENGTH = 36;
+const TAB_WIDTH = 8;
 
 export interface TextSegment {
   text: string;
@@ -41,4 +43,12 @@ export function getOutputLines(output: string): string[] {
 
 export function splitLines(text: string): string[] {
   return text.replace(/\n$/, '').split('\n');
+}
+
+/** Returns how many rows of code `text` wraps to on a small phone. */
+export function estimateRowCount(text: string): number {
+  return splitLines(text.replace(/\t/g, ' '.repeat(TAB_WIDTH))).reduce(
+    (count, line) => count + Math.max(Math.ceil(line.length / ROW_LENGTH), 1),
+    0,
+  );
 }

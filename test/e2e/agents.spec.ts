@@ -196,7 +196,9 @@ test('a job fails with the reason when its desktop client is killed', async ({
   await computer.stopServing('SIGKILL');
   await computer.startServing();
 
-  await expect(phone.getByText('The desktop client restarted')).toBeVisible();
+  await expect(
+    phone.getByText('The desktop client stopped or restarted'),
+  ).toBeVisible();
 });
 
 test('the answer to a question reaches the model', async ({

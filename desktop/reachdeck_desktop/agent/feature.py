@@ -2,7 +2,6 @@
 
 import asyncio
 import contextlib
-import functools
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -10,7 +9,7 @@ from reachdeck_desktop.agent.endpoint import check_endpoint
 from reachdeck_desktop.agent.job_hub import request_until_answered
 from reachdeck_desktop.agent.job_session import JobSession
 from reachdeck_desktop.agent.processes import kill_command_processes
-from reachdeck_desktop.agent.redaction import redact_endpoint
+from reachdeck_desktop.agent.redaction import Redactor
 from reachdeck_desktop.agent.settings import AgentSettings
 from reachdeck_desktop.capabilities import Capability, CapabilityReport
 from reachdeck_desktop.errors import RequestError
@@ -54,7 +53,7 @@ class AgentFeature(Feature):
         context.connection.on_connect(self._synchronize_jobs)
 
     async def close(self) -> None:
-        """The hub fails these jobs at the next process's `job:sync`."""
+        """The hub fails these jobs at `device:leave`, or else at the next process's `job:sync`."""
         tasks = [run.task for run in self._runs.values()]
         for job_id in self._runs:
             self._stop_job(job_id)
@@ -78,7 +77,7 @@ class AgentFeature(Feature):
             if job.state == "cancelled":
                 self._stop_job(job.id)
         elif job.state == "queued" and job.device_id == self._context.device_id:
-            redact = functools.partial(redact_endpoint, self._settings)
+            redact = Redactor(self._settings).redact_text
             session = JobSession(self._context.connection, job, redact)
             task = asyncio.create_task(self._claim_and_run(session, self._settings))
             task.add_done_callback(lambda _: self._runs.pop(job.id))

@@ -11,6 +11,7 @@ from reachdeck_desktop.agent.job_session import JobSession
 from reachdeck_desktop.agent.loop import AgentLoop
 from reachdeck_desktop.agent.model.chat_completions import ChatCompletionsClient
 from reachdeck_desktop.agent.processes import kill_command_processes
+from reachdeck_desktop.agent.redaction import Redactor
 from reachdeck_desktop.agent.screen import AgentScreen
 from reachdeck_desktop.agent.settings import AgentSettings
 from reachdeck_desktop.agent.tool_runner import ToolRunner
@@ -55,6 +56,7 @@ async def _run_loop(session: JobSession, settings: AgentSettings, context: Featu
         report_output=lambda text: session.steps.add_text("output", text),
         wait_for_answer=session.wait_for_answer,
         screen=AgentScreen(create_screen_backend),
+        redactor=Redactor(settings),
     )
     runner = ToolRunner(lambda: select_tools(context.has_capability), tool_context, session)
     loop = AgentLoop(settings, ChatCompletionsClient(settings), runner, session)

@@ -19,7 +19,19 @@ def kill_process_group(pid: int) -> None:
 
 def kill_command_processes(command_id_prefix: str) -> None:
     """A command's id starts with its job's id, so either one is a valid prefix."""
+    seen_pids: set[int] = set()
+    # A process may start another between the search and its own end.
+    while pids := _find_command_pids(command_id_prefix) - seen_pids:
+        seen_pids |= pids
+        for pid in pids:
+            with contextlib.suppress(psutil.Error):
+                psutil.Process(pid).kill()
+
+
+def _find_command_pids(command_id_prefix: str) -> set[int]:
+    pids = set()
     for process in psutil.process_iter():
         with contextlib.suppress(psutil.Error):
             if process.environ().get(COMMAND_ID_VARIABLE, "").startswith(command_id_prefix):
-                process.kill()
+                pids.add(process.pid)
+    return pids

@@ -1,6 +1,7 @@
 """The `[agent]` table of the settings file."""
 
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, SecretStr
+from yarl import URL
 
 
 class AgentSettings(BaseModel):
@@ -19,3 +20,10 @@ class AgentSettings(BaseModel):
     @property
     def has_endpoint(self) -> bool:
         return self.url is not None and self.model is not None
+
+    @property
+    def base_url(self) -> URL:
+        """`url` may be a server's address, its API base or the full completions URL."""
+        url = URL(str(self.url))
+        path = url.path.rstrip("/").removesuffix("/chat/completions")
+        return url.with_path(path or "/v1", keep_query=True)

@@ -17,7 +17,7 @@ _FAILURE_TEXTS = {
     "step_limit": "The job reached its step limit.",
     "work_dir_missing": "The working folder doesn't exist.",
     "agent_unavailable": "The agent was turned off on that computer.",
-    "client_restarted": "The desktop client restarted.",
+    "client_restarted": "The desktop client stopped or restarted.",
     "device_removed": "The computer was removed from the account.",
     "hub_refused": "The hub couldn't store more of this job.",
     "internal_error": "The desktop client met an unexpected error.",

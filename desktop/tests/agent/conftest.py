@@ -4,6 +4,8 @@ import pytest
 from aiohttp.test_utils import TestServer
 
 from reachdeck_desktop.agent.feature import AgentFeature
+from reachdeck_desktop.agent.redaction import Redactor
+from reachdeck_desktop.agent.settings import AgentSettings
 from reachdeck_desktop.agent.tools.base import ToolContext
 from reachdeck_desktop.agent.workspace import Workspace
 from reachdeck_desktop.capabilities import Capability
@@ -16,6 +18,10 @@ API_KEY = "secret-model-key"
 
 class AgentWithShellAndFiles(AgentFeature):
     """Also reports the capabilities that the file and command tools depend on."""
+
+    async def start(self, context):
+        self.connection = context.connection
+        await super().start(context)
 
     async def check_capabilities(self, settings):
         others = {Capability.FILES: None, Capability.TERMINAL: None}
@@ -48,7 +54,10 @@ def agent_settings(model):
 
 @pytest.fixture
 async def computer(account, agent_settings, home):
-    return await account.serve_features(AgentWithShellAndFiles())
+    feature = AgentWithShellAndFiles()
+    computer = await account.serve_features(feature)
+    computer.connection = feature.connection
+    return computer
 
 
 @pytest.fixture
@@ -70,6 +79,7 @@ def tool_context(home, config_directory, reported_output):
         report_output=reported_output.append,
         wait_for_answer=None,
         screen=None,
+        redactor=Redactor(AgentSettings(api_key=API_KEY)),
     )
 
 

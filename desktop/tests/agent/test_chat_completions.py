@@ -4,7 +4,7 @@ import pytest
 from aiohttp import web
 
 from reachdeck_desktop.agent.endpoint import check_endpoint
-from reachdeck_desktop.agent.model.chat_completions import ChatCompletionsClient, get_base_url
+from reachdeck_desktop.agent.model.chat_completions import ChatCompletionsClient
 from reachdeck_desktop.agent.model.client import ContextFullError, Message, ModelError
 from reachdeck_desktop.agent.settings import AgentSettings
 from tests.agent.model_server import create_completion
@@ -126,7 +126,9 @@ async def test_connection_error_does_not_name_the_address(request_reply):
 
 @pytest.mark.parametrize("path", ["", "/", "/v1", "/v1/", "/v1/chat/completions"])
 def test_url_is_accepted_as_people_paste_it(path):
-    assert str(get_base_url(f"http://localhost:11434{path}")) == "http://localhost:11434/v1"
+    settings = AgentSettings(url=f"http://localhost:11434{path}")
+
+    assert str(settings.base_url) == "http://localhost:11434/v1"
 
 
 async def test_endpoint_check_accepts_a_name_without_its_latest_tag(model):

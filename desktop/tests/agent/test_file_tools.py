@@ -35,6 +35,47 @@ def test_link_does_not_disguise_a_hidden_file(prepare, home):
     assert (action.summary, action.needs_approval) == ("~/.netrc", True)
 
 
+@pytest.fixture
+def path_behind_a_loop(home):
+    """Resolves to a link that looks like a plain file of the working directory."""
+    (home / ".netrc").write_text("secret\n")
+    (home / "notes.txt").symlink_to(home / ".netrc")
+    (home / "loop").symlink_to("loop")
+    return "loop/../notes.txt"
+
+
+async def test_link_loop_does_not_hide_a_link_from_a_read(prepare, path_behind_a_loop):
+    action = prepare(READ_FILE, path=path_behind_a_loop)
+
+    # Python 3.13 resolves the link after the loop.
+    if not action.needs_approval:
+        with pytest.raises(ToolError, match="symbolic link"):
+            await action.run()
+
+
+def test_link_loop_does_not_put_a_hidden_file_into_a_diff(prepare, path_behind_a_loop):
+    with pytest.raises(ToolError):
+        prepare(WRITE_FILE, path=path_behind_a_loop, content="")
+
+
+async def test_write_is_refused_if_its_directory_became_a_link(prepare, home):
+    (home / ".ssh").mkdir()
+    action = prepare(WRITE_FILE, path="site/authorized_keys", content="key\n")
+    (home / "site").symlink_to(home / ".ssh")
+
+    with pytest.raises(ToolError, match="symbolic link"):
+        await action.run()
+
+
+async def test_approved_listing_of_a_file_does_not_permit_its_diff(prepare, home):
+    (home / ".netrc").write_text("secret\n")
+    with pytest.raises(NotADirectoryError):
+        await prepare(LIST_DIRECTORY, path=".netrc").run()
+
+    with pytest.raises(ToolError, match="read_file"):
+        prepare(WRITE_FILE, path=".netrc", content="")
+
+
 def test_client_settings_need_approval_even_in_the_working_directory(prepare, tool_context):
     workspace = tool_context.workspace
     workspace = replace(workspace, working_directory=workspace.config_directory)

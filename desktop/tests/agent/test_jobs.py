@@ -145,6 +145,14 @@ async def test_job_fails_when_its_directory_is_missing(phone, computer):
     assert (await job.wait_for_state("failed")).failure.code == "work_dir_missing"
 
 
+async def test_shortened_error_holds_no_part_of_the_key(job, model):
+    model.queue(web.Response(status=404, text=f"{API_KEY} " * 100))
+
+    detail = (await job.wait_for_state("failed")).failure.detail
+
+    assert API_KEY[:3] not in detail
+
+
 async def test_endpoint_url_and_key_never_reach_the_hub(job, model, config_directory):
     model.queue(create_call("read_file", path=str(config_directory / "settings.toml")))
     model.queue(web.Response(status=404, text=f"Nothing at {model.url} for {API_KEY}"))

@@ -4,6 +4,7 @@ from dataclasses import replace
 from reachdeck_desktop.agent.processes import kill_command_processes
 from reachdeck_desktop.agent.tools.command_output import MAX_LIVE_LENGTH, MAX_TAIL_LENGTH
 from reachdeck_desktop.agent.tools.run_command import RUN_COMMAND
+from tests.agent.conftest import API_KEY
 from tests.support.wait import wait_until
 
 
@@ -49,3 +50,28 @@ async def test_background_process_does_not_hold_up_the_command(prepare, tool_con
 
 async def test_command_that_reads_input_gets_end_of_file(prepare):
     assert not (await prepare(RUN_COMMAND, command="cat").run()).is_error
+
+
+async def test_key_that_is_printed_in_two_parts_is_redacted(prepare, home, reported_output):
+    command = (
+        f"printf 'key={API_KEY[:9]}'; until [ -e done ]; do sleep 0.05; done; echo {API_KEY[9:]}"
+    )
+    task = asyncio.create_task(prepare(RUN_COMMAND, command=command).run())
+
+    await wait_until(lambda: any(reported_output))
+    (home / "done").touch()
+    await task
+
+    assert "".join(reported_output) == "key=[model key]\n"
+
+
+async def test_output_that_ends_like_the_start_of_the_key_is_complete(prepare, reported_output):
+    await prepare(RUN_COMMAND, command=f"printf {API_KEY[:3]}").run()
+
+    assert "".join(reported_output) == API_KEY[:3]
+
+
+async def test_command_does_not_inherit_the_clients_variables(prepare, monkeypatch):
+    monkeypatch.setenv("REACHDECK_EXAMPLE", "client-value")
+
+    assert "client-value" not in (await prepare(RUN_COMMAND, command="env").run()).text

@@ -88,3 +88,11 @@ async def test_request_with_every_tool_fits_the_smallest_context(job, model, hom
     await job.wait_for_state("succeeded")
 
     assert max(len(str(request)) for request in model.requests) < 4096 * 3
+
+
+async def test_approval_of_typed_text_shows_its_final_enter(job, model):
+    model.queue(create_call("type_text", text="reboot\n"))
+
+    await job.wait_for_state("awaiting_input")
+
+    assert (await job.fetch_steps())[-1].text == "reboot<Enter>\n"

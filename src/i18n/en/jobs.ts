@@ -7,6 +7,7 @@ export const jobsStrings = {
   'jobs.emptyMessage':
     'Give a computer a job, watch each step, and approve what it does.',
   'jobs.loadFailed': 'Couldn’t load your jobs',
+  'jobs.loadFailedMessage': 'Check your connection, then try again.',
   'jobs.new': 'New job',
 
   'jobs.state.queued': 'Queued',
@@ -91,7 +92,7 @@ export const jobsStrings = {
   'jobs.failure.step_limit': 'The job reached its step limit',
   'jobs.failure.work_dir_missing': 'The working folder doesn’t exist',
   'jobs.failure.agent_unavailable': 'The agent was turned off on the computer',
-  'jobs.failure.client_restarted': 'The desktop client restarted',
+  'jobs.failure.client_restarted': 'The desktop client stopped or restarted',
   'jobs.failure.device_removed': 'The computer was removed from your account',
   'jobs.failure.hub_refused': 'The hub couldn’t store more of this job',
   'jobs.failure.internal_error': 'The desktop client met an unexpected error',
@@ -136,6 +137,7 @@ export const jobsStrings = {
   'jobs.approval.ask_user': 'Allow this?',
   'jobs.approval.hiddenCharacters':
     'This holds characters that are normally invisible. They are marked in red.',
+  'jobs.approval.long': 'This is long. Scroll up and read all of it first.',
   'jobs.approval.allow': 'Allow',
   'jobs.approval.deny': 'Deny',
   'jobs.approval.allowEverything': 'Allow everything in this job',

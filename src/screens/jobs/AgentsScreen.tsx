@@ -130,7 +130,11 @@ export function AgentsScreen({
       );
     }
     return hasLoadFailed || status === 'offline' ? (
-      <ErrorState title={t('jobs.loadFailed')} onRetry={refresh} />
+      <ErrorState
+        title={t('jobs.loadFailed')}
+        message={t('jobs.loadFailedMessage')}
+        onRetry={refresh}
+      />
     ) : (
       <SkeletonRows />
     );

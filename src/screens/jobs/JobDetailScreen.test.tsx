@@ -90,6 +90,15 @@ test('shows the hidden characters of a command that needs approval', async () =>
 });
 
 test.each([
+  ['blank lines', '\n'.repeat(40)],
+  ['spaces', ' '.repeat(2000)],
+])('warns when %s push the start of a command away', async (_name, padding) => {
+  await openApproval(`rm -r ~;${padding}ls`);
+
+  expect(screen.getByText(/Scroll up and read all/)).toBeOnTheScreen();
+});
+
+test.each([
   ['Allow', 'allow'],
   ['Allow everything in this job', 'allow_everything'],
 ])('%s answers the prompt that is shown', async (name, decision) => {
@@ -123,6 +132,19 @@ test('shows a follow-up as waiting until the agent reads it', async () => {
   expect(
     screen.getByText(/reads this after its current step/),
   ).toBeOnTheScreen();
+});
+
+test('keeps what is typed while a follow-up is being sent', async () => {
+  await openJob();
+  const field = screen.getByLabelText('Send follow-up');
+  fireEvent.changeText(field, 'Keep pip');
+
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    fireEvent.changeText(field, 'Keep pip and npm');
+  });
+
+  expect(await screen.findByDisplayValue('and npm')).toBeOnTheScreen();
 });
 
 test('carries a follow-up that was being typed into Run again', async () => {

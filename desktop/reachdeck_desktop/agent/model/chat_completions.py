@@ -8,7 +8,6 @@ from typing import Any
 
 import aiohttp
 from pydantic import BaseModel, ValidationError
-from yarl import URL
 
 from reachdeck_desktop.agent.model.chat_format import decode_reply, encode_request
 from reachdeck_desktop.agent.model.client import (
@@ -18,6 +17,7 @@ from reachdeck_desktop.agent.model.client import (
     ModelReply,
     ToolDefinition,
 )
+from reachdeck_desktop.agent.redaction import Redactor
 from reachdeck_desktop.agent.settings import AgentSettings
 
 # Two minutes in all, which is enough for llama.cpp to load a large model.
@@ -42,18 +42,12 @@ class _ModelList(BaseModel):
     data: list[_ListedModel] | None
 
 
-def get_base_url(configured_url: str) -> URL:
-    """Accepts a server's address, its API base or the full completions URL."""
-    url = URL(configured_url)
-    path = url.path.rstrip("/").removesuffix("/chat/completions")
-    return url.with_path(path or "/v1", keep_query=True)
-
-
 class ChatCompletionsClient:
     def __init__(
         self, settings: AgentSettings, retry_delays: Sequence[float] = RETRY_DELAYS_SECONDS
     ) -> None:
-        self._base_url = get_base_url(str(settings.url))
+        self._base_url = settings.base_url
+        self._redactor = Redactor(settings)
         self._model_name = str(settings.model)
         self._retry_delays = retry_delays
         api_key = settings.api_key
@@ -110,7 +104,8 @@ class ChatCompletionsClient:
             message = f"The model endpoint did not answer ({type(error).__name__})."
             raise _TransientError(message) from error
         if response.status != HTTPStatus.OK:
-            raise _create_status_error(response.status, body.decode(errors="replace"))
+            error_body = self._redactor.redact_error_body(body.decode(errors="replace"))
+            raise _create_status_error(response.status, error_body)
         return body
 
 

@@ -9,6 +9,7 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from reachdeck_desktop.agent.model.client import ToolDefinition
+from reachdeck_desktop.agent.redaction import Redactor
 from reachdeck_desktop.agent.screen import AgentScreen, Screenshot
 from reachdeck_desktop.agent.workspace import Workspace
 from reachdeck_desktop.generated.models import JobClickTarget
@@ -54,6 +55,7 @@ class ToolContext:
     report_output: Callable[[str], None]
     wait_for_answer: Callable[[], Awaitable[str]]
     screen: AgentScreen
+    redactor: Redactor
     read_paths: set[Path] = field(default_factory=set)
 
 

@@ -3,13 +3,17 @@
 import asyncio
 import codecs
 
+from reachdeck_desktop.agent.redaction import Redactor
+
 # The timeline gets this much as it is printed, and the tail when the command ends.
 MAX_LIVE_LENGTH = 64_000
 MAX_TAIL_LENGTH = 8_000
 
 
 class CommandOutput(asyncio.SubprocessProtocol):
-    def __init__(self) -> None:
+    def __init__(self, redactor: Redactor) -> None:
+        self._redactor = redactor
+        self._withheld_text = ""
         self.exited = asyncio.Event()
         self.closed = asyncio.Event()
         self._decoder = codecs.getincrementaldecoder("utf-8")(errors="replace")
@@ -22,11 +26,9 @@ class CommandOutput(asyncio.SubprocessProtocol):
         self._transport = transport
 
     def pipe_data_received(self, fd: int, data: bytes) -> None:
-        text = self._decoder.decode(data)
-        head_room = MAX_LIVE_LENGTH - len(self._head)
-        self._head += text[:head_room]
-        self._tail = (self._tail + text[head_room:])[-MAX_TAIL_LENGTH:]
-        self._total_length += len(text)
+        text = self._withheld_text + self._decoder.decode(data)
+        text, self._withheld_text = self._redactor.redact_chunk(text)
+        self._append_text(text)
 
     def process_exited(self) -> None:
         self.exited.set()
@@ -34,6 +36,11 @@ class CommandOutput(asyncio.SubprocessProtocol):
     def connection_lost(self, exc: Exception | None) -> None:
         self._transport.close()
         self.closed.set()
+
+    def flush(self) -> None:
+        """Releases the text that was withheld as the possible start of a secret."""
+        self._append_text(self._withheld_text)
+        self._withheld_text = ""
 
     def take_live_text(self) -> str:
         """Returns what was printed since the last call, up to MAX_LIVE_LENGTH in all."""
@@ -48,3 +55,9 @@ class CommandOutput(asyncio.SubprocessProtocol):
 
     def get_text(self) -> str:
         return self._head + self.get_tail_text()
+
+    def _append_text(self, text: str) -> None:
+        free_length = MAX_LIVE_LENGTH - len(self._head)
+        self._head += text[:free_length]
+        self._tail = (self._tail + text[free_length:])[-MAX_TAIL_LENGTH:]
+        self._total_length += len(text)

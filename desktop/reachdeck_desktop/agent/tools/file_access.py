@@ -15,6 +15,16 @@ from reachdeck_desktop.agent.workspace import Workspace
 MAX_FILE_BYTES = 2 * 1024 * 1024
 
 
+def check_real_path(path: Path) -> None:
+    """Refuses a path that would lead somewhere else than it shows.
+
+    A link may have appeared while the call waited for approval. `os.path.realpath` also leaves
+    links unresolved after it has met a loop, as in `loop/../link`.
+    """
+    if any(part.is_symlink() for part in (path, *path.parents)):
+        raise ToolError(f"{path} leads through a symbolic link that is new or part of a loop.")
+
+
 def check_regular_file(path: Path) -> None:
     """Opening a FIFO or a device would block."""
     if not stat.S_ISREG(path.stat().st_mode):
@@ -33,6 +43,7 @@ def read_existing_text(path: Path) -> str | None:
 
 def read_text_to_change(path: Path, context: ToolContext) -> str | None:
     """A diff sends the old text to the hub, so a read that needs approval has to come first."""
+    check_real_path(path)
     is_readable = path in context.read_paths or not context.workspace.needs_read_approval(path)
     if path.exists() and not is_readable:
         raise ToolError(f"Call read_file on {path} before changing it.")
@@ -45,8 +56,10 @@ def create_read_action(
     workspace = context.workspace
 
     async def run() -> ToolResult:
+        await asyncio.to_thread(check_real_path, path)
+        text = await asyncio.to_thread(read)
         context.read_paths.add(path)
-        return ToolResult(await asyncio.to_thread(read))
+        return ToolResult(text)
 
     summary = summary_prefix + workspace.format_path(path)
     return Action(summary, run, needs_approval=workspace.needs_read_approval(path))
@@ -56,6 +69,7 @@ def create_write_action(
     workspace: Workspace, path: Path, old_text: str | None, new_text: str
 ) -> Action:
     def write() -> None:
+        check_real_path(path)
         if read_existing_text(path) != old_text:
             raise ToolError(f"{path} changed after the diff was made. Read it again.")
         _replace_file(path, new_text.encode())

@@ -15,6 +15,7 @@ from reachdeck_desktop.agent.processes import (
 )
 from reachdeck_desktop.agent.tools.base import Action, Tool, ToolContext, ToolResult
 from reachdeck_desktop.agent.tools.command_output import CommandOutput
+from reachdeck_desktop.terminal.environment import CLIENT_PREFIX
 
 _SHELL_NAME = "cmd.exe" if sys.platform == "win32" else "/bin/sh"
 _NON_INTERACTIVE_ENVIRONMENT = {
@@ -33,6 +34,15 @@ _DRAIN_TIMEOUT_SECONDS = 0.5
 
 class RunCommandInput(BaseModel):
     command: str = Field(min_length=1)
+
+
+def _create_environment(command_id: str) -> dict[str, str]:
+    inherited = {
+        name: value
+        for name, value in os.environ.items()
+        if not name.upper().startswith(CLIENT_PREFIX)
+    }
+    return {**inherited, **_NON_INTERACTIVE_ENVIRONMENT, COMMAND_ID_VARIABLE: command_id}
 
 
 async def _wait_for_event(event: asyncio.Event, timeout_seconds: float) -> bool:
@@ -56,12 +66,12 @@ async def _report_until_exit(output: CommandOutput, context: ToolContext) -> boo
 async def _run_command(command: str, context: ToolContext) -> ToolResult:
     command_id = f"{context.job_id}/{uuid4()}"
     transport, output = await asyncio.get_running_loop().subprocess_shell(
-        CommandOutput,
+        lambda: CommandOutput(context.redactor),
         command,
         stdin=subprocess.DEVNULL,
         stderr=subprocess.STDOUT,
         cwd=context.workspace.working_directory,
-        env={**os.environ, **_NON_INTERACTIVE_ENVIRONMENT, COMMAND_ID_VARIABLE: command_id},
+        env=_create_environment(command_id),
         start_new_session=True,
     )
     try:
@@ -71,6 +81,7 @@ async def _run_command(command: str, context: ToolContext) -> ToolResult:
             kill_process_group(transport.get_pid())
             await asyncio.to_thread(kill_command_processes, command_id)
     await _wait_for_event(output.closed, _DRAIN_TIMEOUT_SECONDS)
+    output.flush()
 
     exit_code = transport.get_returncode()
     timeout_status = f"Stopped after {context.command_timeout_seconds:g} seconds"

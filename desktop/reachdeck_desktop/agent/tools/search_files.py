@@ -6,6 +6,7 @@ from pathlib import Path
 
 from pydantic import BaseModel, Field
 
+from reachdeck_desktop.agent.redaction import Redactor
 from reachdeck_desktop.agent.tools.base import Action, Tool, ToolContext, ToolError
 from reachdeck_desktop.agent.tools.file_access import create_read_action, read_existing_text
 from reachdeck_desktop.agent.workspace import Workspace
@@ -33,9 +34,9 @@ def _walk_files(root: Path, workspace: Workspace) -> Iterator[Path]:
         yield from filter(is_included, (Path(directory, name) for name in sorted(file_names)))
 
 
-def _find_lines(path: Path, text: str) -> list[str]:
+def _find_lines(path: Path, text: str, redactor: Redactor) -> list[str]:
     try:
-        content = read_existing_text(path) or ""
+        content = redactor.redact_text(read_existing_text(path) or "")
     except (OSError, UnicodeError, ToolError):
         return []
     folded_text = text.casefold()
@@ -48,16 +49,17 @@ def _find_lines(path: Path, text: str) -> list[str]:
     ]
 
 
-def _search_files(root: Path, arguments: SearchFilesInput, workspace: Workspace) -> str:
+def _search_files(root: Path, arguments: SearchFilesInput, context: ToolContext) -> str:
     if not root.is_dir():
         raise ToolError(f"{root} is not a directory.")
     deadline = time.monotonic() + _TIMEOUT_SECONDS
     matches: list[str] = []
-    for path in _walk_files(root, workspace):
+    for path in _walk_files(root, context.workspace):
         if fnmatch.fnmatch(path.name.casefold(), arguments.name.casefold()):
             name = str(path.relative_to(root))
             if arguments.text:
-                matches += [f"{name}:{line}" for line in _find_lines(path, arguments.text)]
+                lines = _find_lines(path, arguments.text, context.redactor)
+                matches += [f"{name}:{line}" for line in lines]
             else:
                 matches.append(name)
         if len(matches) > _MAX_MATCH_COUNT or time.monotonic() > deadline:
@@ -66,11 +68,10 @@ def _search_files(root: Path, arguments: SearchFilesInput, workspace: Workspace)
 
 
 def _prepare(arguments: SearchFilesInput, context: ToolContext) -> Action:
-    workspace = context.workspace
-    root = workspace.resolve_path(arguments.path)
+    root = context.workspace.resolve_path(arguments.path)
     query = f'"{arguments.text}" in {arguments.name}' if arguments.text else arguments.name
     return create_read_action(
-        context, root, lambda: _search_files(root, arguments, workspace), f"{query} under "
+        context, root, lambda: _search_files(root, arguments, context), f"{query} under "
     )
 
 

@@ -26,7 +26,9 @@ def _prepare(arguments: TypeTextInput, context: ToolContext) -> Action:
         await context.screen.send_input(type_text)
         return ToolResult("Typed.", is_only_for_model=True)
 
-    return Action(arguments.text, run, needs_approval=True)
+    # Enter submits whatever was typed, and a final newline would be invisible in the approval.
+    summary = arguments.text.replace("\n", "<Enter>\n").replace("\t", "<Tab>")
+    return Action(summary, run, needs_approval=True)
 
 
 TYPE_TEXT = Tool("type_text", "Type into the focused window.", TypeTextInput, _prepare)

@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../../../components';
@@ -13,7 +13,7 @@ import { InstructionCounter } from './InstructionField';
 interface FollowUpComposerProps {
   job: AgentJob;
   text: string;
-  onChangeText: (text: string) => void;
+  onChangeText: Dispatch<SetStateAction<string>>;
 }
 
 export function FollowUpComposer({
@@ -37,7 +37,10 @@ export function FollowUpComposer({
     const followUp = { id: getId(text), text };
     if (await sendControl({ action: 'followup', followUp })) {
       resetId();
-      onChangeText('');
+      // Keeps whatever was typed while the hub answered.
+      onChangeText(draft =>
+        draft.startsWith(text) ? draft.slice(text.length).trimStart() : draft,
+      );
     }
   }
 

@@ -11,7 +11,11 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { splitHiddenCharacters, splitLines } from '../../../jobs/display-text';
+import {
+  estimateRowCount,
+  splitHiddenCharacters,
+  splitLines,
+} from '../../../jobs/display-text';
 import { MAX_INSTRUCTION_LENGTH } from '../../../jobs/instruction';
 import type { AgentStep, JobDecision } from '../../../jobs/types';
 import { useJobControl } from '../hooks/useJobControl';
@@ -21,6 +25,8 @@ import { ScreenshotThumbnail } from './ScreenshotThumbnail';
 
 // The next approval can appear under the second tap of a double tap.
 const INPUT_DELAY_MS = 400;
+// The timeline shows a card's end, so padding could push a command's start off a small screen.
+const MAX_VISIBLE_ROW_COUNT = 10;
 
 interface ApprovalCardProps {
   action: AgentStep;
@@ -44,9 +50,10 @@ export function ApprovalCard({
   }, []);
 
   const isDisabled = !canControl || !acceptsInput;
-  const hasHiddenCharacters = splitHiddenCharacters(
-    action.text + (action.diff ?? ''),
-  ).some(segment => segment.isCodePoint);
+  const shownText = action.text + (action.diff ?? '');
+  const hasHiddenCharacters = splitHiddenCharacters(shownText).some(
+    segment => segment.isCodePoint,
+  );
 
   function sendDecision(decision: JobDecision): Promise<boolean> {
     return sendControl({
@@ -82,6 +89,11 @@ export function ApprovalCard({
       {hasHiddenCharacters && (
         <Text variant="detail" color="danger">
           {t('jobs.approval.hiddenCharacters')}
+        </Text>
+      )}
+      {estimateRowCount(shownText) > MAX_VISIBLE_ROW_COUNT && (
+        <Text variant="detail" color="warning">
+          {t('jobs.approval.long')}
         </Text>
       )}
       <View className="gap-1">
