@@ -59,6 +59,6 @@ def _capture_screenshot(backend: ScreenBackend) -> Screenshot:
     scale = min(1, _MAX_SCREENSHOT_SIDE / max(display.pixel_width, display.pixel_height))
     width, height = round(display.pixel_width * scale), round(display.pixel_height * scale)
     pixels = backend.capture.capture(display)
-    scaled = np.asarray(cv2.resize(pixels, (width, height), interpolation=cv2.INTER_AREA))
+    scaled = np.asarray(cv2.resize(pixels, (width, height), interpolation=cv2.INTER_AREA), np.uint8)
     jpeg = encode_jpeg(scaled, _JPEG_QUALITY)
     return Screenshot(jpeg, width, height, display)

@@ -8,9 +8,9 @@ import {
   BackHeader,
   Button,
   EmptyState,
+  ErrorText,
   Screen,
   Section,
-  Text,
 } from '../../components';
 import { selectComputers } from '../../devices/device-selectors';
 import { useUnavailableReason } from '../../devices/useDevice';
@@ -89,11 +89,10 @@ export function NewJobScreen({
       header={header}
       footer={
         <>
-          {error && (
-            <Text color="danger" role="alert" className="text-center">
-              {getErrorMessage(error)}
-            </Text>
-          )}
+          <ErrorText
+            message={error && getErrorMessage(error)}
+            className="text-center"
+          />
           <Button
             label={t('jobs.form.start')}
             icon={Sparkles}

@@ -10,6 +10,7 @@ import {
   Sheet,
   Text,
   TextField,
+  useAnnouncement,
 } from '../../../components';
 import {
   estimateRowCount,
@@ -49,6 +50,9 @@ export function ApprovalCard({
     return () => clearTimeout(timer);
   }, []);
 
+  const title = t(`jobs.approval.${action.tool ?? 'ask_user'}`);
+  useAnnouncement(title);
+
   const isDisabled = !canControl || !acceptsInput;
   const shownText = action.text + (action.diff ?? '');
   const hasHiddenCharacters = splitHiddenCharacters(shownText).some(
@@ -71,7 +75,7 @@ export function ApprovalCard({
       <View role="alert" className="flex-row items-center gap-2">
         <Icon icon={ShieldAlert} color="warning" size={18} />
         <Text color="warning" className="flex-1 font-semibold">
-          {t(`jobs.approval.${action.tool ?? 'ask_user'}`)}
+          {title}
         </Text>
       </View>
       <View className="overflow-hidden rounded-tile border border-input">

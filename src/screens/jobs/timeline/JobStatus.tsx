@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Banner, Icon, Text } from '../../../components';
+import { Banner, Icon, Text, useAnnouncement } from '../../../components';
 import { useDevice } from '../../../devices/useDevice';
 import { formatDuration } from '../../../i18n/format';
 import { selectDeviceName } from '../../../jobs/job-selectors';
@@ -22,6 +22,10 @@ export function JobStatus({ job }: JobStatusProps): ReactElement | null {
   const device = useDevice(job.deviceId ?? '');
   const deviceName = useAppSelector(state => selectDeviceName(state, job));
   const { icon, tone } = STATE_APPEARANCES[job.state];
+  // An approval card announces its own title.
+  useAnnouncement(
+    job.prompt?.kind === 'approval' ? undefined : t(`jobs.state.${job.state}`),
+  );
 
   if (job.failure) {
     return (
@@ -48,11 +52,7 @@ export function JobStatus({ job }: JobStatusProps): ReactElement | null {
     Date.parse(job.finishedAt ?? job.createdAt) - Date.parse(job.createdAt);
   const duration = formatDuration(durationMs);
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      className="min-h-6 flex-row items-center gap-2.5"
-    >
+    <View role="status" className="min-h-6 flex-row items-center gap-2.5">
       {job.state === 'running' ? (
         <ActivityIndicator size="small" color={colors.agent} />
       ) : (
