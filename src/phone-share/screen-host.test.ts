@@ -91,6 +91,13 @@ describe('a live share', () => {
     ['Stop', () => runtime.store.dispatch(endShare('stopped'))],
     ['the system', () => capture.stopFromSystem()],
     ['the background', () => runtime.services.isForeground.set(false)],
+    [
+      'the background behind an open picker',
+      () =>
+        runtime.activity.runSystemDialog(
+          () => new Promise(() => runtime.services.isForeground.set(false)),
+        ),
+    ],
     ['signing out', () => runtime.store.dispatch(signOut())],
     [
       '"Be reachable"',

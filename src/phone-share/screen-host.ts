@@ -32,6 +32,9 @@ export class ScreenHost {
     return combineSubscriptions(
       store.subscribe(() => this.followState()),
       activity.isActive.subscribe(() => this.followState()),
+      services.isForeground.subscribe(isForeground =>
+        this.followForeground(isForeground),
+      ),
       services.screenCapture.onCaptureStop(() =>
         store.dispatch(endShare('system')),
       ),
@@ -60,6 +63,16 @@ export class ScreenHost {
       store.dispatch(endShare('background'));
     } else if (!thisPhone.isReachable) {
       store.dispatch(endShare('unreachable'));
+    }
+  }
+
+  /**
+   * Android reports no further change when the user leaves from inside a picker, so a live share
+   * makes no exception for the app's own dialogs. The consent dialog opens before it is live.
+   */
+  private followForeground(isForeground: boolean): void {
+    if (!isForeground && this.broadcaster) {
+      this.runtime.store.dispatch(endShare('background'));
     }
   }
 
