@@ -14,6 +14,13 @@
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
     <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
 
+    <!-- From Android 11, a persisted grant does not always keep another app's provider visible. -->
+    <queries>
+      <intent>
+        <action android:name="android.content.action.DOCUMENTS_PROVIDER" />
+      </intent>
+    </queries>
+
     <!-- Cleartext is for http pages in the browser. parseHubUrl requires https for the hub. -->
     <application
       android:name=".MainApplication"
