@@ -92,8 +92,8 @@ class SendBudget:
             / max(self.delivered_at - message.delivered_at, PACING_INTERVAL_SECONDS),
             extra_bytes / max(excess, QUEUE_DELAY_THRESHOLD_SECONDS),
         )
-        # A low sample without a queue only shows that the sender had little to send.
-        is_saturated = is_queueing and delivered_bytes > 2 * INTERACTIVE_BYTES
+        # A low sample otherwise only shows that the sender had little to send.
+        is_saturated = is_queueing and delivered_bytes >= MIN_WINDOW_BYTES
         if sample > self.rate:
             self.rate = sample
         elif is_saturated:

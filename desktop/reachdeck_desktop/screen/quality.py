@@ -76,6 +76,7 @@ PROFILES = {"auto": AUTO, "sharp": SHARP, "dataSaver": DATA_SAVER}
 TEXT_BYTES_PER_PIXEL = 0.2
 # A smaller JPEG is mostly header, and says little about the content.
 MIN_SAMPLE_PIXEL_COUNT = 4096
+RATE_FLOOR_HALF_LIFE_SECONDS = 10
 
 
 class SizeModel:
@@ -103,3 +104,21 @@ class SizeModel:
             weight = min(pixel_count / 500_000, 0.5)
             sample = byte_count / (pixel_count * level.cost)
             self._bytes_per_pixel += (sample - self._bytes_per_pixel) * weight
+
+
+class QualityRate:
+    """The rate that quality is chosen for, which follows a falling estimate only slowly.
+
+    A viewer that is slow to draw looks like a slow link. Smaller frames would not relieve it, and
+    would lower the estimate again, down to an illegible picture.
+    """
+
+    def __init__(self) -> None:
+        self._floor = 0.0
+        self._updated_at = 0.0
+
+    def update(self, estimated_rate: float, now: float) -> float:
+        decay = 0.5 ** ((now - self._updated_at) / RATE_FLOOR_HALF_LIFE_SECONDS)
+        self._floor = max(self._floor * decay, estimated_rate / 2)
+        self._updated_at = now
+        return max(estimated_rate, self._floor)

@@ -19,7 +19,7 @@ from reachdeck_desktop.screen import messages
 from reachdeck_desktop.screen.backend import Display
 from reachdeck_desktop.screen.encoder import EncodedFrame, FrameEncoder
 from reachdeck_desktop.screen.geometry import Rect
-from reachdeck_desktop.screen.quality import PROFILES, Profile
+from reachdeck_desktop.screen.quality import PROFILES, Profile, QualityRate
 from reachdeck_desktop.screen.source import Capture, ScreenSource
 from reachdeck_desktop.screen.view import create_view
 
@@ -51,6 +51,7 @@ class FrameSender:
         self._emit = emit
         self._configuration = configuration
         self._encoder = FrameEncoder()
+        self._quality_rate = QualityRate()
         self._wakeup = asyncio.Event()
         self._needs_refresh = False
         self._sequence = 0
@@ -118,7 +119,8 @@ class FrameSender:
         view = create_view(self._configuration.viewport, width, height)
         now = time.monotonic()
         seconds = max(profile.frame_seconds, min((now - self._changed_at) / 2, MAX_FRAME_SECONDS))
-        byte_budget = min(self._window.rate * seconds, profile.max_frame_bytes)
+        rate = self._quality_rate.update(self._window.rate, now)
+        byte_budget = min(rate * seconds, profile.max_frame_bytes)
         return await asyncio.to_thread(
             self._encoder.encode, capture.pixels, view, profile, byte_budget, now
         )
