@@ -1,6 +1,7 @@
 """A headless session of GNOME's compositor, with its own bus, PipeWire and portals."""
 
 import os
+import shutil
 import signal
 import socket
 import subprocess
@@ -31,14 +32,23 @@ BUS_CONFIG = """
   </policy>
 </busconfig>
 """
+# A dialog's size depends on the installed fonts and their hinting, so the session has its own.
+FONT_CONFIG = """
+<fontconfig>
+  <dir>{directory}</dir>
+  <cachedir>{directory}</cachedir>
+</fontconfig>
+"""
+FONT_PATH = Path("/usr/share/fonts/truetype/dejavu/DejaVuSans.ttf")
 
 # Points in the portal's dialogs, as GNOME 43 (Debian 12) lays them out on this monitor.
 # The dialog grows from its centre, so its edge is light only once the animation is over.
-DIALOG_EDGE = (253, 500)
+DIALOG_EDGE = (264, 500)
 CANCEL_BUTTON = (302, 257)
-SHARE_BUTTON = (695, 257)
+SHARE_BUTTON = (688, 257)
 MONITOR_ROW = (512, 410)
-INTERACTION_SWITCH = (690, 456)
+REMEMBER_CHECKBOX = (412, 351)
+INTERACTION_SWITCH = (679, 456)
 
 
 def poll_until(probe):
@@ -64,6 +74,7 @@ class GnomeSession:
         bus_address = self.environment["DBUS_SESSION_BUS_ADDRESS"]
         config_path = self._directory / "bus.conf"
         config_path.write_text(BUS_CONFIG.format(address=bus_address))
+        self._install_font()
         self.start_program("dbus-daemon", f"--config-file={config_path}")
         self.start_program("pipewire")
         poll_until(lambda: all((self._directory / name).exists() for name in ("bus", "pipewire-0")))
@@ -91,6 +102,7 @@ class GnomeSession:
             "PATH": os.environ["PATH"],
             "HOME": str(self._directory),
             "XDG_SESSION_TYPE": "wayland",
+            "FONTCONFIG_FILE": str(self._directory / "fonts.conf"),
             "GSK_RENDERER": "cairo",
             "GTK_A11Y": "none",
             "NO_AT_BRIDGE": "1",
@@ -101,7 +113,9 @@ class GnomeSession:
         self._cleanup.callback(os.killpg, process.pid, signal.SIGKILL)
         return process
 
-    def allow_screen_cast(self):
+    def allow_screen_cast(self, should_remember=True):
+        if not should_remember:
+            self._click_in_dialog(REMEMBER_CHECKBOX)
         self._click_in_dialog(MONITOR_ROW)
         self._wait_until_blue(SHARE_BUTTON)
         self._end_dialog(SHARE_BUTTON)
@@ -134,6 +148,12 @@ class GnomeSession:
     def _read_red_level(self, point):
         x, y = point
         return self._monitor.get_frame()[y, x, 2]
+
+    def _install_font(self):
+        font_directory = self._directory / "fonts"
+        font_directory.mkdir()
+        shutil.copy(FONT_PATH, font_directory)
+        (self._directory / "fonts.conf").write_text(FONT_CONFIG.format(directory=font_directory))
 
     def _attach_user(self):
         """Give the test the local user's pointer and view, through the compositor's own API."""

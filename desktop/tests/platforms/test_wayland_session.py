@@ -24,14 +24,22 @@ from tests.support.wait import TIMEOUT_SECONDS, wait_until
 
 # wev, the Wayland event viewer, fills its window with these two greys.
 EVENT_VIEWER_GREYS = (0x66, 0xEE)
+# A compositor that renders in software on a busy machine can exceed each of these.
+TIMEOUT_NAMES = (
+    "backend.CLIPBOARD_TIMEOUT_SECONDS",
+    "consent.RESTORE_TIMEOUT_SECONDS",
+    "frame_reader.FIRST_FRAME_TIMEOUT_SECONDS",
+    "portal.CALL_TIMEOUT_SECONDS",
+)
 
 
 @pytest.fixture
 def gnome(monkeypatch):
+    for name in TIMEOUT_NAMES:
+        monkeypatch.setattr(f"reachdeck_desktop.platforms.wayland.{name}", TIMEOUT_SECONDS)
     with run_gnome() as session:
         for name, value in session.environment.items():
             monkeypatch.setenv(name, value)
-        monkeypatch.setattr(consent, "RESTORE_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
         yield session
 
 
@@ -88,6 +96,15 @@ def test_refusal_says_how_to_be_asked_again(gnome):
     poll_until(lambda: check_screen_support().view_reason == consent.NOT_ALLOWED_REASON)
     with pytest.raises(ScreenError, match="allow screen sharing"):
         create_screen_backend()
+
+
+def test_permission_that_is_not_remembered_says_how_to_be_asked_again(gnome):
+    request_screen_permissions(include_control=True)
+
+    gnome.allow_screen_cast(should_remember=False)
+
+    poll_until(lambda: check_screen_support().view_reason != consent.ASKING_REASON)
+    assert check_screen_support().view_reason == consent.NOT_ALLOWED_REASON
 
 
 def test_portal_that_cannot_restore_input_is_view_only(allowed_gnome):

@@ -32,7 +32,10 @@ NO_GSTREAMER_REASON = (
     "Install GStreamer's tools, base plug-ins and PipeWire plug-in on this computer."
 )
 ASKING_REASON = "Allow screen sharing in the dialog on this computer."
-NOT_ALLOWED_REASON = "Restart `reachdeck serve` on this computer, and allow screen sharing."
+NOT_ALLOWED_REASON = (
+    "Restart `reachdeck serve` on this computer, allow screen sharing, "
+    "and let the desktop remember it."
+)
 NO_CONTROL_PORTAL_REASON = (
     "This Wayland desktop can be viewed but not controlled. Control needs GNOME 45 or Plasma 6."
 )
@@ -45,7 +48,7 @@ _dialog_lock = threading.Lock()
 
 
 class Grant(BaseModel):
-    restore_token: str | None
+    restore_token: str
     is_remote_desktop: bool
     has_input: bool
 
@@ -113,6 +116,10 @@ def _start_session(
     )
     if not session.streams:
         raise PortalCancelledError("No display was chosen on the computer.")
+    if session.restore_token is None:
+        # Each later session would need someone at the computer.
+        _get_grant_path().unlink(missing_ok=True)
+        raise ScreenError(NOT_ALLOWED_REASON)
     # A restore token works once, and each session returns the next one.
     grant = Grant(
         restore_token=session.restore_token,

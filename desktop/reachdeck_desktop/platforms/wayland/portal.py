@@ -48,7 +48,9 @@ class Portal:
 
     def __init__(self) -> None:
         try:
-            self._bus = open_dbus_connection("SESSION", enable_fds=True, auth_timeout=5)
+            self._bus = open_dbus_connection(
+                "SESSION", enable_fds=True, auth_timeout=CALL_TIMEOUT_SECONDS
+            )
         except (KeyError, RuntimeError, OSError) as error:
             message = "Start `reachdeck serve` inside the desktop session."
             raise ScreenError(message) from error
@@ -76,7 +78,7 @@ class Portal:
         signature: str,
         *args: object,
         options: Options,
-        timeout: float | None = CALL_TIMEOUT_SECONDS,
+        timeout: float | None,
     ) -> dict[str, Any]:
         """Call a method that answers with a `Response` signal, and return that signal's results."""
         token = create_token()

@@ -34,7 +34,9 @@ class PortalSession:
         self._portal = portal
         interface = REMOTE_DESKTOP if with_input else SCREEN_CAST
         session_options = {"session_handle_token": ("s", create_token())}
-        created = portal.request(interface, "CreateSession", "a{sv}", options=session_options)
+        created = portal.request(
+            interface, "CreateSession", "a{sv}", options=session_options, timeout=timeout
+        )
         self._handle: str = created["session_handle"]
 
         persistence: dict[str, tuple[str, object]] = {"persist_mode": ("u", PERSIST_UNTIL_REVOKED)}
@@ -43,7 +45,9 @@ class PortalSession:
         # A remote desktop session is restored with its devices, and refuses the options elsewhere.
         if with_input:
             options = {"types": ("u", KEYBOARD_AND_POINTER), **persistence}
-            portal.request(interface, "SelectDevices", "oa{sv}", self._handle, options=options)
+            portal.request(
+                interface, "SelectDevices", "oa{sv}", self._handle, options=options, timeout=timeout
+            )
         self._select_monitors({} if with_input else persistence, timeout)
 
         started = portal.request(
