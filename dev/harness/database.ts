@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import os from 'node:os';
 
-import { Client, defaults, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, defaults, escapeIdentifier } from 'pg';
 
 import { PrerequisiteError } from './prerequisites';
 
@@ -27,7 +27,7 @@ export async function ensureDevDatabase(): Promise<string> {
       throw error;
     }
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    await runAdminStatement(`CREATE DATABASE ${escapeIdentifier(name)}`);
+    await createDatabase(name);
   }
   return url;
 }
@@ -35,15 +35,35 @@ export async function ensureDevDatabase(): Promise<string> {
 /** Creates an empty database on the server that DATABASE_URL names. */
 export async function createThrowawayDatabase(): Promise<Database> {
   const name = `reachdeck_test_${randomBytes(6).toString('hex')}`;
-  await runAdminStatement(`CREATE DATABASE ${name}`);
+  await createDatabase(name);
   return {
     url: getDatabaseUrl(name),
     stop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
   };
 }
 
+async function createDatabase(name: string): Promise<void> {
+  try {
+    await runAdminStatement(`CREATE DATABASE ${escapeIdentifier(name)}`);
+  } catch (error) {
+    if (error instanceof DatabaseError) {
+      throw new PrerequisiteError(
+        `The database ${name} could not be created (${error.message}). ` +
+          'Give the role CREATEDB, or set DATABASE_URL.',
+      );
+    }
+    throw error;
+  }
+}
+
 function getConfiguredUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  const url = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!/^postgres(ql)?:/.test(url) || !URL.canParse(url)) {
+    throw new PrerequisiteError(
+      `DATABASE_URL must be an address such as ${DEFAULT_DATABASE_URL}.`,
+    );
+  }
+  return url;
 }
 
 function getDatabaseUrl(name: string): string {
