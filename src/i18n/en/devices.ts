@@ -61,11 +61,27 @@ export const devicesStrings = {
   'devices.add.title': 'Add a computer',
   'devices.add.intro':
     'Run these in a terminal on the computer. It needs Python 3.11 or later and pipx.',
+  'devices.add.introWindows':
+    'Run these in PowerShell on the computer. It needs Python 3.11 or later and pipx.',
   'devices.add.install': 'Install, from a clone of Reachdeck',
   'devices.add.login': 'Sign in to your hub',
   'devices.add.serve': 'Start it, and leave it running',
+  'devices.add.status': 'Check its permissions',
+  'devices.add.status.macos':
+    'Allow Screen Recording and Accessibility in System Settings > Privacy & Security, then start it again. Protected folders also need Full Disk Access.',
+  'devices.add.status.windows':
+    'Windows asks for none. Its sign-in screen and administrator prompts can’t be shown.',
+  'devices.add.status.linux':
+    'X11 asks for none. On Wayland, choose your displays in the dialog, allow remote interaction, and let it remember.',
+  'devices.add.startAtLogin': 'Start it at login',
+  'devices.add.startAtLogin.macos':
+    'Stop it with Ctrl-C, then run this once. Allow both permissions again, this time for Python, and log in to the Mac again.',
+  'devices.add.startAtLogin.windows':
+    'Stop it with Ctrl-C, then run this once. It adds a logon task.',
+  'devices.add.startAtLogin.linux':
+    'Stop it with Ctrl-C, then run this once. It adds a systemd user unit. For a server, Xfce or i3, see docs/desktop-client.md in the clone.',
   'devices.add.copy': 'Copy command {{number}}',
-  'devices.add.waiting': 'It appears here once it has signed in.',
+  'devices.add.waiting': 'It then appears in Devices.',
 
   'devices.signInNotice.title': 'New sign-in on {{name}}',
   'devices.signInNotice.unnamed': 'New sign-in to your account',
