@@ -5,7 +5,11 @@ import { createLoginError, STATE_DIRECTORY } from './dev-state';
 import type { Credentials } from './harness/account';
 import type { CleanupStack } from './harness/cleanup';
 import { DesktopClient } from './harness/desktop-client';
-import { openSampleWindows, startVirtualDisplay } from './harness/display';
+import {
+  DEFAULT_DISPLAY_SIZE,
+  openSampleWindows,
+  startVirtualDisplay,
+} from './harness/display';
 import { findExecutable } from './harness/prerequisites';
 import type { ScriptedModel } from './scripted-model/server';
 
@@ -26,7 +30,11 @@ export async function startDevComputer(
   let screenDescription = "this computer's own screen";
   if (process.platform === 'linux' && !env.DISPLAY && !env.WAYLAND_DISPLAY) {
     if (findExecutable('Xvfb')) {
-      const display = cleanup.add(await startVirtualDisplay());
+      // The display holds a shell, which this computer's other users must not reach.
+      env.XAUTHORITY = path.join(STATE_DIRECTORY, 'Xauthority');
+      const display = cleanup.add(
+        await startVirtualDisplay(DEFAULT_DISPLAY_SIZE, env.XAUTHORITY),
+      );
       openSampleWindows(display, { env, cwd });
       env.DISPLAY = display.name;
       screenDescription = `the virtual display ${display.name}`;

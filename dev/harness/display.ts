@@ -1,3 +1,6 @@
+import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
 import { startWithCleanup } from './cleanup';
 import { findExecutable, requireExecutable } from './prerequisites';
 import { ManagedProcess, runCommand, type ProcessOptions } from './process';
@@ -24,20 +27,43 @@ export interface VirtualDisplay extends DisplaySize {
 export const DEFAULT_DISPLAY_SIZE = { width: 1920, height: 1080 };
 const BACKGROUND_COLOR = '#27405c';
 
-/** Starts Xvfb on a free display number, with Openbox if that is installed. */
+/** Writes an Xauthority file whose one random cookie applies to every display. */
+async function writeAuthorityFile(filePath: string): Promise<void> {
+  const wildcardFamily = [0xff, 0xff];
+  // The address, display number, protocol and cookie, each after its 16-bit length.
+  const fields = [[], [], Buffer.from('MIT-MAGIC-COOKIE-1'), randomBytes(16)];
+  const bytes = fields.flatMap(field => [0, field.length, ...field]);
+  await writeFile(filePath, Buffer.from([...wildcardFamily, ...bytes]), {
+    mode: 0o600,
+  });
+}
+
+/**
+ * Starts Xvfb on a free display number, with Openbox if that is installed. With `authorityPath`,
+ * only programs whose XAUTHORITY names that file can connect.
+ */
 export function startVirtualDisplay(
   size: DisplaySize = DEFAULT_DISPLAY_SIZE,
+  authorityPath?: string,
 ): Promise<VirtualDisplay> {
   return startWithCleanup(async cleanup => {
+    if (authorityPath) {
+      await writeAuthorityFile(authorityPath);
+    }
     const server = cleanup.add(
       new ManagedProcess(requireExecutable('Xvfb'), [
         ...['-displayfd', '1', '-nolisten', 'tcp', '-noreset'],
         ...['-screen', '0', `${size.width}x${size.height}x24`],
+        ...(authorityPath ? ['-auth', authorityPath] : []),
       ]),
     );
     const [, displayNumber] = await server.waitForOutput(/^(\d+)\n/);
     const name = `:${displayNumber}`;
-    const displayVariables = { DISPLAY: name, WAYLAND_DISPLAY: undefined };
+    const displayVariables = {
+      DISPLAY: name,
+      WAYLAND_DISPLAY: undefined,
+      XAUTHORITY: authorityPath,
+    };
 
     const display: VirtualDisplay = {
       ...size,
