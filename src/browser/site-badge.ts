@@ -13,16 +13,6 @@ export function getToneAt(index: number): Tone {
   return BADGE_TONES[index % BADGE_TONES.length];
 }
 
-/** Returns the same tone for every page of a host. */
-export function getSiteTone(url: string): Tone {
-  return getToneAt(
-    [...formatHost(url)].reduce(
-      (sum, character) => sum + character.charCodeAt(0),
-      0,
-    ),
-  );
-}
-
 export function findLeastUsedTone(usedTones: Tone[]): Tone {
   const useCounts = BADGE_TONES.map(
     tone => usedTones.filter(usedTone => usedTone === tone).length,

@@ -27,7 +27,7 @@ export interface CardListProps<Item> {
   getKey: (item: Item) => string;
   /** Consecutive items with the same title share a card. */
   getSectionTitle: (item: Item) => string;
-  renderRow: (item: Item) => ReactElement;
+  renderRow: (item: Item, index: number) => ReactElement;
   emptyState?: ReactElement;
 }
 
@@ -79,7 +79,7 @@ export function CardList<Item>({
       <View className={isLast ? 'pb-3' : 'pb-0'}>
         {isFirst && <SectionLabel title={title} />}
         <CardSegment isFirst={isFirst} isLast={isLast} dividers={dividers}>
-          {renderRow(item)}
+          {renderRow(item, index)}
         </CardSegment>
       </View>
     );

@@ -88,7 +88,7 @@ export function BookmarksScreen({
     return t('path' in entry ? 'bookmarks.folders' : 'bookmarks.pages');
   }
 
-  function renderRow(entry: BookmarkEntry): ReactElement {
+  function renderRow(entry: BookmarkEntry, index: number): ReactElement {
     if ('path' in entry) {
       return (
         <Row
@@ -102,6 +102,7 @@ export function BookmarksScreen({
     return (
       <PageRow
         page={entry}
+        index={index}
         detail={
           hasFolderDetail
             ? `${formatHost(entry.url)} · ${entry.folder}`

@@ -95,9 +95,10 @@ export function HistoryScreen({
         query={query}
         getKey={item => item.id}
         getSectionTitle={getDayTitle}
-        renderRow={item => (
+        renderRow={(item, index) => (
           <PageRow
             page={item}
+            index={index}
             detail={`${formatTime(item.visitedAt)} · ${formatUrl(item.url)}`}
             action={
               <IconButton

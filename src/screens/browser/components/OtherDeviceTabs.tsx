@@ -43,10 +43,11 @@ export function OtherDeviceTabs(): ReactElement {
           >
             {tabs
               .filter(tab => tab.deviceId === device.id)
-              .map(tab => (
+              .map((tab, index) => (
                 <PageRow
                   key={tab.id}
                   page={tab}
+                  index={index}
                   detail={formatUrl(tab.url)}
                   action={
                     // A computer cannot tell when its browser closes a page.

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { getSiteTone } from '../../../browser/site-badge';
+import { getToneAt } from '../../../browser/site-badge';
 import { useOpenUrl } from '../../../browser/useOpenUrl';
 import { Text } from '../../../components';
 import { getPageTitle } from '../page-title';
@@ -8,12 +8,19 @@ import { SiteInitial } from './SiteInitial';
 
 interface PageRowProps {
   page: { url: string; title: string };
+  /** The row's index in its list, which selects its tone. */
+  index: number;
   detail: string;
   action?: ReactNode;
 }
 
 /** A row that opens a page. Its height is constant, which keeps long lists steady. */
-export function PageRow({ page, detail, action }: PageRowProps): ReactElement {
+export function PageRow({
+  page,
+  index,
+  detail,
+  action,
+}: PageRowProps): ReactElement {
   const openUrl = useOpenUrl();
   const title = getPageTitle(page);
   return (
@@ -24,11 +31,7 @@ export function PageRow({ page, detail, action }: PageRowProps): ReactElement {
         onPress={() => openUrl(page.url)}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-4 pr-1 active:opacity-60"
       >
-        <SiteInitial
-          url={page.url}
-          tone={getSiteTone(page.url)}
-          size="regular"
-        />
+        <SiteInitial url={page.url} tone={getToneAt(index)} size="regular" />
         <View className="flex-1 gap-0.5">
           <Text variant="rowTitle" numberOfLines={1}>
             {title}
