@@ -14,6 +14,12 @@ const startedRuntimes: StartedRuntime[] = [];
 
 afterEach(() => startedRuntimes.splice(0).forEach(runtime => runtime.stop()));
 
+// The store batches notifications until the next frame, which must run before Jest's teardown.
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise(resolve => requestAnimationFrame(resolve));
+});
+
 /** Resolves once the device list has loaded or the connection has failed. */
 function waitForFirstSync({
   store,

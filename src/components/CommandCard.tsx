@@ -29,7 +29,7 @@ export function CommandCard({
 
   return (
     <Card className="flex-row items-center pl-4 pr-1">
-      <Text variant="code" selectable className="flex-1 py-3.5">
+      <Text variant="code" selectable className="min-w-0 flex-1 py-3.5">
         {command}
       </Text>
       <IconButton
