@@ -57,7 +57,9 @@ export function DeviceCard({ device }: DeviceCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = describeDeviceStatus(device, useIsOnline(), useNow());
-  const terminalCount = useTerminalSessions(device.id)?.length ?? 0;
+  const terminalCount =
+    useTerminalSessions(device.id)?.filter(({ state }) => state !== 'closed')
+      .length ?? 0;
   const { icon, tone } = getDeviceIcon(device);
   const { screen, terminal, files, agent } = useDeviceActions(device);
   const actions =

@@ -27,7 +27,9 @@ test('a computer replaces the empty state when it signs in', async () => {
 });
 
 test('a computer shows how many terminals are open', async () => {
-  hub.terminal.addShell({ id: 'shell', deviceId: hub.addDevice().id });
+  const deviceId = hub.addDevice().id;
+  hub.terminal.addShell({ id: 'running', deviceId });
+  hub.terminal.addShell({ id: 'exited', deviceId, state: 'closed' });
   await renderApp({ hub });
   expect(
     await screen.findByText('Online · macOS · 1 terminal open'),
