@@ -63,6 +63,9 @@ class Maintenance:
         }
         overdue_ids = anonymous_ids & self._anonymous_transport_ids
         self._anonymous_transport_ids = anonymous_ids
+        for transport_id in overdue_ids:
+            # A client that never reads would keep its queue for as long as its TCP connection.
+            server.eio.sockets[transport_id].queue.discard_packets()
         with suppress(TimeoutError):
             async with asyncio.timeout(1):
                 await asyncio.gather(*map(server.eio.disconnect, overdue_ids))

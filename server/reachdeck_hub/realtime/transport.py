@@ -8,7 +8,7 @@ import socketio
 from pydantic_core import to_json
 from socketio.packet import Packet
 
-from reachdeck_hub.limits import MAX_MESSAGE_BYTES
+from reachdeck_hub import limits
 
 
 class JsonCodec:
@@ -64,6 +64,9 @@ class SendQueue(asyncio.Queue[Any]):
     removed_bytes = 0
 
     def put_nowait(self, item: Any) -> None:
+        # A signed-in socket is disconnected long before this. Any socket can cause refusals.
+        if item is not None and self.qsize() >= 2 * limits.MAX_QUEUED_PACKETS_PER_SOCKET:
+            return
         super().put_nowait(item)
         self.added_bytes += get_packet_size(item)
 
@@ -71,6 +74,13 @@ class SendQueue(asyncio.Queue[Any]):
         item = super().get_nowait()
         self.removed_bytes += get_packet_size(item)
         return item
+
+    def discard_packets(self) -> None:
+        for _ in range(self.qsize()):
+            item = self.get_nowait()
+            self.task_done()
+            if item is None:
+                self.put_nowait(None)
 
 
 def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer:
@@ -80,7 +90,7 @@ def create_socket_server(manager: socketio.AsyncManager) -> socketio.AsyncServer
         serializer=FieldPacket,
         json=JsonCodec,
         transports=["websocket"],
-        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        max_http_buffer_size=limits.MAX_MESSAGE_BYTES,
         # OriginMiddleware checks the Origin header for sockets and routes alike.
         cors_allowed_origins=[],
     )
