@@ -9,6 +9,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import JSONResponse
+from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
@@ -73,7 +74,14 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
-    for error_type in (HubError, HTTPException, RequestValidationError, SQLAlchemyError, Exception):
+    for error_type in (
+        HubError,
+        HTTPException,
+        RequestValidationError,
+        ValidationError,
+        SQLAlchemyError,
+        Exception,
+    ):
         api.add_exception_handler(error_type, handle_exception)
     return api
 

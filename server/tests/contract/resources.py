@@ -85,7 +85,7 @@ def answer_every_request(computer):
         "files:stat": {"entry": entry, "version": "1"},
         "files:read": {"data": b"x"},
         "files:put": {"offset": 0},
-        "files:write": lambda request: {"offset": request["offset"] + len(request["data"])},
+        "files:write": {"offset": 1},
         "files:commit": entry,
         "screen:capture": {"data": b"x"},
         "screen:windows": {"windows": []},

@@ -9,6 +9,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from reachdeck_hub.files.schemas import MAX_FILE_SIZE
 from tests.contract import cases
 from tests.contract.operations import BEARER_ROUTES, CLIENT_EVENTS
 from tests.contract.requests import send_route_case
@@ -100,6 +101,14 @@ async def test_no_request_causes_a_server_error(route, ids, phone):
         assert not response.is_server_error
 
     await check_property(replace_one_value(parts or {"body": {}}, replacements), check)
+
+
+async def test_upload_past_the_largest_offset_is_refused(ids, phone):
+    route = "PUT /files/upload"
+    case = cases.create_route_cases(ids)[route]
+    case.query["offset"] = MAX_FILE_SIZE
+
+    assert (await send_route_case(phone, route, case)).json()["code"] == "invalid_request"
 
 
 async def test_schemathesis_finds_no_server_error(hub, ids, phone, tmp_path):
