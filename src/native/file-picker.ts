@@ -1,41 +1,15 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-} from '@react-native-documents/picker';
-import type { DocumentPickerResponse } from '@react-native-documents/picker';
-import type { FilePicker, PickedFile } from '../services/files';
-
-/** The picked address is readable only until the app restarts, and a copy can be resumed. */
-async function copyDocument({
-  uri,
-  name,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'content' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    throw new Error(copy.copyError);
-  }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
-  return { name: name ?? 'file', path };
-}
+import type { FilePicker } from '../services/files';
+import { copyToCache, pickDocuments } from './document-picker';
 
 export const filePicker: FilePicker = {
   async pickFiles() {
-    try {
-      const documents = await pick({ allowMultiSelection: true });
-      return await Promise.all(documents.map(copyDocument));
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return [];
-      }
-      throw error;
-    }
+    const documents = await pickDocuments({ allowMultiSelection: true });
+    // A picked URI is readable only until the app restarts, and a copy can be resumed.
+    return Promise.all(
+      documents.map(async ({ uri, name }) => ({
+        name: name ?? 'file',
+        path: await copyToCache(uri),
+      })),
+    );
   },
 };

@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { Text, usePendingAction } from '../../../components';
+import { CardSegment, Text, usePendingAction } from '../../../components';
 import type { FileEntry, FilePage } from '../../../files/file-types';
 import type { Listing } from '../../../files/useListing';
 import { formatNumber } from '../../../i18n/format';
 import { useColors } from '../../../theme';
-import { CardSegment } from './CardSegment';
 import { EntryRow } from './EntryRow';
 import { PageFooter } from './PageFooter';
 
