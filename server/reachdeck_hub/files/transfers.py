@@ -9,6 +9,7 @@ from uuid import UUID
 from reachdeck_hub.errors import LimitExceededError
 from reachdeck_hub.files.pacer import Pacer
 from reachdeck_hub.files.schemas import FileDownloadProgress
+from reachdeck_hub.files.window import MAX_WINDOW_SIZE
 from reachdeck_hub.hub import Hub
 from reachdeck_hub.realtime.cluster import ClusterMessage
 from reachdeck_hub.realtime.relay import SESSIONS_REVOKED_TOPIC
@@ -25,8 +26,18 @@ class Transfer:
     revocation: asyncio.Event = field(default_factory=asyncio.Event)
 
 
+def raise_malloc_thresholds() -> None:
+    """Makes glibc reuse the memory of chunks, instead of releasing it and faulting it in again.
+
+    Freeing a block raises M_MMAP_THRESHOLD to its size, and M_TRIM_THRESHOLD to twice that: see
+    mallopt(3).
+    """
+    bytes(2 * MAX_WINDOW_SIZE)
+
+
 class TransferRegistry:
     def __init__(self, hub: Hub) -> None:
+        raise_malloc_thresholds()
         self._cluster = hub.cluster
         self._by_session_id: dict[UUID, set[Transfer]] = {}
         hub.cluster.subscribe(PROGRESS_TOPIC, self._receive_progress)

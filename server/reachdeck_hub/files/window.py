@@ -11,8 +11,8 @@ INITIAL_WINDOW_SIZE = 64 * 1024
 MAX_WINDOW_SIZE = 4 * MAX_CHUNK_SIZE
 MIN_CHUNK_SIZE = 2 * 1024
 INITIAL_CHUNK_SIZE = 16 * 1024
-# At full size this gives 512 KiB. Larger chunks cost the host more in page faults than they save.
-MIN_CHUNKS_PER_WINDOW = 8
+# A full window gives `MAX_CHUNK_SIZE`. Each chunk has a fixed CPU cost at both ends.
+MIN_CHUNKS_PER_WINDOW = 4
 
 
 @dataclass(frozen=True)
