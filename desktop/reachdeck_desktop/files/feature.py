@@ -7,10 +7,11 @@ from typing import TypeVar
 from pydantic import BaseModel
 
 from reachdeck_desktop.capabilities import Capability, CapabilityReport
-from reachdeck_desktop.connection.tasks import KeyedLock
+from reachdeck_desktop.connection.tasks import BackgroundTasks, KeyedLock
 from reachdeck_desktop.feature import Feature, FeatureContext
 from reachdeck_desktop.files.errors import translate_os_errors
 from reachdeck_desktop.files.listing import DirectoryLister
+from reachdeck_desktop.files.partial_uploads import PartialUploadRegistry
 from reachdeck_desktop.files.reading import get_file_status, read_chunk
 from reachdeck_desktop.files.uploads import UploadReceiver
 from reachdeck_desktop.generated.models import (
@@ -23,6 +24,11 @@ from reachdeck_desktop.generated.models import (
 )
 from reachdeck_desktop.platforms.selection import create_file_system
 from reachdeck_desktop.settings import Settings
+from reachdeck_desktop.storage import get_config_directory
+
+CLEANUP_INTERVAL_SECONDS = 60 * 60
+# Twice what the hub keeps in flight for one transfer.
+MMAP_THRESHOLD = 8 * 1024 * 1024
 
 Request = TypeVar(
     "Request",
@@ -45,14 +51,35 @@ def describe_access(request: BaseModel) -> str | None:
     return None
 
 
+def raise_malloc_thresholds() -> None:
+    """Make glibc reuse the memory of chunks, instead of releasing it and faulting it in again.
+
+    Freeing a block raises M_MMAP_THRESHOLD to its size, and M_TRIM_THRESHOLD to twice that: see
+    mallopt(3).
+    """
+    bytes(MMAP_THRESHOLD)
+
+
+async def run_upload_cleanup(registry: PartialUploadRegistry) -> None:
+    while True:
+        await asyncio.to_thread(registry.delete_abandoned_uploads)
+        await asyncio.sleep(CLEANUP_INTERVAL_SECONDS)
+
+
 class FilesFeature(Feature):
+    def __init__(self) -> None:
+        self._tasks = BackgroundTasks()
+
     async def check_capabilities(self, settings: Settings) -> CapabilityReport:
         return {Capability.FILES: None}
 
     async def start(self, context: FeatureContext) -> None:
+        raise_malloc_thresholds()
         backend = create_file_system()
         lister = DirectoryLister(backend)
-        uploads = UploadReceiver(backend)
+        registry = PartialUploadRegistry(get_config_directory() / "uploads")
+        self._tasks.start(run_upload_cleanup(registry))
+        uploads = UploadReceiver(backend, registry)
         upload_locks = KeyedLock()
 
         def add_handler(
@@ -79,4 +106,4 @@ class FilesFeature(Feature):
         add_handler("files:discard", FileUploadReference, uploads.discard)
 
     async def close(self) -> None:
-        pass
+        await self._tasks.close()

@@ -1,4 +1,4 @@
-"""Receives files. An upload's only state is its partial file, so it survives restarts."""
+"""Receives files. An upload's progress is its partial file's size, so it survives restarts."""
 
 from pathlib import Path
 from uuid import UUID
@@ -6,6 +6,7 @@ from uuid import UUID
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.files.backend import FileSystemBackend
 from reachdeck_desktop.files.entries import describe_child
+from reachdeck_desktop.files.partial_uploads import PartialUploadRegistry, get_partial_name
 from reachdeck_desktop.files.paths import resolve_path
 from reachdeck_desktop.files.saving import rename_to_unused_name, require_free_space, sanitize_name
 from reachdeck_desktop.generated.models import (
@@ -20,7 +21,7 @@ MAX_COMMITTED_COUNT = 100
 
 
 def get_partial_path(request: FileUploadReference | FileUploadRequest | FileWriteRequest) -> Path:
-    return resolve_path(request.directory) / f".reachdeck-{request.upload_id}.part"
+    return resolve_path(request.directory) / get_partial_name(request.upload_id)
 
 
 def require_size(partial_path: Path, expected_size: int) -> None:
@@ -32,8 +33,9 @@ def require_size(partial_path: Path, expected_size: int) -> None:
 class UploadReceiver:
     """Blocking. The calls for one upload must not overlap."""
 
-    def __init__(self, backend: FileSystemBackend) -> None:
+    def __init__(self, backend: FileSystemBackend, registry: PartialUploadRegistry) -> None:
         self._backend = backend
+        self._registry = registry
         # A sender that missed the answer to its commit asks again, and must not create a copy.
         self._committed_entries: dict[UUID, FileEntry] = {}
 
@@ -43,6 +45,7 @@ class UploadReceiver:
         partial_path = get_partial_path(request)
         offset = partial_path.stat().st_size if partial_path.exists() else 0
         require_free_space(partial_path.parent, request.size - offset)
+        self._registry.add_upload(request.upload_id, partial_path.parent)
         partial_path.touch()
         return FileUploadStatus(offset=offset)
 
@@ -61,9 +64,11 @@ class UploadReceiver:
         path = rename_to_unused_name(partial_path, sanitize_name(request.name, self._backend))
         entry = describe_child(request.device_id, path)
         self._committed_entries[request.upload_id] = entry
+        self._registry.remove_upload(request.upload_id)
         if len(self._committed_entries) > MAX_COMMITTED_COUNT:
             del self._committed_entries[next(iter(self._committed_entries))]
         return entry
 
     def discard(self, request: FileUploadReference) -> None:
         get_partial_path(request).unlink(missing_ok=True)
+        self._registry.remove_upload(request.upload_id)

@@ -1,9 +1,12 @@
 import os
 import random
+import time
 from uuid import uuid4
 
 import pytest
 
+from reachdeck_desktop.files.feature import FilesFeature
+from reachdeck_desktop.files.partial_uploads import MAX_IDLE_SECONDS, PartialUploadRegistry
 from reachdeck_desktop.files.saving import generate_names, rename_to_unused_name
 from reachdeck_desktop.generated.models import (
     Empty,
@@ -11,7 +14,9 @@ from reachdeck_desktop.generated.models import (
     FileUploadRequest,
     FileUploadStatus,
 )
+from reachdeck_desktop.storage import get_config_directory
 from tests.files.viewer import get_error_code
+from tests.support.wait import wait_until
 
 CONTENT = random.Random(0).randbytes(2_000_000)
 
@@ -129,6 +134,45 @@ async def test_discard_removes_the_partial_file(upload, phone, tmp_path):
     await phone.connection.request("files:discard", upload.request, Empty)
 
     assert os.listdir(tmp_path) == []
+
+
+def get_record_directory():
+    return get_config_directory() / "uploads"
+
+
+def expire_files(*directories):
+    expired_at = time.time() - MAX_IDLE_SECONDS - 1
+    for directory in directories:
+        for path in directory.iterdir():
+            os.utime(path, (expired_at, expired_at))
+
+
+async def test_abandoned_upload_is_deleted_when_the_client_starts(upload, account, tmp_path):
+    await upload.prepare()
+    await upload.send(0, 1000)
+    (tmp_path / "other.part").touch()
+    expire_files(tmp_path, get_record_directory())
+
+    await account.serve_features(FilesFeature())
+
+    await wait_until(lambda: os.listdir(get_record_directory()) == [])
+    assert os.listdir(tmp_path) == ["other.part"]
+
+
+async def test_upload_with_a_recent_write_is_kept(upload, tmp_path):
+    await upload.prepare()
+    expire_files(tmp_path, get_record_directory())
+    await upload.send(0, 1000)
+
+    PartialUploadRegistry(get_record_directory()).delete_abandoned_uploads()
+
+    assert await upload.prepare() == 1000
+
+
+async def test_finished_upload_leaves_no_record(upload):
+    await upload.complete()
+
+    assert os.listdir(get_record_directory()) == []
 
 
 def test_numbered_name_fits_the_file_system_limit():
