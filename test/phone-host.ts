@@ -2,9 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { HubError } from '../src/api/hub-error';
 import { addDirectory } from '../src/phone-share/grant-actions';
 
-// These tests may never yield to a timer, so the store's batched notification is still pending.
-afterAll(() => new Promise(resolve => requestAnimationFrame(resolve)));
-
 const ORIGIN = {
   deviceId: randomUUID(),
   name: 'Work laptop',

@@ -7,7 +7,7 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   BackHeader,
   Button,
@@ -22,6 +22,9 @@ import { endShare, startShare } from '../../phone-share/share-actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useOfflineReason } from '../../store/useOfflineReason';
 import { ViewerList } from './ViewerList';
+
+/** In a shorter window, the icon would push the status and the viewers out of view. */
+const MIN_HEIGHT_FOR_ICON = 600;
 
 const READY = { icon: ScreenShare, tone: 'link' } as const;
 const ENDED = { icon: ScreenShareOff, tone: 'muted' } as const;
@@ -71,15 +74,20 @@ export function SharePhoneScreen(): ReactElement {
     'reason' in screenShare ? screenShare.reason : screenShare.state,
   );
   const title = t(`share.${status}.title`);
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   useAnnouncement(title);
   return (
     <Screen
       header={<BackHeader title={t('share.title')} />}
       footer={<ShareButton />}
     >
-      <View className="items-center px-3 pb-3 pt-8">
-        <IconTile {...APPEARANCES[status]} size="large" />
-        <Text variant="heading" role="heading" className="mt-5 text-center">
+      <View className="items-center px-3 pb-3">
+        {hasIcon && (
+          <View className="pb-5 pt-8">
+            <IconTile {...APPEARANCES[status]} size="large" />
+          </View>
+        )}
+        <Text variant="heading" role="heading" className="text-center">
           {title}
         </Text>
         <Text color="muted" className="mt-2 max-w-72 text-center">
