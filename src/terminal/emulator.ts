@@ -1,22 +1,26 @@
 import './navigator-polyfill';
 
-import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal } from '@xterm/headless';
 import type { IBufferCell, IBufferLine, IMarker } from '@xterm/headless';
 
+import { encodeUtf8 } from '../utils/bytes';
+import { loadCharacterWidths } from './character-widths';
 import { isSameSize } from './grid';
 import type { CellPosition, GridSize } from './grid';
 import {
   answerColorQueries,
-  limitRepeatCounts,
+  discardUnusedStrings,
   trackExtraModes,
   watchClipboardWrites,
 } from './parser-hooks';
 import type { ExtraModes } from './parser-hooks';
+import { ignoreUnclampedCounts, RepeatCountClamp } from './repeat-counts';
 
 export const SCROLLBACK_LINE_COUNT = 10_000;
 
 const MAX_ECHO_SIZE = 256;
+/** xterm yields to other work only between writes, and a few bytes can rewrite the screen. */
+const MAX_WRITE_SIZE = 512;
 const CANCEL_SEQUENCE = '\x18';
 const LEAVE_ALTERNATE_SCREEN = '\x1b[?1049l';
 const RESET_MODES = '\x1b[!p\x1b[?1000l\x1b[?1006l';
@@ -43,6 +47,14 @@ interface QueuedWrite {
   onParsed(): void;
 }
 
+function splitIntoWrites(data: Uint8Array): Uint8Array[] {
+  const writes = [];
+  for (let start = 0; start < data.length; start += MAX_WRITE_SIZE) {
+    writes.push(data.subarray(start, start + MAX_WRITE_SIZE));
+  }
+  return writes;
+}
+
 /** The terminal's state, addressed by absolute line numbers. */
 export class TerminalEmulator {
   /** Absolute number of the oldest line in the buffer. */
@@ -55,6 +67,7 @@ export class TerminalEmulator {
   private readonly terminal: Terminal;
   private readonly extraModes: ExtraModes;
   private readonly queue: QueuedWrite[] = [];
+  private readonly countClamp = new RepeatCountClamp();
   private isReplaying = false;
   private trimMarker: { marker: IMarker; index: number } | null = null;
 
@@ -65,10 +78,10 @@ export class TerminalEmulator {
       allowProposedApi: true,
       logLevel: 'off',
     });
-    this.terminal.loadAddon(new Unicode11Addon());
-    this.terminal.unicode.activeVersion = '11';
+    loadCharacterWidths(this.terminal);
     const { parser, buffer } = this.terminal;
-    limitRepeatCounts(this.terminal);
+    ignoreUnclampedCounts(this.terminal);
+    discardUnusedStrings(parser);
     answerColorQueries(this.terminal);
     this.extraModes = trackExtraModes(parser);
     watchClipboardWrites(parser, text => {
@@ -86,6 +99,8 @@ export class TerminalEmulator {
         effects.onBell();
       }
     });
+    // A frame can be drawn whenever xterm yields, also in the middle of a chunk.
+    this.terminal.onWriteParsed(() => this.countTrimmedLines());
     buffer.onBufferChange(() => {
       this.layoutVersion += 1;
     });
@@ -161,7 +176,7 @@ export class TerminalEmulator {
     }
   }
 
-  /** xterm gets one write at a time, so that a resize falls between the right two bytes. */
+  /** xterm gets one chunk at a time, so that a resize falls between the right two bytes. */
   private parseNext(): void {
     const write = this.queue[0];
     const { data, size, isReplay = false } = write.createChunk();
@@ -173,7 +188,13 @@ export class TerminalEmulator {
       // After user input, xterm parses the next write at once instead of on a timer.
       this.terminal.input('');
     }
-    this.terminal.write(data, () => {
+    const bytes = typeof data === 'string' ? encodeUtf8(data) : data;
+    const writes = this.countClamp
+      .clampCounts(bytes, this.size)
+      .flatMap(splitIntoWrites);
+    const lastWrite = writes.pop() ?? '';
+    writes.forEach(part => this.terminal.write(part));
+    this.terminal.write(lastWrite, () => {
       if (this.queue[0] !== write) {
         return;
       }

@@ -40,3 +40,22 @@ test.each([
     expect(getKeys([value], input)).toBe('p');
   },
 );
+
+test('does not resend the line after two ignored requests to clear', () => {
+  const input = new LiveInput();
+  input.handleChange('hunter2');
+
+  input.clear();
+  input.clear();
+
+  expect(getKeys(['hunter2l'], input)).toBe('l');
+});
+
+test('does not resend the line when Backspace precedes the request to clear', () => {
+  const input = new LiveInput();
+  input.handleChange('hunter2');
+
+  input.clear();
+
+  expect(getKeys(['hunter'], input)).toBe('⌫');
+});

@@ -13,16 +13,12 @@ export class LiveInput {
 
   /** Records that the field was asked to clear. */
   clear(): void {
-    this.clearedText = this.text;
+    this.clearedText = this.text || this.clearedText;
     this.text = '';
   }
 
   handleChange(next: string): TextEdit {
-    // A native field ignores the request to clear if a key reached it first.
-    const previous =
-      next.slice(0, -1) === this.clearedText
-        ? this.text || this.clearedText
-        : this.text;
+    const previous = this.wasClearIgnored(next) ? this.clearedText : this.text;
     this.clearedText = '';
     this.text = next;
     const edit = diffText(previous, next);
@@ -38,5 +34,14 @@ export class LiveInput {
       return { deleteCount: 0, text: ' ' };
     }
     return diffText(undoSmartPunctuation(previous), undoSmartPunctuation(next));
+  }
+
+  /** A native field ignores the request to clear if a key reached it first. */
+  private wasClearIgnored(next: string): boolean {
+    const hasInserted = next.slice(0, -1) === this.clearedText;
+    // One remaining character looks the same as one typed into a cleared field.
+    const hasDeleted =
+      next.length > 1 && next === this.clearedText.slice(0, -1);
+    return this.text === '' && (hasInserted || hasDeleted);
   }
 }

@@ -20,30 +20,18 @@ const SGR_MOUSE_MODE = 1006;
 const CLIPBOARD_OSC = 52;
 const MAX_CLIPBOARD_BASE64_LENGTH = 1_000_000;
 
-/** Insert, delete and scroll lines. */
-const VERTICAL_COMMANDS = ['L', 'M', 'S', 'T'];
-/** Tab forward, tab back and repeat a character. */
-const HORIZONTAL_COMMANDS = ['I', 'Z', 'b'];
-const MAX_HORIZONTAL_COUNT = 1000;
+/** The window title, the icon name and hyperlinks. */
+const UNUSED_OSCS = [0, 1, 2, 8];
 const COLOR_QUERIES = [
   { osc: 10, color: TERMINAL_COLORS.foreground },
   { osc: 11, color: TERMINAL_COLORS.background },
 ];
 
-/** xterm loops once per count for these commands, so a count of 2^31 would freeze the app. */
-export function limitRepeatCounts(terminal: Terminal): void {
-  // Returning true consumes the command, so xterm's own handler does not run.
-  for (const final of VERTICAL_COMMANDS) {
-    terminal.parser.registerCsiHandler(
-      { final },
-      ([count]) => Number(count) > terminal.rows,
-    );
-  }
-  for (const final of HORIZONTAL_COMMANDS) {
-    terminal.parser.registerCsiHandler(
-      { final },
-      ([count]) => Number(count) > MAX_HORIZONTAL_COUNT,
-    );
+/** xterm would store these, and has no limit on the hyperlinks of one line. */
+export function discardUnusedStrings(parser: IParser): void {
+  for (const osc of UNUSED_OSCS) {
+    // Returning true consumes the command, so xterm's own handler does not run.
+    parser.registerOscHandler(osc, () => true);
   }
 }
 

@@ -1,4 +1,3 @@
-import { inflateSync } from 'fflate';
 import uuid from 'react-native-uuid';
 
 import type { Schemas } from '../api/types';
@@ -12,6 +11,7 @@ import type { OutputChunk } from './emulator';
 import { isSameSize } from './grid';
 import type { GridSize } from './grid';
 import { InputQueue, MAX_INPUT_AGE_MS } from './input-queue';
+import { OutputInflater } from './output-inflater';
 
 export type ClosedState =
   /** The computer is away. Its shell may still be running. */
@@ -179,7 +179,10 @@ export class TerminalChannel {
   }
 
   private subscribeToStream(stream: HubStream): void {
-    stream.on('term:data', message => this.handleData(stream, message));
+    const inflater = new OutputInflater();
+    stream.on('term:data', message =>
+      this.handleData(stream, inflater, message),
+    );
     stream.on('term:gap', ({ offset, modes }) => {
       this.outputOffset = offset;
       this.listener.onGap(modes);
@@ -250,6 +253,7 @@ export class TerminalChannel {
 
   private handleData(
     stream: HubStream,
+    inflater: OutputInflater,
     message: Schemas['TerminalData'],
   ): void {
     const { offset, inflatedSize, cols, rows, isReplay, inputOffset } = message;
@@ -259,7 +263,7 @@ export class TerminalChannel {
     }
     const received = toUint8Array(message.data);
     const data = inflatedSize
-      ? inflateSync(received, { out: new Uint8Array(inflatedSize) })
+      ? inflater.inflateOutput(received, inflatedSize)
       : received;
     const endOffset = offset + data.length;
     this.create = false;

@@ -213,3 +213,19 @@ test('does not take the typed word "password:" for a prompt', async () => {
 
   expect(viewer.isReadingSecret.get()).toBe(false);
 });
+
+test('clears a masked draft before it removes the mask', async () => {
+  const { viewer, shell } = await openTerminal();
+  shell.setStatus({}, true);
+  await advanceTime();
+  viewer.draft.set('hunter2');
+  const unmaskedDrafts: string[] = [];
+  viewer.isReadingSecret.subscribe(() =>
+    unmaskedDrafts.push(viewer.draft.get()),
+  );
+
+  shell.setStatus({}, false);
+  await advanceTime();
+
+  expect(unmaskedDrafts).toEqual(['']);
+});

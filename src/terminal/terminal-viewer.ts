@@ -189,11 +189,15 @@ export class TerminalViewer {
   }
 
   private publishChange(): void {
-    this.isReadingSecret.set(
+    const isReadingSecret =
       this.hostReadsSecret ||
-        // Text that the user is typing, such as `password:` in an editor, is not a prompt.
-        (!this.predictor.isEchoConfirmed && isAtPasswordPrompt(this.emulator)),
-    );
+      // Text that the user is typing, such as `password:` in an editor, is not a prompt.
+      (!this.predictor.isEchoConfirmed && isAtPasswordPrompt(this.emulator));
+    if (this.isReadingSecret.get() && !isReadingSecret) {
+      // Cleared first, so that no frame has the masked text without its mask.
+      this.draft.set('');
+    }
+    this.isReadingSecret.set(isReadingSecret);
     this.changes.emit();
   }
 }

@@ -23,8 +23,9 @@ test('200 cuts during input and output lose, repeat and reorder nothing', async 
 }) => {
   test.slow();
   const random = createRandom(SEED);
-  const phoneLink = cleanup.add(await startLinkProxy(hub.port, '10mbit'));
-  const computerLink = cleanup.add(await startLinkProxy(hub.port, 'lan'));
+  // The delay keeps bytes in flight. It is on the link that has fewer handshakes to repeat.
+  const phoneLink = cleanup.add(await startLinkProxy(hub.port, 'lan'));
+  const computerLink = cleanup.add(await startLinkProxy(hub.port, '10mbit'));
   const computer = await startComputer({ hubUrl: computerLink.url });
   const { socket, token } = await connectPhone(cleanup, account, phoneLink.url);
   let output = '';
@@ -55,6 +56,12 @@ test('200 cuts during input and output lose, repeat and reorder nothing', async 
   await waitUntil('the repeater to start', () => output.includes('started\n'));
   output = '';
 
+  // Counted, because polling could miss a short cut.
+  let closeCount = 0;
+  channel.state.subscribe(({ phase }) => {
+    closeCount += phase === 'open' ? 0 : 1;
+  });
+
   let expected = '';
   function sendLine(label: string): void {
     const line = `${label} ${'x'.repeat(random.getInteger(0, 300))}\n`;
@@ -71,8 +78,9 @@ test('200 cuts during input and output lose, repeat and reorder nothing', async 
       await sleep(random.getInteger(0, 60));
     }
     const isComputerCut = random.getInteger(1, 10) === 1;
+    const previousCloseCount = closeCount;
     await (isComputerCut ? computerLink : phoneLink).cutConnections();
-    await waitUntil('the cut', () => channel.state.get().phase !== 'open');
+    await waitUntil('the cut', () => closeCount > previousCloseCount);
     sendLine(`${cut}d`);
     if (!isComputerCut) {
       // This skips the socket's backoff.

@@ -286,14 +286,22 @@ test('draws a key before its echo on a slow link', async ({
   const link = cleanup.add(await startLinkProxy(hub.port, '2mbit'));
   const { serveProcess } = await startComputer({ hubUrl: link.url });
   const terminal = await TerminalPage.open(phone);
+  // A resize resets the predictor, so this waits out the one that may follow the first layout.
+  await terminal.run('echo ready');
+  await terminal.expectRow('ready');
+  await terminal.expectRow(/^~ \$ ?$/);
   await terminal.type('l');
   await terminal.expectRow('~ $ l');
   serveProcess!.sendSignal('SIGSTOP');
   cleanup.defer(() => serveProcess!.sendSignal('SIGCONT'));
 
-  await terminal.type('s');
+  // The prediction lasts only until the input times out, so the wait starts before the key.
+  const [prediction] = await Promise.all([
+    phone.getByTestId('terminal-prediction').textContent(),
+    terminal.type('s'),
+  ]);
 
-  await expect(phone.getByTestId('terminal-prediction')).toHaveText('s');
+  expect(prediction).toBe('s');
 });
 
 test('a pinch makes the text larger', async ({ terminal, context }) => {

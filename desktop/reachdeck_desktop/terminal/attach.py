@@ -4,13 +4,12 @@ import asyncio
 import os
 import shutil
 import time
-import zlib
 from collections.abc import Awaitable, Callable
 from uuid import UUID, uuid4
 
 from reachdeck_desktop.cli.output import print_line
 from reachdeck_desktop.connection.hub_connection import HubConnection
-from reachdeck_desktop.errors import ClientError
+from reachdeck_desktop.errors import ClientError, RequestError
 from reachdeck_desktop.generated.models import (
     Empty,
     StreamClose,
@@ -26,6 +25,8 @@ from reachdeck_desktop.generated.models import (
     TerminalSession,
     TerminalStatus,
 )
+from reachdeck_desktop.terminal.compression import OutputCodec
+from reachdeck_desktop.terminal.input_queue import InputChunk, InputQueue
 from reachdeck_desktop.terminal.local_terminal import (
     enter_raw_mode,
     start_input_reader,
@@ -38,7 +39,8 @@ from reachdeck_desktop.terminal.replay_filter import ReplayFilter
 DETACH_KEY = b"\x1d"
 MAX_SIZE = GridSize(cols=500, rows=300)
 SIZE_POLL_SECONDS = 0.2
-KEEPS_RUNNING = "The shell keeps running."
+RETRY_INTERVAL_SECONDS = 1.0
+RETRIED_ERROR_CODES = {"device_offline", "hub_unreachable", "unavailable"}
 
 
 async def attach_terminal(
@@ -71,13 +73,13 @@ async def attach_terminal(
         output_offset=0,
     )
     print_line("Press Ctrl-] to leave the shell running.", is_error=True)
-    attachment = _Attachment(connection, request.stream_id)
+    attachment = _Attachment(connection, request)
     with enter_raw_mode():
-        opened = await connection.request("term:open", request, TerminalOpened)
+        opened = await attachment.open_stream()
         try:
             if on_open:
                 await on_open(opened.session)
-            message = await attachment.run(opened, size)
+            message = await attachment.run()
         finally:
             write_output(attachment.modes.get_reset_sequences().encode() + b"\x1b[m\r\n")
     print_line(message, is_error=True)
@@ -91,33 +93,89 @@ def _get_local_size() -> GridSize:
     return GridSize(min(max(cols, 2), MAX_SIZE.cols), min(rows, MAX_SIZE.rows))
 
 
+def _write_notice(text: str) -> None:
+    write_output(f"\r\n[{text}]\r\n".encode())
+
+
 class _Attachment:
-    def __init__(self, connection: HubConnection, stream_id: UUID) -> None:
+    """One viewer of a shell. It opens a new stream whenever its stream dies."""
+
+    def __init__(self, connection: HubConnection, request: TerminalOpen) -> None:
         self.modes = ModeTracker()
         self.has_exited = False
         self._connection = connection
-        self._stream_id = stream_id
+        # Follows the local size and the output offset, for the next stream.
+        self._request = request
+        self._is_open = False
+        self._codec = OutputCodec()
         self._replay_filter = ReplayFilter()
-        self._input_offset = 0
-        self._host_clock_offset_ms = 0.0
+        self._input = InputQueue()
+        self._host_clock_offset_seconds = 0.0
+        self._stream_closed = asyncio.Event()
         self._end_message: asyncio.Future[str] = asyncio.get_running_loop().create_future()
         connection.on("term:data", TerminalData, self._receive_data)
         connection.on("term:gap", TerminalGap, lambda gap: self._write(gap.modes.encode()))
         connection.on("term:status", TerminalStatus, self._receive_status)
-        connection.on("term:inputAck", TerminalInputAck, lambda _: None)
-        connection.track_stream(stream_id, self._receive_close)
+        connection.on(
+            "term:inputAck", TerminalInputAck, lambda ack: self._input.acknowledge(ack.offset)
+        )
 
-    async def run(self, opened: TerminalOpened, size: GridSize) -> str:
+    async def open_stream(self) -> TerminalOpened:
+        self._request.stream_id = uuid4()
+        self._codec = OutputCodec()
+        self._stream_closed.clear()
+        self._connection.track_stream(self._request.stream_id, self._receive_close)
+        opened = await self._connection.request("term:open", self._request, TerminalOpened)
+        self._request.create = False
+        self._host_clock_offset_seconds = opened.host_time_ms / 1000 - time.time()
+        self._is_open = True
+        if self._input.resume_at(opened.input_offset):
+            _write_notice("Some typing wasn't sent.")
+        for chunk in self._input.chunks:
+            self._send_chunk(chunk)
+        return opened
+
+    async def run(self) -> str:
         """Relay input and size changes, and return the reason for stopping."""
-        self._host_clock_offset_ms = opened.host_time_ms - time.time() * 1000
-        start_input_reader(self._send_input)
-        while not self._end_message.done():
-            await asyncio.wait([self._end_message], timeout=SIZE_POLL_SECONDS)
-            if size != _get_local_size():
-                size = _get_local_size()
-                resize = TerminalResize(stream_id=self._stream_id, cols=size.cols, rows=size.rows)
-                self._connection.emit("term:resize", resize)
+        start_input_reader(self._handle_input)
+        reconnector = asyncio.create_task(self._reopen_closed_streams())
+        try:
+            while not self._end_message.done():
+                await asyncio.wait([self._end_message], timeout=SIZE_POLL_SECONDS)
+                if reconnector.done():
+                    reconnector.result()
+                self._send_size_change()
+        finally:
+            reconnector.cancel()
         return self._end_message.result()
+
+    async def _reopen_closed_streams(self) -> None:
+        while await self._stream_closed.wait():
+            self._is_open = False
+            _write_notice("Reconnecting. Press Ctrl-] to leave.")
+            while not await self._try_reopen_stream():
+                await asyncio.sleep(RETRY_INTERVAL_SECONDS)
+            _write_notice("Reconnected.")
+
+    async def _try_reopen_stream(self) -> bool:
+        try:
+            if not self._connection.is_connected:
+                await self._connection.connect()
+            await self.open_stream()
+        except RequestError as error:
+            if error.code not in RETRIED_ERROR_CODES:
+                raise
+            self._connection.close_stream(self._request.stream_id, "closed")
+            return False
+        return True
+
+    def _send_size_change(self) -> None:
+        request = self._request
+        cols, rows = _get_local_size()
+        if self._is_open and (cols, rows) != (request.cols, request.rows):
+            request.cols, request.rows = cols, rows
+            resize = TerminalResize(stream_id=request.stream_id, cols=cols, rows=rows)
+            self._connection.emit("term:resize", resize)
 
     def _end(self, message: str) -> None:
         if not self._end_message.done():
@@ -128,25 +186,32 @@ class _Attachment:
             self.modes.scan_output(output)
             write_output(output)
 
-    def _send_input(self, data: bytes) -> None:
+    def _handle_input(self, data: bytes) -> None:
         if data in (b"", DETACH_KEY):
-            self._end(KEEPS_RUNNING)
+            self._end("The shell keeps running.")
             return
+        chunk = self._input.append(data)
+        if self._is_open:
+            self._send_chunk(chunk)
+
+    def _send_chunk(self, chunk: InputChunk) -> None:
         message = TerminalInput(
-            stream_id=self._stream_id,
-            offset=self._input_offset,
-            data=data,
-            sent_at_ms=time.time() * 1000 + self._host_clock_offset_ms,
+            stream_id=self._request.stream_id,
+            offset=chunk.offset,
+            data=chunk.data,
+            sent_at_ms=(chunk.queued_at + self._host_clock_offset_seconds) * 1000,
         )
-        self._input_offset += len(data)
         self._connection.emit("term:input", message)
 
     def _receive_data(self, message: TerminalData) -> None:
+        if message.stream_id != self._request.stream_id:
+            return
         output = message.data
         if message.inflated_size:
-            output = zlib.decompressobj(-zlib.MAX_WBITS).decompress(output, message.inflated_size)
+            output = self._codec.decompress_output(output, message.inflated_size)
         self._write(self._replay_filter.filter_output(output, message.is_replay))
-        ack = TerminalAck(stream_id=self._stream_id, offset=message.offset + len(output))
+        self._request.output_offset = message.offset + len(output)
+        ack = TerminalAck(stream_id=message.stream_id, offset=self._request.output_offset)
         self._connection.emit("term:ack", ack)
 
     def _receive_status(self, status: TerminalStatus) -> None:
@@ -157,5 +222,5 @@ class _Attachment:
     def _receive_close(self, close: StreamClose) -> None:
         if close.reason == "terminal_closed":
             self._end("The terminal was closed on another device.")
-        else:
-            self._end(f"The connection was lost. {KEEPS_RUNNING}")
+        elif close.stream_id == self._request.stream_id:
+            self._stream_closed.set()

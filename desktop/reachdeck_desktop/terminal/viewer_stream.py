@@ -2,7 +2,6 @@
 
 import asyncio
 import time
-import zlib
 from collections.abc import Callable
 
 from reachdeck_desktop.connection.hub_connection import HubConnection
@@ -16,6 +15,7 @@ from reachdeck_desktop.generated.models import (
     TerminalSession,
     TerminalStatus,
 )
+from reachdeck_desktop.terminal.compression import OutputCodec
 from reachdeck_desktop.terminal.output_log import GridSize
 from reachdeck_desktop.terminal.session import ShellSession
 
@@ -51,6 +51,7 @@ class ViewerStream:
         self._link_window = link_window
         # Output can compress a thousandfold, so a second window counts what the app must parse.
         self._parser_window = CreditWindow(SendBudget())
+        self._codec = OutputCodec()
         self._live_offset = session.log.end_offset
         self._sent_offset = request.output_offset
         self._sent_size: GridSize | None = None
@@ -136,14 +137,13 @@ class ViewerStream:
         if is_replay:
             max_size = min(max_size, self._live_offset - offset)
         output, size = self.session.log.read(offset, max_size)
-        data = output
-        if len(output) >= MIN_COMPRESSED_SIZE:
-            data = min(output, zlib.compress(output, wbits=-zlib.MAX_WBITS), key=len)
+        is_compressed = len(output) >= MIN_COMPRESSED_SIZE
+        data = self._codec.compress_output(output) if is_compressed else output
         message = TerminalData(
             stream_id=self.stream_id,
             offset=offset,
             data=data,
-            inflated_size=None if data is output else len(output),
+            inflated_size=len(output) if is_compressed else None,
             cols=size.cols,
             rows=size.rows,
             is_replay=is_replay,

@@ -1,9 +1,13 @@
+import asyncio
 import contextlib
 import os
 import termios
+import time
 
 import pytest
 
+from reachdeck_desktop.terminal.input_queue import InputQueue
+from reachdeck_desktop.terminal.viewer_stream import MAX_INPUT_AGE_SECONDS
 from tests.support.wait import wait_until
 
 
@@ -64,6 +68,35 @@ async def test_exit_restores_the_local_terminal(command, local_terminal, client)
 
     assert termios.tcgetattr(local_terminal.slave_fd)[3] & termios.ECHO
     assert await client.list_sessions() == []
+
+
+async def test_continues_after_a_hub_restart(command, local_terminal, hub):
+    await asyncio.to_thread(hub.stop)
+    await asyncio.to_thread(hub.start)
+    await local_terminal.wait_for_output(b"Reconnected")
+
+    local_terminal.type_text(b"echo is $((6 * 7))\r")
+
+    await local_terminal.wait_for_output(b"is 42")
+
+
+def test_resends_only_the_input_that_the_host_lacks():
+    queue = InputQueue()
+    queue.append(b"ls")
+    queue.append(b"\r")
+
+    assert not queue.resume_at(2)
+    assert [chunk.data for chunk in queue.chunks] == [b"\r"]
+
+
+def test_drops_stale_input(monkeypatch):
+    queue = InputQueue()
+    queue.append(b"rm -r build")
+    later = time.time() + MAX_INPUT_AGE_SECONDS + 1
+    monkeypatch.setattr(time, "time", lambda: later)
+
+    assert queue.resume_at(0)
+    assert queue.append(b"ls").offset == 0
 
 
 async def test_refuses_to_run_without_a_terminal(cli, client):

@@ -1,10 +1,10 @@
 """A viewer that speaks the terminal protocol and records what it receives."""
 
 import time
-import zlib
 from uuid import uuid4
 
 from reachdeck_desktop.generated import models
+from reachdeck_desktop.terminal.compression import OutputCodec
 from tests.support.wait import wait_until
 
 
@@ -14,6 +14,7 @@ class RecordedStream:
         self.request = request
         self.terminal_id = request.terminal_id
         self.messages = []
+        self._codec = OutputCodec()
         self.output = bytearray()
         self.end_offset = request.output_offset
         self.input_offset = 0
@@ -48,7 +49,9 @@ class RecordedStream:
 
     def receive_data(self, message):
         assert message.offset == self.end_offset
-        data = zlib.decompress(message.data, -15) if message.inflated_size else message.data
+        data = message.data
+        if message.inflated_size:
+            data = self._codec.decompress_output(data, message.inflated_size)
         self.messages.append(message)
         self.output += data
         self.end_offset += len(data)

@@ -32,6 +32,13 @@ async function changeInput(...values: string[]) {
   await advanceTime();
 }
 
+async function pressBackspace() {
+  fireEvent(screen.getByLabelText('Type a command'), 'keyPress', {
+    nativeEvent: { key: 'Backspace' },
+  });
+  await advanceTime();
+}
+
 async function renderTerminal({ hub = createFakeHub(), params = {} } = {}) {
   const device = hub.addDevice();
   const app = await renderApp({
@@ -88,12 +95,29 @@ describe('input', () => {
   test('sends Backspace from an empty field', async () => {
     const { shell } = await renderTerminal();
 
-    fireEvent(screen.getByLabelText('Type a command'), 'keyPress', {
-      nativeEvent: { key: 'Backspace' },
-    });
-    await advanceTime();
+    await pressBackspace();
 
     expect(shell.input).toBe('\x7f');
+  });
+
+  test('sends one Backspace when Android reports the key after the change', async () => {
+    const { shell } = await renderTerminal();
+
+    await changeInput('a', '');
+    await pressBackspace();
+
+    expect(shell.input).toBe('a\x7f');
+  });
+
+  test('sends every Backspace when iOS reports the key before the change', async () => {
+    const { shell } = await renderTerminal();
+    await changeInput('a');
+
+    await pressBackspace();
+    await changeInput('');
+    await pressBackspace();
+
+    expect(shell.input).toBe('a\x7f\x7f');
   });
 
   test.each(['live', 'compose'])(
@@ -132,6 +156,15 @@ describe('clipboard', () => {
     services.clipboard.setText('one\ntwo');
 
     await press('Paste');
+
+    expect(screen.getByText('Paste 2 lines?')).toBeOnTheScreen();
+    expect(shell.input).toBe('');
+  });
+
+  test('asks before sending several lines from the keyboard’s clipboard', async () => {
+    const { shell } = await renderTerminal();
+
+    await changeInput('one\ntwo');
 
     expect(screen.getByText('Paste 2 lines?')).toBeOnTheScreen();
     expect(shell.input).toBe('');

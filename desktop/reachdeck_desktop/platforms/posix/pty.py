@@ -19,6 +19,7 @@ import termios
 
 EXEC_SHELL_SCRIPT = Path(__file__).with_name("exec_shell.py")
 HANGUP_TIMEOUT_SECONDS = 1.0
+PROCESS_POLL_SECONDS = 0.05
 # The termios module does not export IUTF8, which makes backspace erase a whole character.
 IUTF8 = 0x4000
 INPUT_FLAGS_INDEX = 0
@@ -133,15 +134,24 @@ class PosixPty:
         self._loop.remove_writer(self._master_fd)
         self._wake_waiters()
         # After a normal exit the remaining jobs were left on purpose, as with `nohup`.
-        processes = [] if self._exit.done() else await asyncio.to_thread(self._list_processes)
-        # Closing the master sends SIGHUP to the shell, so that it can save its history.
+        has_exited = self._exit.done()
+        # Closing the master sends SIGHUP to the shell, which passes it on to its jobs.
         os.close(self._master_fd)
         os.close(self._slave_fd)
-        await asyncio.wait([self._exit], timeout=HANGUP_TIMEOUT_SECONDS)
-        for process in processes:
-            with contextlib.suppress(psutil.Error):
-                process.kill()
+        if not has_exited:
+            await self._end_processes()
         await self._exit
+
+    async def _end_processes(self) -> None:
+        """Give the session's processes time to save their state, then kill those that remain."""
+        deadline = self._loop.time() + HANGUP_TIMEOUT_SECONDS
+        while processes := await asyncio.to_thread(self._list_processes):
+            if self._loop.time() >= deadline:
+                for process in processes:
+                    with contextlib.suppress(psutil.Error):
+                        process.kill()
+                return
+            await asyncio.sleep(PROCESS_POLL_SECONDS)
 
     async def _wait_for_fd(
         self,

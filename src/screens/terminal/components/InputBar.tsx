@@ -20,12 +20,14 @@ interface InputBarProps {
   line: InputLine;
   inputRef: RefObject<TextInput | null>;
   autoFocus: boolean;
+  onPaste(text: string): void;
 }
 
 export function InputBar({
   line,
   inputRef,
   autoFocus,
+  onPaste,
 }: InputBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -86,7 +88,7 @@ export function InputBar({
             maxFontSizeMultiplier={1.4}
             submitBehavior="submit"
             blurOnSubmit={false}
-            onChangeText={line.handleChangeText}
+            onChangeText={value => line.handleChangeText(value, onPaste)}
             onKeyPress={({ nativeEvent }) =>
               nativeEvent.key === 'Backspace' && line.handleBackspace()
             }

@@ -109,6 +109,7 @@ export function TerminalPane({
             line={line}
             inputRef={inputRef}
             autoFocus={create && session === null}
+            onPaste={pasteText}
           />
         </View>
       )}

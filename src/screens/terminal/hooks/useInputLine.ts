@@ -3,10 +3,20 @@ import { useEffect, useState } from 'react';
 import { diffText } from '../../../utils/text-diff';
 import { useAppSelector, useObservable } from '../../../store/hooks';
 import { undoSmartPunctuation } from '../../../utils/smart-punctuation';
+import { BackspaceDetector } from '../../../terminal/backspace-detector';
 import { LiveInput } from '../../../terminal/live-input';
 import type { TerminalViewer } from '../../../terminal/terminal-viewer';
 import { useKeyInput } from './useKeyInput';
 import type { KeyInput } from './useKeyInput';
+
+/** A longer insertion in live mode comes from the keyboard's clipboard. */
+const MAX_TYPED_LENGTH = 256;
+
+function isPastedText(text: string): boolean {
+  return (
+    text.length > MAX_TYPED_LENGTH || (text.length > 1 && /[\r\n]/.test(text))
+  );
+}
 
 export interface InputLine {
   isLive: boolean;
@@ -14,7 +24,8 @@ export interface InputLine {
   text: string;
   /** The extra keys, which type into the draft in compose mode. */
   keys: KeyInput;
-  handleChangeText(text: string): void;
+  /** `onPaste` gets text that the keyboard pasted in live mode. */
+  handleChangeText(text: string, onPaste: (text: string) => void): void;
   handleBackspace(): void;
   /** Adds `text` to the draft of compose mode. */
   appendToDraft(text: string): void;
@@ -26,6 +37,7 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
   const isSecret = useObservable(viewer.isReadingSecret);
   const keys = useKeyInput(viewer);
   const [liveInput] = useState(() => new LiveInput());
+  const [backspaceDetector] = useState(() => new BackspaceDetector());
   const [liveText, setLiveText] = useState('');
   const draft = useObservable(viewer.draft);
   const appendToDraft = (text: string): void =>
@@ -34,27 +46,34 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
   useEffect(() => {
     liveInput.clear();
     setLiveText('');
-    // Text typed under the mask must not appear when the prompt goes away.
+    // A tab that is not shown keeps no password.
     return isSecret ? () => viewer.draft.set('') : undefined;
   }, [viewer, liveInput, isLive, isSecret]);
 
-  function handleLiveChange(text: string): void {
+  function handleLiveChange(
+    text: string,
+    onPaste: (text: string) => void,
+  ): void {
     const edit = liveInput.handleChange(text);
+    backspaceDetector.handleEdit(edit);
     setLiveText(text);
     for (let count = 0; count < edit.deleteCount; count += 1) {
       keys.pressKey('backspace');
     }
-    if (edit.text !== '') {
+    if (isPastedText(edit.text)) {
+      onPaste(edit.text);
+    } else if (edit.text !== '') {
       keys.typeText(edit.text);
     }
   }
 
   function handleDraftChange(text: string): void {
-    const typed = diffText(draft, text).text;
-    if (keys.hasModifier && typed !== '') {
-      keys.typeText(typed.slice(0, 1));
+    const edit = diffText(viewer.draft.get(), text);
+    backspaceDetector.handleEdit(edit);
+    if (keys.hasModifier && edit.text !== '') {
+      keys.typeText(edit.text.slice(0, 1));
     } else {
-      viewer.draft.set(undoSmartPunctuation(text));
+      viewer.draft.set(isSecret ? text : undoSmartPunctuation(text));
     }
   }
 
@@ -76,8 +95,8 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
     },
     handleChangeText: isLive ? handleLiveChange : handleDraftChange,
     handleBackspace() {
-      // An empty field reports no change.
-      if (isLive ? liveInput.isEmpty : draft === '') {
+      const isEmpty = isLive ? liveInput.isEmpty : viewer.draft.get() === '';
+      if (backspaceDetector.handleKey(isEmpty)) {
         keys.pressKey('backspace');
       }
     },
@@ -88,7 +107,7 @@ export function useInputLine(viewer: TerminalViewer): InputLine {
         liveInput.clear();
         setLiveText('');
       } else {
-        viewer.submitLine(draft);
+        viewer.submitLine(viewer.draft.get());
         viewer.draft.set('');
       }
     },
