@@ -151,6 +151,20 @@ async def test_close_ends_processes_that_ignore_the_hangup(client, shell):
     assert shell.close_reason == "terminal_closed"
 
 
+async def test_close_lets_a_job_save_its_state(client, shell, home, monkeypatch):
+    monkeypatch.setattr("reachdeck_desktop.platforms.posix.pty.HANGUP_TIMEOUT_SECONDS", 8)
+    (home / "job.sh").write_text(
+        "trap 'trap \"\" HUP; sleep 0.2; : >saved; exit' HUP\n"
+        ": >started; while :; do sleep 0.05; done\n"
+    )
+    await shell.run_command("(exec bash job.sh >/dev/null 2>&1) & true")
+    await wait_until((home / "started").exists)
+
+    await client.close_terminal(shell.terminal_id)
+
+    assert (home / "saved").exists()
+
+
 async def test_notifies_once_for_a_viewer_that_reconnects(client, monkeypatch):
     messages = []
     monkeypatch.setattr(FeatureContext, "notify_user", lambda _, title, text: messages.append(text))

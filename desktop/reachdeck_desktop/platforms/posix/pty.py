@@ -184,7 +184,8 @@ class PosixPty:
         """Return the shell and the members of its session. Daemons such as tmux have left it."""
         processes = []
         for process in psutil.process_iter():
-            with contextlib.suppress(OSError):
-                if self._process.pid in (process.pid, os.getsid(process.pid)):
+            with contextlib.suppress(OSError, psutil.Error):
+                is_member = self._process.pid in (process.pid, os.getsid(process.pid))
+                if is_member and process.status() != psutil.STATUS_ZOMBIE:
                     processes.append(process)
         return processes
