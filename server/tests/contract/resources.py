@@ -67,9 +67,9 @@ def create_terminal_request(device_id, stream_id):
     }
 
 
-def answer_every_request(computer):
+def answer_every_request(device):
     entry = {
-        "deviceId": computer.id,
+        "deviceId": device.id,
         "path": "/file",
         "name": PRIVATE_TEXT,
         "isDir": False,
@@ -78,7 +78,7 @@ def answer_every_request(computer):
         "mime": "text/plain",
     }
     window = {"id": "1", "title": "", "application": "", "displayId": "main", "isMinimized": False}
-    session = create_terminal_session(computer.id)
+    session = create_terminal_session(device.id)
     page = {"entry": None, "breadcrumbs": [], "items": [entry], "nextCursor": None, "totalCount": 1}
     results = {
         "files:list": page,
@@ -95,11 +95,13 @@ def answer_every_request(computer):
         "term:open": {"session": session, "inputOffset": 0, "hostTimeMs": 0},
     }
     for event, result in results.items():
-        computer.answer(event, result)
+        device.answer(event, result)
 
 
 async def create_resources(phone, computer):
     answer_every_request(computer)
+    # Schemathesis also names the phone, whose id it finds in responses.
+    answer_every_request(phone)
     ids = ResourceIds(computer.id, await open_screen_stream(phone, computer))
     await phone.request("term:open", create_terminal_request(computer.id, ids.terminal_stream))
     download = await phone.request("files:get", {"deviceId": computer.id, "path": "/file"})

@@ -2,12 +2,15 @@
 
 import asyncio
 import codecs
+import sys
 
 from reachdeck_desktop.agent.redaction import Redactor
 
 # The timeline gets this much as it is printed, and the tail when the command ends.
 MAX_LIVE_LENGTH = 64_000
 MAX_TAIL_LENGTH = 8_000
+# cmd.exe writes to a pipe in the OEM code page.
+_OUTPUT_ENCODING = "oem" if sys.platform == "win32" else "utf-8"
 
 
 class CommandOutput(asyncio.SubprocessProtocol):
@@ -16,7 +19,7 @@ class CommandOutput(asyncio.SubprocessProtocol):
         self._withheld_text = ""
         self.exited = asyncio.Event()
         self.closed = asyncio.Event()
-        self._decoder = codecs.getincrementaldecoder("utf-8")(errors="replace")
+        self._decoder = codecs.getincrementaldecoder(_OUTPUT_ENCODING)(errors="replace")
         self._head = ""
         self._tail = ""
         self._total_length = 0
