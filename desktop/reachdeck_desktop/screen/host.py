@@ -44,7 +44,8 @@ class ScreenHost:
         session = self._sessions.get_or_create(device_id, request.session_id)
 
         async def handle_close(payload: StreamClose) -> None:
-            session.closed_at = time.monotonic()
+            if session.stream_id == payload.stream_id:
+                session.stream_id, session.closed_at = None, time.monotonic()
             await self._close_stream(payload.stream_id)
 
         async with self._lock:
@@ -58,6 +59,7 @@ class ScreenHost:
                 raise RequestError("capture_failed", error.message) from error
             stream = ScreenStream(self._context, source, session, request)
             self._streams[request.stream_id] = stream
+        self._replace_stream(session, request.stream_id)
         self._announce(request, session)
         return stream.describe()
 
@@ -71,6 +73,15 @@ class ScreenHost:
             await source.open()
             self._source = source
         return self._source
+
+    def _replace_stream(self, session: ViewerSession, stream_id: UUID) -> None:
+        """A viewer can reconnect before the hub detects that its previous socket is dead.
+
+        Until it is closed, the previous stream holds its keys, buttons and credit.
+        """
+        if session.stream_id:
+            self._context.connection.close_stream(session.stream_id, "disconnected")
+        session.stream_id = stream_id
 
     async def _close_stream(self, stream_id: UUID) -> None:
         async with self._lock:

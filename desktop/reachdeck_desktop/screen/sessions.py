@@ -8,6 +8,8 @@ MAX_SESSION_COUNT = 64
 
 @dataclass(slots=True)
 class ViewerSession:
+    # The session's open stream, if any.
+    stream_id: UUID | None = None
     input_sequence: int = 0
     # The modes that the computer's user has been told about.
     announced_modes: set[str] = field(default_factory=set)

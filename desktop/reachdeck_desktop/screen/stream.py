@@ -60,8 +60,7 @@ class ScreenStream:
     async def close(self) -> None:
         self._task.cancel()
         self._window.close()
-        with contextlib.suppress(ScreenError):
-            await self.source.call(lambda backend: self._input.release_all(backend.input))
+        await self._release_input()
 
     async def acknowledge(self, payload: models.ScreenAck) -> None:
         self._window.acknowledge(payload.sequence)
@@ -139,10 +138,19 @@ class ScreenStream:
 
     async def _apply_actions(self, actions: list[Action]) -> None:
         display = self._sender.display
-        validate_actions(actions, display)
-        for action in split_actions(actions):
-            await self.source.call(partial(self._apply_action, action, display))
+        try:
+            validate_actions(actions, display)
+            for action in split_actions(actions):
+                await self.source.call(partial(self._apply_action, action, display))
+        except (RequestError, ScreenError):
+            # The actions that were not applied may include a release, which is never resent.
+            await self._release_input()
+            raise
         self.source.record_input()
+
+    async def _release_input(self) -> None:
+        with contextlib.suppress(ScreenError):
+            await self.source.call(lambda backend: self._input.release_all(backend.input))
 
     def _apply_action(self, action: Action, display: Display, backend: ScreenBackend) -> None:
         self._input.apply(backend.input, action, display)

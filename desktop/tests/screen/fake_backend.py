@@ -7,6 +7,7 @@ from reachdeck_desktop.screen.backend import Bounds, Display, ScreenError
 # A 1920x1080 (logical) monitor with two pixels per unit, to the left of the primary one.
 RETINA_DISPLAY = Display("left", "Left", Bounds(-1920, 0, 1920, 1080), 3840, 2160, False)
 PRIMARY_DISPLAY = Display("main", "Main", Bounds(0, 0, 320, 200), 320, 200, True)
+UNSUPPORTED_KEY = "ж"
 
 
 class FakeBackend:
@@ -22,6 +23,11 @@ class FakeBackend:
 
     def set_button(self, button, is_down):
         self.calls.append((button, is_down))
+
+    def set_key(self, key, is_down):
+        if key == UNSUPPORTED_KEY and is_down:
+            raise ScreenError("The layout has no such key.")
+        self.calls.append((key, is_down))
 
     def get_position(self):
         return None

@@ -13,8 +13,8 @@ from reachdeck_desktop.screen.backend import ScreenError
 from reachdeck_desktop.screen.host import MAX_STREAM_COUNT, ScreenHost
 from reachdeck_desktop.settings import Settings
 from tests.screen.composer import Composer
-from tests.screen.fake_backend import FakeBackend
-from tests.screen.viewer import VIEWPORT, create_button
+from tests.screen.fake_backend import UNSUPPORTED_KEY, FakeBackend
+from tests.screen.viewer import VIEWPORT, create_button, create_key
 from tests.support.wait import wait_until
 
 ORIGIN = models.RequestOrigin(device_id=uuid4(), name="Pixel", kind="phone")
@@ -72,23 +72,51 @@ async def open_stream(host, mode="control", session_id=None, display_id=None):
     return request.stream_id
 
 
-async def click(host, stream_id, x, y):
-    payload = models.ScreenInput(stream_id=stream_id, sequence=1, actions=[create_button(x, y)])
+async def send_action(host, stream_id, action, sequence=1):
+    payload = models.ScreenInput(stream_id=stream_id, sequence=sequence, actions=[action])
     await host.get_stream(stream_id).handle_input(payload)
 
 
 async def test_clicks_the_logical_centre_of_a_scaled_display(host, backend):
     stream_id = await open_stream(host, display_id="left")
 
-    await click(host, stream_id, 1920, 1080)
+    await send_action(host, stream_id, create_button(1920, 1080))
 
     assert backend.calls == [("move", -960, 540), ("left", True), ("left", False)]
+
+
+async def test_releases_a_button_when_its_release_is_out_of_range(host, backend):
+    stream_id = await open_stream(host)
+    await send_action(host, stream_id, create_button(10, 10, "down"))
+
+    await send_action(host, stream_id, create_button(5000, 10, "up"), sequence=2)
+
+    assert backend.calls[-1] == ("left", False)
+
+
+async def test_releases_the_modifiers_of_a_key_that_fails(host, backend):
+    stream_id = await open_stream(host)
+
+    await send_action(host, stream_id, create_key(UNSUPPORTED_KEY, modifiers=["Control"]))
+
+    assert backend.calls[-1] == ("Control", False)
+
+
+async def test_releases_the_input_of_a_previous_stream_when_its_session_reopens(host, backend):
+    session_id = uuid4()
+    stream_id = await open_stream(host, session_id=session_id)
+    await send_action(host, stream_id, create_button(10, 10, "down"))
+
+    await open_stream(host, session_id=session_id)
+
+    await wait_until(lambda: ("left", False) in backend.calls)
+    assert host.get_stream(stream_id) is None
 
 
 async def test_refuses_input_to_a_view_only_stream(host, context, backend):
     stream_id = await open_stream(host, mode="view")
 
-    await click(host, stream_id, 10, 10)
+    await send_action(host, stream_id, create_button(10, 10))
 
     assert context.connection.list_payloads("screen:inputAck")[0].error_code == "view_only"
     assert backend.calls == []

@@ -1,11 +1,15 @@
 """Pictures, displays, windows and the clipboard of a real X server, through the hub."""
 
+from contextlib import closing
+
 import cv2
 import numpy as np
 import pytest
 
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.generated import models
+from reachdeck_desktop.platforms.x11.backend import X11Backend
+from reachdeck_desktop.screen.backend import ScreenError
 from reachdeck_desktop.screen.feature import ScreenFeature
 from tests.screen.viewer import VIEWPORT, Viewers, create_button
 from tests.screen.x_server import HEIGHT, WIDTH
@@ -162,6 +166,18 @@ async def test_fails_with_the_reason_when_the_display_goes_away(x_server, viewer
     x_server.process.terminate()
 
     assert "display" in (await viewer.wait_for("stream:close")).message
+
+
+async def test_raises_a_screen_error_for_a_capture_after_the_x_server_exits(x_server):
+    with closing(X11Backend(x_server.name)) as backend:
+        [display] = backend.capture.list_displays()
+        backend.capture.capture(display)
+
+        x_server.process.terminate()
+        await x_server.process.wait()
+
+        with pytest.raises(ScreenError, match="can't be reached"):
+            backend.capture.capture(display)
 
 
 async def test_registers_the_reason_when_there_is_no_display(account):

@@ -20,7 +20,8 @@ def translate_errors() -> Iterator[None]:
     """Raise `ScreenError` for a failure of the X server. It also works as a decorator."""
     try:
         yield
-    except xcffib.ConnectionException as error:
+    # mss asserts that it received a reply, which fails when its connection is closed.
+    except (xcffib.ConnectionException, AssertionError) as error:
         raise ScreenError("The computer's display can't be reached.") from error
     except (xcffib.XcffibException, ScreenShotError) as error:
         raise ScreenError("The computer's display refused a request.") from error
