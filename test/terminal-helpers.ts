@@ -3,7 +3,11 @@ import type { OutputChunk } from '../src/terminal/emulator';
 
 /** Returns an emulator whose writes can be awaited, and whose side effects are mocks. */
 export function createEmulator(size = { cols: 80, rows: 24 }) {
-  const effects = { onReply: jest.fn(), onBell: jest.fn(), onClipboardWrite: jest.fn() };
+  const effects = {
+    onReply: jest.fn(),
+    onBell: jest.fn(),
+    onClipboardWrite: jest.fn(),
+  };
   const emulator = new TerminalEmulator(size, effects);
   const write = (data: OutputChunk['data'], options?: Partial<OutputChunk>) =>
     new Promise<void>(resolve => emulator.write({ data, ...options }, resolve));
@@ -26,5 +30,8 @@ export function getRowTexts(emulator: TerminalEmulator): string[] {
 
 /** Returns the output of `seq first last`. */
 export function createSequence(first: number, last: number): string {
-  return Array.from({ length: last - first + 1 }, (_, index) => `${first + index}\r\n`).join('');
+  return Array.from(
+    { length: last - first + 1 },
+    (_, index) => `${first + index}\r\n`,
+  ).join('');
 }
