@@ -2,7 +2,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BackHeader, Button, EmptyState, Screen } from '../../components';
+import {
+  BackHeader,
+  Button,
+  CardList,
+  EmptyState,
+  Screen,
+} from '../../components';
 import { removeTransfer } from '../../files/transfer-actions';
 import {
   isUnfinished,
@@ -10,7 +16,6 @@ import {
 } from '../../files/transfers-slice';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { CardList } from '../browser/components/CardList';
 import { TransferRow } from './components/TransferRow';
 
 export function TransfersScreen({

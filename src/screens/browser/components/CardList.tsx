@@ -1,1 +1,0 @@
-export { CardList } from '../../../components';
