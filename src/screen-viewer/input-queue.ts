@@ -1,8 +1,6 @@
 import { clamp } from '../utils/math';
 import type { ScreenAction } from './screen-types';
 
-/** Input that has waited longer than this is dropped, so a keystroke never arrives long after it was typed. */
-export const INPUT_EXPIRY_MS = 5000;
 /** Pointer moves and scrolls within this interval are merged into one message. */
 export const MOTION_INTERVAL_MS = 16;
 /** The protocol's limit for one scroll action. */
@@ -11,6 +9,7 @@ export const MAX_SCROLL_DELTA = 10_000;
 export interface NumberedInput {
   sequence: number;
   actions: ScreenAction[];
+  queuedAtMs: number;
 }
 
 function isMotion(action: ScreenAction): boolean {
@@ -42,7 +41,7 @@ function mergeMotion(
 /** Numbers input and keeps it until the host acknowledges it, so that it is delivered exactly once. */
 export class InputQueue {
   private sequence = 0;
-  private unacknowledged: (NumberedInput & { time: number })[] = [];
+  private unacknowledged: NumberedInput[] = [];
   private heldMotion: ScreenAction | null = null;
   private motionTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -77,14 +76,12 @@ export class InputQueue {
   /** Returns the milliseconds that the oldest unacknowledged input has waited, or 0. */
   getWaitTime(): number {
     return this.unacknowledged.length > 0
-      ? Date.now() - this.unacknowledged[0].time
+      ? Date.now() - this.unacknowledged[0].queuedAtMs
       : 0;
   }
 
   resend(): void {
-    this.unacknowledged.forEach(({ sequence, actions }) =>
-      this.transmit({ sequence, actions }),
-    );
+    this.unacknowledged.forEach(input => this.transmit(input));
   }
 
   /** Drops all waiting input. Returns whether it held a click, a key or text. */
@@ -114,8 +111,8 @@ export class InputQueue {
 
   private send(actions: ScreenAction[]): void {
     this.sequence += 1;
-    const input = { sequence: this.sequence, actions };
-    this.unacknowledged.push({ ...input, time: Date.now() });
+    const input = { sequence: this.sequence, actions, queuedAtMs: Date.now() };
+    this.unacknowledged.push(input);
     this.transmit(input);
   }
 }

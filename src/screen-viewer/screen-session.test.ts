@@ -2,7 +2,8 @@ import { createFakeHub } from '../../test/fake-hub';
 import { createFrame } from '../../test/screen-viewer/frames';
 import { startTestRuntime } from '../../test/test-runtime';
 import { HubError } from '../api/hub-error';
-import { INPUT_EXPIRY_MS, MOTION_INTERVAL_MS } from './input-queue';
+import { MAX_INPUT_AGE_MS } from '../realtime/input-age';
+import { MOTION_INTERVAL_MS } from './input-queue';
 import type { Scene } from './scene';
 import {
   PICTURE_TIMEOUT_MS,
@@ -222,11 +223,72 @@ describe('input', () => {
     const { host, sendLostInput, inputErrorCodes, getState } =
       await startSession();
     await sendLostInput(KEY);
-    await advance(2 * INPUT_EXPIRY_MS);
+    await advance(2 * MAX_INPUT_AGE_MS);
     expect([host.actions, inputErrorCodes, getState()]).toEqual([
       [],
       ['input_expired'],
       'live',
+    ]);
+  });
+
+  test("resent input carries the time at which it was made, on the host's clock", async () => {
+    const hub = createFakeHub();
+    const clockOffsetMs = 60_000;
+    hub.on('screen:open', (request, client) => ({
+      ...hub.screenViewer.open(request, client),
+      hostTimeMs: Date.now() + clockOffsetMs,
+    }));
+    const { host, sendLostInput } = await startSession({ hub });
+    const sentAtMs = Date.now() + clockOffsetMs;
+    await sendLostInput(KEY);
+    host.closeStreams('disconnected');
+    await advance(RETRY_DELAY_MS);
+    expect(hub.getReceived('screen:input')).toMatchObject([
+      { sentAtMs },
+      { sentAtMs },
+    ]);
+  });
+
+  test('input that the host found stale is reported, and a new stream does not resend it', async () => {
+    const { hub, host, sendLostInput, inputErrorCodes, getStreamId } =
+      await startSession();
+    await sendLostInput(KEY);
+    hub.emit('screen:inputAck', {
+      streamId: getStreamId(),
+      sequence: 1,
+      errorCode: 'input_expired',
+    });
+    await advance();
+    expect(hub.getReceived('screen:open')).toHaveLength(2);
+    expect([host.actions, inputErrorCodes]).toEqual([[], ['input_expired']]);
+  });
+
+  test('input that the host is still typing does not expire', async () => {
+    const { hub, sendLostInput, inputErrorCodes, getStreamId } =
+      await startSession();
+    await sendLostInput(KEY);
+    hub.emit('screen:inputAck', {
+      streamId: getStreamId(),
+      sequence: 1,
+      isPending: true,
+    });
+    await advance(2 * MAX_INPUT_AGE_MS);
+    expect(hub.getReceived('screen:open')).toHaveLength(1);
+    expect(inputErrorCodes).toEqual([]);
+  });
+
+  test('interrupted typing is reported, and the input after it is not resent', async () => {
+    const { hub, host, sendLostInput, inputErrorCodes } = await startSession();
+    await sendLostInput(KEY);
+    hub.on('screen:open', (request, client) => ({
+      ...host.open(request, client),
+      wasInputInterrupted: true,
+    }));
+    host.closeStreams('disconnected');
+    await advance(RETRY_DELAY_MS);
+    expect([host.actions, inputErrorCodes]).toEqual([
+      [],
+      ['input_interrupted'],
     ]);
   });
 

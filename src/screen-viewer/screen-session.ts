@@ -1,10 +1,12 @@
 import uuid from 'react-native-uuid';
 import { HubError } from '../api/hub-error';
+import type { EventResult } from '../api/types';
 import type { HubSocket } from '../realtime/hub-socket';
 import type { HubStream } from '../realtime/hub-stream';
+import { HostClock, MAX_INPUT_AGE_MS } from '../realtime/input-age';
 import { Emitter, ObservableValue, type ReadonlyValue } from '../utils/emitter';
 import type { Point } from './geometry';
-import { INPUT_EXPIRY_MS, InputQueue } from './input-queue';
+import { InputQueue } from './input-queue';
 import { applyFrame, MalformedFrameError, type Scene } from './scene';
 import { ScreenConnection, type SessionStatus } from './screen-connection';
 import type {
@@ -52,11 +54,16 @@ export class ScreenSession {
   private readonly sessionId = uuid.v4();
   private readonly connection: ScreenConnection;
   private readonly meter = new StreamMeter();
-  private readonly inputQueue = new InputQueue(input => {
+  private readonly inputQueue = new InputQueue(({ queuedAtMs, ...input }) => {
     if (this.connection.isOpen) {
-      this.connection.stream?.emit('screen:input', input);
+      this.connection.stream?.emit('screen:input', {
+        ...input,
+        sentAtMs: this.hostClock?.toHostTime(queuedAtMs),
+      });
     }
   });
+  /** Null for a host that does not report its clock. */
+  private hostClock: HostClock | null = null;
   private scene: Scene | null = null;
   private acknowledgedSequence = 0;
   private pingStartTime: number | null = null;
@@ -74,16 +81,15 @@ export class ScreenSession {
         return { deviceId, sessionId: this.sessionId, ...this.settings };
       },
       subscribe: stream => this.subscribe(stream),
-      handleOpened: ({ displays, displayId, inputSequence = 0 }) => {
+      handleOpened: opened => {
+        const { displays, displayId } = opened;
         const hasChanged = this.settings !== requestedSettings;
         this.settings = {
           ...this.settings,
           displayId: this.settings.displayId ?? displayId,
         };
         this.displays.set(displays);
-        this.inputQueue.acknowledge(inputSequence);
-        this.dropExpiredInput();
-        this.inputQueue.resend();
+        this.resumeInput(opened);
         if (hasChanged) {
           this.sendConfiguration();
         }
@@ -179,6 +185,12 @@ export class ScreenSession {
       }
     });
     stream.on('screen:inputAck', ({ sequence, errorCode }) => {
+      if (errorCode === 'input_expired') {
+        // This stream takes no more input. A new one also reads the host's clock again.
+        this.dropExpiredInput();
+        this.connection.reopen();
+        return;
+      }
       this.inputQueue.acknowledge(sequence);
       if (errorCode) {
         this.inputErrors.emit(
@@ -232,15 +244,35 @@ export class ScreenSession {
     }
   }
 
+  private resumeInput({
+    inputSequence = 0,
+    hostTimeMs,
+    wasInputInterrupted,
+  }: EventResult<'screen:open'>): void {
+    this.hostClock =
+      typeof hostTimeMs === 'number' ? new HostClock(hostTimeMs) : null;
+    this.inputQueue.acknowledge(inputSequence);
+    if (wasInputInterrupted) {
+      // Later input, such as Enter, must not follow half a text.
+      this.inputQueue.clear();
+      this.inputErrors.emit(
+        new HubError(
+          'input_interrupted',
+          'The previous stream closed with input unapplied',
+        ),
+      );
+    } else if (this.inputQueue.getWaitTime() > MAX_INPUT_AGE_MS) {
+      this.dropExpiredInput();
+    }
+    this.inputQueue.resend();
+  }
+
   private dropExpiredInput(): void {
-    if (
-      this.inputQueue.getWaitTime() > INPUT_EXPIRY_MS &&
-      this.inputQueue.clear()
-    ) {
+    if (this.inputQueue.clear()) {
       this.inputErrors.emit(
         new HubError(
           'input_expired',
-          `Input waited for more than ${INPUT_EXPIRY_MS} ms`,
+          `Input waited for more than ${MAX_INPUT_AGE_MS} ms`,
         ),
       );
     }
@@ -248,7 +280,7 @@ export class ScreenSession {
 
   private updateMetrics(): void {
     const inputWaitTime = this.inputQueue.getWaitTime();
-    if (inputWaitTime > INPUT_EXPIRY_MS) {
+    if (inputWaitTime > MAX_INPUT_AGE_MS) {
       // The link has stalled. A new stream turns input off until the host answers again.
       this.connection.reopen();
       return;

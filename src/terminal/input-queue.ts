@@ -1,3 +1,5 @@
+import { MAX_INPUT_AGE_MS } from '../realtime/input-age';
+
 export interface InputChunk {
   offset: number;
   data: Uint8Array;
@@ -5,8 +7,6 @@ export interface InputChunk {
   waitingSinceMs: number;
 }
 
-/** Input that has waited this long is dropped. The host enforces the same limit. */
-export const MAX_INPUT_AGE_MS = 5000;
 const MAX_CHUNK_SIZE = 8 * 1024;
 /** Small enough that a paste cannot make its own tail stale on a slow uplink. */
 const MAX_UNACKNOWLEDGED_SIZE = 32 * 1024;
@@ -19,6 +19,11 @@ export class InputQueue {
 
   get isEmpty(): boolean {
     return this.chunks.length === 0;
+  }
+
+  /** Returns the milliseconds that the oldest unacknowledged input has waited, or 0. */
+  getWaitTime(): number {
+    return this.isEmpty ? 0 : Date.now() - this.chunks[0].waitingSinceMs;
   }
 
   push(data: Uint8Array): void {

@@ -4,13 +4,14 @@ import type { Schemas } from '../api/types';
 import { HubError } from '../api/hub-error';
 import type { HubSocket } from '../realtime/hub-socket';
 import type { HubStream } from '../realtime/hub-stream';
+import { HostClock, MAX_INPUT_AGE_MS } from '../realtime/input-age';
 import { toArrayBuffer, toUint8Array } from '../utils/bytes';
 import { ObservableValue } from '../utils/emitter';
 import type { Unsubscribe } from '../utils/emitter';
 import type { OutputChunk } from './emulator';
 import { isSameSize } from './grid';
 import type { GridSize } from './grid';
-import { InputQueue, MAX_INPUT_AGE_MS } from './input-queue';
+import { InputQueue } from './input-queue';
 import { OutputInflater } from './output-inflater';
 
 export type ClosedState =
@@ -52,6 +53,8 @@ export interface ChannelListener {
 const RETRY_INTERVAL_MS = 500;
 /** After a hub restart the computer may reconnect this much later than the phone. */
 const OFFLINE_GRACE_MS = 6000;
+/** Input that an open stream has not acknowledged in this time is taken to be stalled. */
+const INPUT_STALL_MS = 1000;
 const RETRIED_ERROR_CODES = [
   'device_offline',
   'hub_unreachable',
@@ -67,7 +70,7 @@ export class TerminalChannel {
   private create: boolean;
   private stream: HubStream | null = null;
   private outputOffset = 0;
-  private hostClockOffsetMs = 0;
+  private hostClock = new HostClock(Date.now());
   private firstFailureAtMs: number | null = null;
   private retryTimer?: ReturnType<typeof setTimeout>;
   /** Replaces a stream that looks open but acknowledges no input. */
@@ -85,6 +88,15 @@ export class TerminalChannel {
 
   get acceptsInput(): boolean {
     return !isClosedState(this.state.get());
+  }
+
+  /** Whether input for a running shell is held up by a lost or stalled connection. */
+  get hasStalledInput(): boolean {
+    const { phase } = this.state.get();
+    if (this.input.isEmpty || phase === 'exited' || phase === 'ended') {
+      return false;
+    }
+    return phase !== 'open' || this.input.getWaitTime() >= INPUT_STALL_MS;
   }
 
   /** Opens the channel, or tries again after it went offline or failed. */
@@ -219,7 +231,7 @@ export class TerminalChannel {
   ): void {
     this.create = false;
     this.firstFailureAtMs = null;
-    this.hostClockOffsetMs = opened.hostTimeMs - Date.now();
+    this.hostClock = new HostClock(opened.hostTimeMs);
     if (this.input.resumeAt(opened.inputOffset)) {
       this.listener.onInputDropped();
     }
@@ -283,7 +295,7 @@ export class TerminalChannel {
       this.stream?.emit('term:input', {
         offset,
         data: toArrayBuffer(data),
-        sentAtMs: waitingSinceMs + this.hostClockOffsetMs,
+        sentAtMs: this.hostClock.toHostTime(waitingSinceMs),
       });
     }
     if (!this.input.isEmpty) {

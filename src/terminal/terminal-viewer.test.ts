@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeHub } from '../../test/fake-hub';
 import { createSequence, getRowTexts } from '../../test/terminal-helpers';
 import { startTestRuntime } from '../../test/test-runtime';
-import { MAX_INPUT_AGE_MS } from './input-queue';
+import { MAX_INPUT_AGE_MS } from '../realtime/input-age';
 import { TerminalViewer } from './terminal-viewer';
 import type { TerminalNotice } from './terminal-viewer';
 

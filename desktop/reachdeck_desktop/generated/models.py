@@ -716,6 +716,7 @@ class ScreenInputAck(BaseModel):
     stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
     sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
     error_code: Annotated[ErrorCode | None, Field(alias="errorCode", title="Errorcode")] = None
+    is_pending: Annotated[bool, Field(alias="isPending", title="Ispending")] = False
 
 
 class ScreenInputAckContract(BaseModel):
@@ -754,6 +755,10 @@ class ScreenOpened(BaseModel):
     input_sequence: Annotated[
         int, Field(alias="inputSequence", ge=0, lt=9007199254740992, title="Inputsequence")
     ] = 0
+    host_time_ms: Annotated[float | None, Field(alias="hostTimeMs", title="Hosttimems")] = None
+    was_input_interrupted: Annotated[
+        bool, Field(alias="wasInputInterrupted", title="Wasinputinterrupted")
+    ] = False
 
 
 class ScreenPointerPosition(BaseModel):
@@ -2177,6 +2182,7 @@ class ScreenInput(BaseModel):
         ],
         Field(max_length=64, min_length=1, title="Actions"),
     ]
+    sent_at_ms: Annotated[float | None, Field(alias="sentAtMs", title="Sentatms")] = None
 
 
 class ScreenInputContract(BaseModel):

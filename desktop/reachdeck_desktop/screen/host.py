@@ -42,6 +42,7 @@ class ScreenHost:
         capability = Capability.SCREEN_CONTROL if is_control else Capability.SCREEN_VIEW
         device_id = request.origin.device_id if request.origin else None
         session = self._sessions.get_or_create(device_id, request.session_id)
+        previous_stream_id = session.stream_id
 
         async def handle_close(payload: StreamClose) -> None:
             if session.stream_id == payload.stream_id:
@@ -60,8 +61,13 @@ class ScreenHost:
             stream = ScreenStream(self._context, source, session, request)
             self._streams[request.stream_id] = stream
         self._replace_stream(session, request.stream_id)
+        if previous_stream_id:
+            # Its input must have stopped before the new stream reports on it or adds to it.
+            await self._close_stream(previous_stream_id)
         self._announce(request, session)
-        return stream.describe()
+        opened = stream.describe()
+        session.was_input_interrupted = False
+        return opened
 
     async def close(self) -> None:
         for stream_id in list(self._streams):

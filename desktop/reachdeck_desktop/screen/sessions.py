@@ -11,6 +11,8 @@ class ViewerSession:
     # The session's open stream, if any.
     stream_id: UUID | None = None
     input_sequence: int = 0
+    # Whether a stream closed with input unapplied, which the next stream reports.
+    was_input_interrupted: bool = False
     # The modes that the computer's user has been told about.
     announced_modes: set[str] = field(default_factory=set)
     closed_at: float | None = None

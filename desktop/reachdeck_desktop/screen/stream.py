@@ -1,18 +1,17 @@
 """One viewer's stream: its frames, and the requests that it makes of the computer."""
 
 import asyncio
-import contextlib
 import logging
 from collections.abc import Callable
-from functools import partial
 from typing import TypeVar
 
+from reachdeck_desktop.connection.input_age import get_host_time_ms, is_input_stale
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.feature import FeatureContext
 from reachdeck_desktop.generated import models
 from reachdeck_desktop.screen import messages
-from reachdeck_desktop.screen.backend import Display, Pixels, ScreenBackend, ScreenError
-from reachdeck_desktop.screen.input import Action, InputState, split_actions, validate_actions
+from reachdeck_desktop.screen.backend import Pixels, ScreenBackend, ScreenError
+from reachdeck_desktop.screen.input_queue import InputQueue
 from reachdeck_desktop.screen.jpeg import encode_screenshot
 from reachdeck_desktop.screen.sender import FrameSender
 from reachdeck_desktop.screen.sessions import ViewerSession
@@ -38,7 +37,8 @@ class ScreenStream:
         self._context = context
         self._session = session
         self._request = request
-        self._input = InputState()
+        self._input = InputQueue(source, self._acknowledge_input)
+        self._has_stale_input = False
         self._window = context.budgets.open_window(request.origin and request.origin.device_id)
         configuration = models.ScreenConfiguration(
             stream_id=request.stream_id,
@@ -55,12 +55,15 @@ class ScreenStream:
             displays=messages.describe_displays(self.source.displays),
             display_id=self._sender.display.id,
             input_sequence=self._session.input_sequence,
+            host_time_ms=get_host_time_ms(),
+            was_input_interrupted=self._session.was_input_interrupted,
         )
 
     async def close(self) -> None:
         self._task.cancel()
         self._window.close()
-        await self._release_input()
+        if await self._input.close():
+            self._session.was_input_interrupted = True
 
     async def acknowledge(self, payload: models.ScreenAck) -> None:
         self._window.acknowledge(payload.sequence)
@@ -72,22 +75,18 @@ class ScreenStream:
         self._sender.configure(payload)
 
     async def handle_input(self, payload: models.ScreenInput) -> None:
-        error_code = None
-        try:
-            self._require_control()
-            if payload.sequence > self._session.input_sequence:
-                self._session.input_sequence = payload.sequence
-                await self._apply_actions(payload.actions)
-        except RequestError as error:
-            error_code = error.code
-        except ScreenError as error:
-            logger.warning("Input failed: %s", error.message)
-            error_code = "input_failed"
-        self._sender.input_sequence = self._session.input_sequence
-        acknowledgement = models.ScreenInputAck(
-            stream_id=payload.stream_id, sequence=payload.sequence, error_code=error_code
-        )
-        self._context.connection.emit("screen:inputAck", acknowledgement)
+        if self._request.mode != "control":
+            self._input.add_batch(payload, self._sender.display, "view_only")
+        elif payload.sequence > self._session.input_sequence:
+            self._queue_input(payload)
+        else:
+            self._acknowledge_input(
+                models.ScreenInputAck(stream_id=payload.stream_id, sequence=payload.sequence)
+            )
+
+    async def wait_for_input(self) -> None:
+        """Wait for the input so far. A request that overtook it could change its effect."""
+        await self._input.wait_until_empty()
 
     async def take_screenshot(self, _payload: models.ScreenCaptureRequest) -> models.ScreenCapture:
         display = self._sender.display
@@ -99,6 +98,7 @@ class ScreenStream:
 
     async def raise_window(self, payload: models.ScreenRaiseWindow) -> models.ScreenWindow:
         self._require_control()
+        await self.wait_for_input()
         for window in await self._describe_windows():
             if window.id == payload.window_id:
                 await self._call(lambda backend: backend.windows.raise_window(payload.window_id))
@@ -110,6 +110,7 @@ class ScreenStream:
         self, _payload: models.ScreenClipboardRequest
     ) -> models.ScreenClipboard:
         self._require_control()
+        await self.wait_for_input()
         text = await self._call(lambda backend: backend.clipboard.read_text())
         if len(text) > MAX_CLIPBOARD_LENGTH:
             raise RequestError("limit_exceeded", "The computer's clipboard holds too much text.")
@@ -118,6 +119,7 @@ class ScreenStream:
 
     async def write_clipboard(self, payload: models.ScreenClipboardWrite) -> None:
         self._require_control()
+        await self.wait_for_input()
         await self._call(lambda backend: backend.clipboard.write_text(payload.text))
         self._context.log_access(self._request.origin, "screen.write_clipboard")
 
@@ -136,24 +138,20 @@ class ScreenStream:
         displays = self.source.displays
         return [messages.describe_window(window, displays) for window in windows[:MAX_WINDOW_COUNT]]
 
-    async def _apply_actions(self, actions: list[Action]) -> None:
-        display = self._sender.display
-        try:
-            validate_actions(actions, display)
-            for action in split_actions(actions):
-                await self.source.call(partial(self._apply_action, action, display))
-        except (RequestError, ScreenError):
-            # The actions that were not applied may include a release, which is never resent.
-            await self._release_input()
-            raise
-        self.source.record_input()
+    def _queue_input(self, payload: models.ScreenInput) -> None:
+        if payload.sent_at_ms is not None and is_input_stale(payload.sent_at_ms):
+            self._has_stale_input = True
+        if self._has_stale_input:
+            # Later input is refused too, since the rest of a command is no safer. It does not
+            # count as handled, so a viewer that misses the refusal still reports it as dropped.
+            self._input.add_batch(payload, self._sender.display, "input_expired")
+        else:
+            self._session.input_sequence = payload.sequence
+            self._input.add_batch(payload, self._sender.display, None)
 
-    async def _release_input(self) -> None:
-        with contextlib.suppress(ScreenError):
-            await self.source.call(lambda backend: self._input.release_all(backend.input))
-
-    def _apply_action(self, action: Action, display: Display, backend: ScreenBackend) -> None:
-        self._input.apply(backend.input, action, display)
+    def _acknowledge_input(self, acknowledgement: models.ScreenInputAck) -> None:
+        self._sender.input_sequence = max(self._sender.input_sequence, acknowledgement.sequence)
+        self._context.connection.emit("screen:inputAck", acknowledgement)
 
     async def _send_frames(self) -> None:
         try:

@@ -1,11 +1,11 @@
 """Serves the `term:*` events."""
 
 import asyncio
-import time
 from pathlib import Path
 from uuid import UUID
 
 from reachdeck_desktop.capabilities import Capability, CapabilityReport
+from reachdeck_desktop.connection.input_age import get_host_time_ms
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.feature import Feature, FeatureContext
 from reachdeck_desktop.files.paths import encode_path, get_display_name
@@ -98,7 +98,7 @@ class TerminalFeature(Feature):
         return TerminalOpened(
             session=self._describe_session(session),
             input_offset=stream.input_offset,
-            host_time_ms=time.time() * 1000,
+            host_time_ms=get_host_time_ms(),
         )
 
     async def _get_or_create_session(self, request: TerminalOpen) -> ShellSession:

@@ -3,7 +3,7 @@
 import time
 from typing import NamedTuple
 
-from reachdeck_desktop.terminal.viewer_stream import MAX_INPUT_AGE_SECONDS
+from reachdeck_desktop.connection.input_age import MAX_INPUT_AGE_SECONDS
 
 
 class InputChunk(NamedTuple):

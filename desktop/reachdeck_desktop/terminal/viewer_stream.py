@@ -1,10 +1,10 @@
 """One viewer's stream: sends a session's output under flow control, and takes its input."""
 
 import asyncio
-import time
 from collections.abc import Callable
 
 from reachdeck_desktop.connection.hub_connection import HubConnection
+from reachdeck_desktop.connection.input_age import is_input_stale
 from reachdeck_desktop.connection.window import CreditWindow, SendBudget
 from reachdeck_desktop.generated.models import (
     TerminalData,
@@ -30,7 +30,6 @@ COALESCE_SECONDS = 0.004
 STALL_SECONDS = 5.0
 # A program has this long to echo a key before the viewer removes its prediction.
 ECHO_TIMEOUT_SECONDS = 0.08
-MAX_INPUT_AGE_SECONDS = 5.0
 
 
 class ViewerStream:
@@ -81,9 +80,8 @@ class ViewerStream:
 
     def receive_input(self, message: TerminalInput) -> bool:
         """Pass `message` to the shell. Returns False if it is stale, out of order or too much."""
-        age_seconds = time.time() - message.sent_at_ms / 1000
         if (
-            age_seconds > MAX_INPUT_AGE_SECONDS
+            is_input_stale(message.sent_at_ms)
             or message.offset != self.input_offset
             or not self.session.queue_input(message.data)
         ):

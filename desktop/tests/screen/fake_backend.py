@@ -1,5 +1,7 @@
 """A back end without change events or pointer, which records its input."""
 
+import time
+
 import numpy as np
 
 from reachdeck_desktop.screen.backend import Bounds, Display, ScreenError
@@ -8,6 +10,8 @@ from reachdeck_desktop.screen.backend import Bounds, Display, ScreenError
 RETINA_DISPLAY = Display("left", "Left", Bounds(-1920, 0, 1920, 1080), 3840, 2160, False)
 PRIMARY_DISPLAY = Display("main", "Main", Bounds(0, 0, 320, 200), 320, 200, True)
 UNSUPPORTED_KEY = "ж"
+# How long each call of `type_text` takes.
+TYPING_SECONDS = 0.05
 
 
 class FakeBackend:
@@ -16,7 +20,7 @@ class FakeBackend:
         self.brightness = 0
         self.calls = []
         self.capture = _FakeCapture(self)
-        self.input = self.pointer = self
+        self.input = self.pointer = self.clipboard = self
 
     def move_pointer(self, x, y):
         self.calls.append(("move", x, y))
@@ -28,6 +32,13 @@ class FakeBackend:
         if key == UNSUPPORTED_KEY and is_down:
             raise ScreenError("The layout has no such key.")
         self.calls.append((key, is_down))
+
+    def type_text(self, text):
+        time.sleep(TYPING_SECONDS)
+        self.calls.append(("text", text))
+
+    def write_text(self, text):
+        self.calls.append(("clipboard", text))
 
     def get_position(self):
         return None

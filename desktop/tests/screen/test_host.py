@@ -6,6 +6,7 @@ import pytest
 
 from reachdeck_desktop.capabilities import Capability
 from reachdeck_desktop.connection.hub_connection import HubConnection
+from reachdeck_desktop.connection.input_age import MAX_INPUT_AGE_SECONDS, get_host_time_ms
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.feature import FeatureContext
 from reachdeck_desktop.generated import models
@@ -14,10 +15,13 @@ from reachdeck_desktop.screen.host import MAX_STREAM_COUNT, ScreenHost
 from reachdeck_desktop.settings import Settings
 from tests.screen.composer import Composer
 from tests.screen.fake_backend import UNSUPPORTED_KEY, FakeBackend
-from tests.screen.viewer import VIEWPORT, create_button, create_key
+from tests.screen.viewer import VIEWPORT, create_button, create_key, create_text
 from tests.support.wait import wait_until
 
 ORIGIN = models.RequestOrigin(device_id=uuid4(), name="Pixel", kind="phone")
+STALE_AGE_SECONDS = MAX_INPUT_AGE_SECONDS + 1
+# Each line takes the fake back end one call of `type_text`.
+LONG_TEXT = "a\n" * 200
 
 
 class RecordingConnection(HubConnection):
@@ -58,8 +62,8 @@ async def host(context, backend):
     await host.close()
 
 
-async def open_stream(host, mode="control", session_id=None, display_id=None):
-    request = models.ScreenOpen(
+def create_open_request(mode="control", session_id=None, display_id=None):
+    return models.ScreenOpen(
         device_id=uuid4(),
         stream_id=uuid4(),
         session_id=session_id or uuid4(),
@@ -68,13 +72,32 @@ async def open_stream(host, mode="control", session_id=None, display_id=None):
         viewport=VIEWPORT,
         display_id=display_id,
     )
+
+
+async def open_stream(host, mode="control", session_id=None, display_id=None):
+    request = create_open_request(mode, session_id, display_id)
     await host.open_stream(request)
     return request.stream_id
 
 
-async def send_action(host, stream_id, action, sequence=1):
-    payload = models.ScreenInput(stream_id=stream_id, sequence=sequence, actions=[action])
+async def queue_action(host, stream_id, action, sequence=1, age_seconds=0):
+    payload = models.ScreenInput(
+        stream_id=stream_id,
+        sequence=sequence,
+        actions=[action],
+        sent_at_ms=get_host_time_ms() - age_seconds * 1000,
+    )
     await host.get_stream(stream_id).handle_input(payload)
+
+
+async def send_action(host, stream_id, action, sequence=1, age_seconds=0):
+    await queue_action(host, stream_id, action, sequence, age_seconds)
+    await host.get_stream(stream_id).wait_for_input()
+
+
+def list_error_codes(context):
+    acks = context.connection.list_payloads("screen:inputAck")
+    return [ack.error_code for ack in acks if not ack.is_pending]
 
 
 async def test_clicks_the_logical_centre_of_a_scaled_display(host, backend):
@@ -113,12 +136,90 @@ async def test_releases_the_input_of_a_previous_stream_when_its_session_reopens(
     assert host.get_stream(stream_id) is None
 
 
+async def test_refuses_stale_input_and_the_input_after_it(host, context, backend):
+    stream_id = await open_stream(host)
+
+    await send_action(host, stream_id, create_key("a"), age_seconds=STALE_AGE_SECONDS)
+    await send_action(host, stream_id, create_key("Enter"), sequence=2)
+
+    assert list_error_codes(context) == ["input_expired", "input_expired"]
+    assert backend.calls == []
+
+
+async def test_does_not_count_stale_input_as_handled(host):
+    stream_id = await open_stream(host)
+
+    await send_action(host, stream_id, create_key("a"), age_seconds=STALE_AGE_SECONDS)
+
+    assert host.get_stream(stream_id).describe().input_sequence == 0
+
+
+async def test_releases_a_button_when_input_is_stale(host, backend):
+    stream_id = await open_stream(host)
+    await send_action(host, stream_id, create_button(10, 10, "down"))
+
+    await send_action(host, stream_id, create_key("a"), sequence=2, age_seconds=STALE_AGE_SECONDS)
+
+    assert backend.calls[-1] == ("left", False)
+
+
+async def test_applies_input_that_ages_behind_earlier_input(host, backend, monkeypatch):
+    stream_id = await open_stream(host)
+    await queue_action(host, stream_id, create_text("a"))
+    await queue_action(host, stream_id, create_key("Enter"), sequence=2)
+
+    monkeypatch.setattr("reachdeck_desktop.connection.input_age.MAX_INPUT_AGE_SECONDS", -1)
+    await host.get_stream(stream_id).wait_for_input()
+
+    assert backend.calls == [("text", "a"), ("Enter", True), ("Enter", False)]
+
+
+async def test_acknowledges_a_long_text_as_pending_while_typing_it(host, context):
+    stream_id = await open_stream(host)
+
+    await queue_action(host, stream_id, create_text(LONG_TEXT))
+
+    [ack] = await wait_until(lambda: context.connection.list_payloads("screen:inputAck"))
+    assert ack.is_pending
+
+
+async def test_stops_a_long_text_at_close_and_reports_it_on_the_next_stream(host, backend):
+    session_id = uuid4()
+    stream_id = await open_stream(host, session_id=session_id)
+    await queue_action(host, stream_id, create_text(LONG_TEXT))
+
+    opened = await host.open_stream(create_open_request(session_id=session_id))
+
+    assert opened.was_input_interrupted
+    assert backend.calls.count(("text", "a")) < LONG_TEXT.count("a")
+
+
+async def test_applies_a_key_that_arrives_just_before_the_close(host, backend, monkeypatch):
+    monkeypatch.setattr("reachdeck_desktop.screen.input_queue.CLOSE_TIMEOUT_SECONDS", 60)
+    stream_id = await open_stream(host)
+    await queue_action(host, stream_id, create_key("Enter"))
+
+    await host.close()
+
+    assert backend.calls == [("Enter", True), ("Enter", False), ("close",)]
+
+
+async def test_writes_the_clipboard_after_earlier_input(host, backend):
+    stream_id = await open_stream(host)
+    await queue_action(host, stream_id, create_text("a\nb"))
+
+    payload = models.ScreenClipboardWrite(stream_id=stream_id, text="new")
+    await host.get_stream(stream_id).write_clipboard(payload)
+
+    assert backend.calls[-2:] == [("text", "b"), ("clipboard", "new")]
+
+
 async def test_refuses_input_to_a_view_only_stream(host, context, backend):
     stream_id = await open_stream(host, mode="view")
 
     await send_action(host, stream_id, create_button(10, 10))
 
-    assert context.connection.list_payloads("screen:inputAck")[0].error_code == "view_only"
+    assert list_error_codes(context) == ["view_only"]
     assert backend.calls == []
 
 

@@ -54,7 +54,7 @@ class Viewer:
         self.input_sequence += 1
         self.received["screen:inputAck"].clear()
         self.emit("screen:input", models.ScreenInput, sequence=self.input_sequence, actions=actions)
-        return (await self.wait_for("screen:inputAck")).error_code
+        return (await self.wait_for("screen:inputAck", lambda ack: not ack.is_pending)).error_code
 
     async def wait_for(self, event, predicate=lambda payload: True):
         return await wait_until(lambda: next(filter(predicate, self.received[event]), None))

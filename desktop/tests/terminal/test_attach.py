@@ -6,8 +6,8 @@ import time
 
 import pytest
 
+from reachdeck_desktop.connection.input_age import MAX_INPUT_AGE_SECONDS
 from reachdeck_desktop.terminal.input_queue import InputQueue
-from reachdeck_desktop.terminal.viewer_stream import MAX_INPUT_AGE_SECONDS
 from tests.support.wait import wait_until
 
 

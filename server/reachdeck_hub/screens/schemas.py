@@ -84,11 +84,17 @@ class ScreenOpen(StreamOpen):
 
 
 class ScreenOpened(WireModel):
-    """`inputSequence` is the last input of `sessionId` that the host has handled, or 0."""
+    """`inputSequence` is the last input of `sessionId` that the host has handled, or 0.
+
+    `hostTimeMs` is the host's clock, for `ScreenInput.sentAtMs`. `wasInputInterrupted` is set if
+    the session's previous stream closed before the host had applied all input that it accepted.
+    """
 
     displays: list[ScreenDisplay] = Field(max_length=32)
     display_id: Identifier
     input_sequence: Counter = 0
+    host_time_ms: float | None = None
+    was_input_interrupted: bool = False
 
 
 class ScreenConfiguration(StreamMessage):
@@ -348,18 +354,23 @@ class ScreenInput(StreamMessage):
     """Actions to apply in order. If one is invalid, none is applied.
 
     `sequence` increases within a `sessionId`, from 1. The host ignores a number that it has
-    already handled, so input can be sent again after a reconnect.
+    already handled, so input can be sent again after a reconnect. `sentAtMs` is when the input
+    was made, on the host's clock. The host refuses a batch that is stale when it arrives.
     """
 
     sequence: Counter
     actions: list[ScreenAction] = Field(min_length=1, max_length=64)
+    sent_at_ms: float | None = None
 
 
 class ScreenInputAck(StreamMessage):
     """Input `sequence` was handled. With `errorCode` it was refused, and the stream goes on.
 
-    The codes are `out_of_range`, `unknown_key`, `view_only` and `input_failed`.
+    The codes are `out_of_range`, `unknown_key`, `view_only`, `input_failed` and `input_expired`.
+    After `input_expired`, the stream takes no more input. With `isPending`, the host has accepted
+    the input and not yet finished it, and another acknowledgement follows.
     """
 
     sequence: Counter
     error_code: Identifier | None = None
+    is_pending: bool = False

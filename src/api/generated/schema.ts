@@ -2216,7 +2216,8 @@ export interface components {
      * @description Actions to apply in order. If one is invalid, none is applied.
      *
      *     `sequence` increases within a `sessionId`, from 1. The host ignores a number that it has
-     *     already handled, so input can be sent again after a reconnect.
+     *     already handled, so input can be sent again after a reconnect. `sentAtMs` is when the input
+     *     was made, on the host's clock. The host refuses a batch that is stale when it arrives.
      */
     ScreenInput: {
       /**
@@ -2234,12 +2235,19 @@ export interface components {
         | components['schemas']['ScreenKeyAction']
         | components['schemas']['ScreenTextAction']
       )[];
+      /**
+       * Sentatms
+       * @default null
+       */
+      sentAtMs?: number | null;
     };
     /**
      * ScreenInputAck
      * @description Input `sequence` was handled. With `errorCode` it was refused, and the stream goes on.
      *
-     *     The codes are `out_of_range`, `unknown_key`, `view_only` and `input_failed`.
+     *     The codes are `out_of_range`, `unknown_key`, `view_only`, `input_failed` and `input_expired`.
+     *     After `input_expired`, the stream takes no more input. With `isPending`, the host has accepted
+     *     the input and not yet finished it, and another acknowledgement follows.
      */
     ScreenInputAck: {
       /**
@@ -2254,6 +2262,11 @@ export interface components {
        * @default null
        */
       errorCode?: string | null;
+      /**
+       * Ispending
+       * @default false
+       */
+      isPending?: boolean;
     };
     /**
      * ScreenInputAckContract
@@ -2394,6 +2407,9 @@ export interface components {
     /**
      * ScreenOpened
      * @description `inputSequence` is the last input of `sessionId` that the host has handled, or 0.
+     *
+     *     `hostTimeMs` is the host's clock, for `ScreenInput.sentAtMs`. `wasInputInterrupted` is set if
+     *     the session's previous stream closed before the host had applied all input that it accepted.
      */
     ScreenOpened: {
       /** Displays */
@@ -2405,6 +2421,16 @@ export interface components {
        * @default 0
        */
       inputSequence?: number;
+      /**
+       * Hosttimems
+       * @default null
+       */
+      hostTimeMs?: number | null;
+      /**
+       * Wasinputinterrupted
+       * @default false
+       */
+      wasInputInterrupted?: boolean;
     };
     /**
      * ScreenPointerPosition

@@ -176,6 +176,8 @@ export const screenViewerStrings = {
   'error.out_of_range': 'That spot is outside the screen.',
   'error.unknown_key': 'The computer doesn’t have that key.',
   'error.view_only': 'This screen is view-only.',
+  'error.input_interrupted':
+    'The computer stopped before it had typed everything.',
   'error.input_failed': 'The computer did not accept that tap or key.',
   'error.input_expired':
     'Your last taps and typing may not have reached the computer.',
