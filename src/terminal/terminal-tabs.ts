@@ -28,6 +28,12 @@ export class TerminalTabs {
     private readonly createViewer: (address: TerminalAddress) => TerminalViewer,
   ) {}
 
+  get hasStalledInput(): boolean {
+    return this.state
+      .get()
+      .tabs.some(tab => tab.viewer?.channel.hasStalledInput);
+  }
+
   createTab(workingDirectory?: string): void {
     this.showTab({
       deviceId: this.deviceId,

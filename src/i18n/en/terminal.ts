@@ -100,6 +100,8 @@ export const terminalStrings = {
   'terminal.notice.inputDropped': 'Some typing wasn’t sent',
   'terminal.notice.inputDroppedDetail':
     'The connection was down for too long. Check the line before you go on.',
+  'terminal.notice.inputAbandoned':
+    'Your last typing may not have reached the terminal.',
   'terminal.notice.clipboard': 'A program wants to copy',
 
   'terminal.menu.files': 'Show in Files',

@@ -275,6 +275,27 @@ describe('sessions', () => {
     expect(screen.getByText('Some typing wasn’t sent')).toBeOnTheScreen();
   });
 
+  test('warns of unsent input when the user leaves during a cut', async () => {
+    const { services } = await renderTerminal();
+    act(() => services.networkType.set('none'));
+    await changeInput('make');
+
+    await press('Back');
+    await press('Keep running');
+
+    expect(screen.getByText(/may not have reached/)).toBeOnTheScreen();
+  });
+
+  test('does not warn of delivered input when the user leaves', async () => {
+    await renderTerminal();
+    await changeInput('make');
+
+    await press('Back');
+    await press('Keep running');
+
+    expect(screen.queryByText(/may not have reached/)).toBeNull();
+  });
+
   test('shows why the computer refused to start a shell', async () => {
     const hub = createFakeHub();
     hub.on('term:open', () => {

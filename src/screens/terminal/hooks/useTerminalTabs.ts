@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { useToast } from '../../../components';
 import { i18n } from '../../../i18n';
 import type { AppParams } from '../../../navigation/types';
 import { useObservable, useRuntime } from '../../../store/hooks';
@@ -30,8 +31,25 @@ export function useTerminalTabs(
       ),
   );
   const sessions = useTerminalSessions(params.deviceId);
+  const showToast = useToast();
+  // A change of theme replaces `showToast`, and must not dispose of the tabs.
+  const showToastRef = useRef(showToast);
 
-  useEffect(() => () => tabs.dispose(), [tabs]);
+  useEffect(() => {
+    showToastRef.current = showToast;
+  }, [showToast]);
+  useEffect(
+    () => () => {
+      if (tabs.hasStalledInput) {
+        showToastRef.current(
+          i18n.t('terminal.notice.inputAbandoned'),
+          'danger',
+        );
+      }
+      tabs.dispose();
+    },
+    [tabs],
+  );
   useEffect(() => {
     if (params.terminalId === undefined) {
       tabs.createTab(params.workingDirectory);
