@@ -7,7 +7,7 @@ jest.mock(
 );
 
 // Testing Library's own cleanup first yields to timers, which would update the tree outside `act`.
-afterEach(() => require('@testing-library/react-native').cleanup());
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
 
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
