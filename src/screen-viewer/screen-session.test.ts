@@ -409,3 +409,14 @@ describe('metrics', () => {
     expect(session.metrics.get().isSlow).toBe(false);
   });
 });
+
+test('the stream stays open while the hub has no database for pings', async () => {
+  const { hub, session } = await startSession();
+  hub.on('device:ping', () => {
+    throw new HubError('unavailable', 'The hub cannot reach its database');
+  });
+  await advance(10_000);
+  expect(hub.getReceived('device:ping')).not.toHaveLength(0);
+  expect(hub.getReceived('screen:open')).toHaveLength(1);
+  expect(session.status.get().state).toBe('live');
+});

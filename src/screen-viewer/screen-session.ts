@@ -303,8 +303,11 @@ export class ScreenSession {
     try {
       await this.socket.request('device:ping', { deviceId: this.deviceId });
       this.meter.recordLatency(Date.now() - startTime);
-    } catch {
-      if (this.connection.stream === stream) {
+    } catch (error) {
+      // A ping needs the hub's database, but an open stream does not.
+      const isDatabaseDown =
+        error instanceof HubError && error.code === 'unavailable';
+      if (!isDatabaseDown && this.connection.stream === stream) {
         this.connection.reopen();
       }
     } finally {

@@ -44,6 +44,7 @@ test('streams continue while PostgreSQL is unreachable for 20 s, and everything 
   await proxy.setBlocked(true);
   const outage = sleep(OUTAGE_DURATION_MS);
   await expect(account.listDevices()).rejects.toMatchObject({ status: 503 });
+  await sleep(OUTAGE_DURATION_MS / 2);
   await workload.expectStreamsToWork();
   await outage;
   await proxy.setBlocked(false);

@@ -28,7 +28,7 @@ async function startTerminal(phone: Page): Promise<Check> {
   await terminal.run('value=kept; echo set');
   await terminal.expectRow('set');
   return async () => {
-    await expect(phone.getByText(/^\d+ ms$/)).toBeVisible();
+    await expect(phone.getByText(/^(\d+ ms|Connected)$/)).toBeVisible();
     await terminal.run('echo $value');
     await terminal.expectRow('kept');
   };
