@@ -31,7 +31,7 @@ test('edits and saves a file in vim, with keys and a tap', async ({
 }) => {
   await computer.writeHomeFile('notes.txt', 'first\nsecond\nthird\n');
   await terminal.run("vim --clean -c 'set mouse=a' notes.txt");
-  await terminal.expectRow(/"notes.txt"/);
+  await terminal.expectRow(/^third/);
 
   await terminal.tap('Down arrow');
   await terminal.type('A line');
@@ -90,7 +90,7 @@ test('a second phone attaches to vim after the buffer overflowed', async ({
 }) => {
   await computer.writeHomeFile('notes.txt', 'first\nsecond\n');
   await terminal.run('vim --clean notes.txt');
-  await terminal.expectRow(/"notes.txt"/);
+  await terminal.expectRow(/^second/);
   // The command writes to the terminal behind vim's back, so the log loses vim's start.
   await terminal.run(
     ":call system('head -c 3000000 /dev/zero >/dev/tty; echo >end')",
