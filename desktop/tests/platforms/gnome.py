@@ -14,6 +14,7 @@ from jeepney import DBusAddress, MatchRule, Properties, message_bus, new_method_
 from jeepney.io.blocking import Proxy, open_dbus_connection
 from jeepney.wrappers import unwrap_msg
 
+from reachdeck_desktop.platforms.wayland.capture import START_ATTEMPT_COUNT
 from reachdeck_desktop.platforms.wayland.frame_reader import FrameReader
 from tests.support.wait import TIMEOUT_SECONDS
 
@@ -175,9 +176,13 @@ class GnomeSession:
         for is_down in (True, False):
             self._call(self._input, "NotifyKeyboardKeycode", "ub", (SHIFT_KEY, is_down))
 
-        remote = socket.socket(socket.AF_UNIX)
-        remote.connect(str(self._directory / "pipewire-0"))
-        self._monitor = self._cleanup.enter_context(closing(FrameReader(remote.detach(), node_id)))
+        for _ in range(START_ATTEMPT_COUNT):
+            remote = socket.socket(socket.AF_UNIX)
+            remote.connect(str(self._directory / "pipewire-0"))
+            self._monitor = FrameReader(remote.detach(), node_id)
+            self._cleanup.callback(self._monitor.close)
+            if self._monitor.wait_for_first_frame():
+                break
 
     def _create_session(self, name, *args):
         service = DBusAddress("/" + name.replace(".", "/"), name, name)

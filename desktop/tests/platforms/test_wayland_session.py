@@ -14,6 +14,7 @@ from reachdeck_desktop.platforms.selection import (
 )
 from reachdeck_desktop.platforms.wayland import consent
 from reachdeck_desktop.platforms.wayland.capture import WaylandCapture
+from reachdeck_desktop.platforms.wayland.frame_reader import FrameReader
 from reachdeck_desktop.platforms.wayland.input import WaylandInput
 from reachdeck_desktop.platforms.wayland.portal import Portal
 from reachdeck_desktop.platforms.wayland.session import PortalSession
@@ -117,6 +118,21 @@ def test_each_later_session_is_restored_without_a_dialog(allowed_gnome):
             [display] = backend.capture.list_displays()
 
         assert (display.pixel_width, display.pixel_height) == MONITOR_SIZE
+
+
+def test_capture_reconnects_when_no_first_frame_arrives(allowed_gnome, monkeypatch):
+    with closing(create_screen_backend()) as backend:
+
+        def miss_once(_reader):
+            monkeypatch.setattr(FrameReader, "wait_for_first_frame", wait_for_first_frame)
+            return False
+
+        wait_for_first_frame = FrameReader.wait_for_first_frame
+        monkeypatch.setattr(FrameReader, "wait_for_first_frame", miss_once)
+
+        [display] = backend.capture.list_displays()
+
+    assert (display.pixel_width, display.pixel_height) == MONITOR_SIZE
 
 
 def test_capture_reports_a_new_window(allowed_gnome, event_log):

@@ -10,6 +10,9 @@ from reachdeck_desktop.platforms.wayland.portal import Portal
 from reachdeck_desktop.platforms.wayland.session import PortalSession
 from reachdeck_desktop.screen.backend import Display, Pixels, ScreenError
 
+# On a busy computer, a new PipeWire connection sometimes delivers no first frame.
+START_ATTEMPT_COUNT = 3
+
 
 class WaylandCapture:
     def __init__(self, portal: Portal, session: PortalSession) -> None:
@@ -42,6 +45,13 @@ class WaylandCapture:
             replaced_reader.close()
             self._replaced_frame_count += replaced_reader.frame_count
         if index not in self._readers:
-            node_id = self._session.streams[index].node_id
-            self._readers[index] = FrameReader(self._session.open_pipewire_remote(), node_id)
+            self._readers[index] = self._start_reader(self._session.streams[index].node_id)
         return self._readers[index].get_frame()
+
+    def _start_reader(self, node_id: int) -> FrameReader:
+        for _ in range(START_ATTEMPT_COUNT):
+            reader = FrameReader(self._session.open_pipewire_remote(), node_id)
+            if reader.wait_for_first_frame():
+                return reader
+            reader.close()
+        raise ScreenError("The desktop isn't sending its picture.")

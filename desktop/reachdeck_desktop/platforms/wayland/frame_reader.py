@@ -59,8 +59,12 @@ class FrameReader:
         arguments = (self._process.stdout, read_fd)
         threading.Thread(target=self._watch_format, args=arguments, daemon=True).start()
 
-    def get_frame(self) -> Pixels:
+    def wait_for_first_frame(self) -> bool:
+        """Return whether a frame arrived before the timeout or the end of the process."""
         self._is_settled.wait(FIRST_FRAME_TIMEOUT_SECONDS)
+        return self._frame is not None
+
+    def get_frame(self) -> Pixels:
         has_failed = self._process.poll() is not None and not self.has_resized
         if self._frame is None or has_failed:
             raise ScreenError("The desktop stopped sending its picture.")
