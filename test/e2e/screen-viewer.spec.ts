@@ -66,13 +66,11 @@ test('touch mode: zoom in, drag a window by its title, and write a note in it', 
     computer.display,
   );
   await viewer.hold(title);
-  await viewer.touch(
-    ...interpolateSteps([title], [{ x: title.x, y: title.y + 80 }]),
-    [],
+  await viewer.dragUntil(
+    title,
+    { x: 0, y: 15 },
+    async () => (await getWindowRect(computer, 'notes')).y > rect.y + 100,
   );
-  await expect
-    .poll(async () => (await getWindowRect(computer, 'notes')).y)
-    .toBeGreaterThan(rect.y + 100);
 
   await viewer.press('Show keyboard');
   await viewer.typeLine('cat > note.txt');
@@ -110,15 +108,13 @@ test('trackpad mode: click a window, run a command in it, and drag it', async ({
 
   // The window manager moves a window that is dragged with Alt held.
   await viewer.press('Alt');
-  await viewer.touch(
-    [finger],
-    [],
-    ...interpolateSteps([finger], [{ x: finger.x + 80, y: finger.y }]),
-    [],
+  const dragStart = { x: finger.x + 30, y: finger.y };
+  await viewer.touch([finger], [], ...interpolateSteps([finger], [dragStart]));
+  await viewer.dragUntil(
+    dragStart,
+    { x: 10, y: 0 },
+    async () => (await getWindowRect(computer, 'build')).x > rect.x + 100,
   );
-  await expect
-    .poll(async () => (await getWindowRect(computer, 'build')).x)
-    .toBeGreaterThan(rect.x + 100);
 });
 
 test('touch mode: a long press right-clicks, and one finger scrolls', async ({

@@ -125,6 +125,29 @@ export class ViewerPage {
     await expect(this.page.getByTestId('screen-magnifier')).toBeVisible();
   }
 
+  /**
+   * Moves the finger that is down at `start` by `step` until `hasArrived`, then lifts it.
+   * A window manager misses a drag that ends before it has grabbed the pointer.
+   */
+  async dragUntil(
+    start: Point,
+    step: Point,
+    hasArrived: () => Promise<boolean>,
+  ): Promise<void> {
+    let finger = start;
+    await expect
+      .poll(
+        async () => {
+          finger = { x: finger.x + step.x, y: finger.y + step.y };
+          await this.touch([finger]);
+          return hasArrived();
+        },
+        { intervals: [100] },
+      )
+      .toBe(true);
+    await this.touch([]);
+  }
+
   async pinch({ x, y }: Point, factor: number): Promise<void> {
     const getFingers = (radius: number): Point[] => [
       { x: x - radius, y },
