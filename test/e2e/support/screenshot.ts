@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../../../dev/harness/prerequisites';
+import { scaleText } from './text-scale';
 
 export const PHONE_SIZES = {
   standard: { width: 390, height: 844 },
@@ -11,12 +12,17 @@ export const PHONE_SIZES = {
   tablet: { width: 820, height: 1180 },
 };
 
+const LARGE_TEXT_SCALE = 2;
+
 export interface ScreenshotOptions {
   sizes?: (keyof typeof PHONE_SIZES)[];
   colorSchemes?: ('light' | 'dark')[];
 }
 
-/** Writes `screenshots/NAME[-SIZE]-SCHEME.png`. By default: the current size, light and dark. */
+/**
+ * Writes `screenshots/NAME[-SIZE]-SCHEME.png`, by default at the current size in light and dark,
+ * and `screenshots/NAME-large-text.png` at the current size with 200% text.
+ */
 export async function captureScreenshots(
   page: Page,
   name: string,
@@ -33,6 +39,9 @@ export async function captureScreenshots(
   }
   await page.setViewportSize(originalSize);
   await page.emulateMedia({ colorScheme: 'light' });
+  const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+  await captureWhenStill(page, `${name}-large-text.png`);
+  await restoreText();
 }
 
 const MAX_CAPTURE_COUNT = 5;
