@@ -17,6 +17,7 @@ from reachdeck_hub.errors import convert_exception
 from reachdeck_hub.hub import Hub
 from reachdeck_hub.jobs.models import JobRecord
 from reachdeck_hub.jobs.service import fail_abandoned_jobs
+from reachdeck_hub.realtime.relay import STREAM_CHECK_INTERVAL_SECONDS
 
 UNBOUND_SESSION_LIFETIME = timedelta(days=30)
 
@@ -83,6 +84,7 @@ def create_scheduler(hub: Hub) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval_seconds in (
         (hub.get_service(Presence).sync_presence, SYNC_INTERVAL_SECONDS),
+        (hub.relay.check_remote_streams, STREAM_CHECK_INTERVAL_SECONDS),
         (maintenance.disconnect_revoked_sessions, 15),
         (maintenance.fail_jobs_of_signed_out_devices, 15),
         (maintenance.close_anonymous_transports, 15),

@@ -36,6 +36,10 @@ class Stream:
     capability: str
     peer_socket_id: str | None = None
     queued_bytes: int = 0
+    sent_message_count: int = 0
+    received_message_count: int = 0
+    # Consecutive runs of `Relay.check_remote_streams` with no message from the peer's process.
+    silent_check_count: int = 0
 
 
 class Connection:

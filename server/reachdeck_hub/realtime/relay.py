@@ -1,6 +1,9 @@
 """Delivers events, requests and stream messages to sockets, in whichever process they are.
 
 Callers have already authorized the delivery: see `router.py`.
+
+Redis drops messages while a process is disconnected from it. Stream messages are therefore
+numbered, and a stream with a gap is closed, so that its viewer opens a new one and resumes.
 """
 
 import asyncio
@@ -21,6 +24,10 @@ from reachdeck_hub.schemas import WireModel
 
 REQUEST_TIMEOUT_SECONDS = 10
 CLOSE_EVENT = "stream:close"
+# Passes between hub processes only, and reveals the loss of a stream's latest messages.
+KEEPALIVE_EVENT = "stream:keepalive"
+STREAM_CHECK_INTERVAL_SECONDS = 2
+MAX_SILENT_CHECK_COUNT = 7
 # Its messages hold `user_id` and `session_ids`.
 SESSIONS_REVOKED_TOPIC = "sessions-revoked"
 
@@ -134,16 +141,21 @@ class Relay:
     # Streams
 
     async def send_stream_message(
-        self, sender: Connection, peer_socket_id: str, stream_id: str, event: str, payload: Payload
+        self, sender: Connection, stream_id: str, stream: Stream, event: str, payload: Payload
     ) -> None:
+        """Hold `sender.relay_lock` while the stream is open, or messages may be reordered."""
+        if stream.peer_socket_id is None:
+            return
+        stream.sent_message_count += 1
         message = {
-            "socket_id": peer_socket_id,
+            "socket_id": stream.peer_socket_id,
             "sender_id": sender.socket_id,
             "stream_id": stream_id,
+            "sequence": stream.sent_message_count,
             "event": event,
             "payload": payload,
         }
-        if self._connections.get(peer_socket_id):
+        if self._connections.get(stream.peer_socket_id):
             await self._deliver_stream_message(message)
         else:
             await self._cluster.publish("stream-message", message)
@@ -152,12 +164,9 @@ class Relay:
         self, connection: Connection, stream_id: str, reason: str, message: str | None = None
     ) -> None:
         """Removes the grant at both ends, and tells the peer of `connection`."""
-        stream = connection.streams.pop(stream_id, None)
-        if stream and stream.peer_socket_id:
+        if stream := connection.streams.pop(stream_id, None):
             payload = {"streamId": stream_id, "reason": reason, "message": message}
-            await self.send_stream_message(
-                connection, stream.peer_socket_id, stream_id, CLOSE_EVENT, payload
-            )
+            await self.send_stream_message(connection, stream_id, stream, CLOSE_EVENT, payload)
 
     async def abort_stream(self, connection: Connection, stream_id: str, reason: str) -> None:
         """Closes a stream on the hub's own decision, and tells both ends."""
@@ -165,18 +174,42 @@ class Relay:
         payload = {"streamId": stream_id, "reason": reason, "message": None}
         await connection.send_event(CLOSE_EVENT, payload)
 
+    async def check_remote_streams(self) -> None:
+        """Sends a keepalive on each stream to another process, and closes the silent ones."""
+        if self._cluster.has_peers:
+            connections = (item for item in self._connections if item.streams)
+            await asyncio.gather(*map(self._check_streams_of_connection, connections))
+
+    async def _check_streams_of_connection(self, connection: Connection) -> None:
+        async with connection.relay_lock:
+            for stream_id, stream in list(connection.streams.items()):
+                if stream.peer_socket_id is None or self._connections.get(stream.peer_socket_id):
+                    continue
+                stream.silent_check_count += 1
+                if stream.silent_check_count > MAX_SILENT_CHECK_COUNT:
+                    await self.abort_stream(connection, stream_id, "disconnected")
+                else:
+                    await self.send_stream_message(
+                        connection, stream_id, stream, KEEPALIVE_EVENT, {}
+                    )
+
     async def _deliver_stream_message(self, message: ClusterMessage) -> None:
+        stream_id, event = message["stream_id"], message["event"]
         target = self._connections.get(message["socket_id"])
-        stream = target.streams.get(message["stream_id"]) if target else None
+        stream = target.streams.get(stream_id) if target else None
         if target is None or stream is None or stream.peer_socket_id != message["sender_id"]:
             return
-        if message["event"] == CLOSE_EVENT:
-            del target.streams[message["stream_id"]]
+        stream.received_message_count += 1
+        stream.silent_check_count = 0
+        if message["sequence"] != stream.received_message_count:
+            await self.abort_stream(target, stream_id, "disconnected")
+        elif event == CLOSE_EVENT:
+            del target.streams[stream_id]
             await target.send_event(CLOSE_EVENT, message["payload"])
-            return
-        await target.send_event(message["event"], message["payload"], stream)
-        if stream.queued_bytes > MAX_QUEUED_BYTES_PER_STREAM:
-            await self.abort_stream(target, message["stream_id"], "overflow")
+        elif event != KEEPALIVE_EVENT:
+            await target.send_event(event, message["payload"], stream)
+            if stream.queued_bytes > MAX_QUEUED_BYTES_PER_STREAM:
+                await self.abort_stream(target, stream_id, "overflow")
 
     async def _close_streams_of_lost_socket(self, message: ClusterMessage) -> None:
         for connection in self._connections.list_for_account(UUID(message["user_id"])):

@@ -114,9 +114,9 @@ class EventRouter:
         async def relay_message(hub: Hub, connection: Connection, payload: Any) -> None:
             stream_id = str(payload.stream_id)
             async with connection.relay_lock:
-                peer_socket_id = rule.authorize_sender(connection, stream_id)
+                rule.authorize_sender(connection, stream_id)
                 await hub.relay.send_stream_message(
-                    connection, peer_socket_id, stream_id, name, payload.model_dump()
+                    connection, stream_id, connection.streams[stream_id], name, payload.model_dump()
                 )
 
     def add_stream_request(
