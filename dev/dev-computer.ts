@@ -1,7 +1,11 @@
 import os from 'node:os';
 import path from 'node:path';
 
-import { createLoginError, STATE_DIRECTORY } from './dev-state';
+import {
+  createLoginError,
+  DESKTOP_CONFIG_DIRECTORY,
+  STATE_DIRECTORY,
+} from './dev-state';
 import type { Credentials } from './harness/account';
 import type { CleanupStack } from './harness/cleanup';
 import { DesktopClient } from './harness/desktop-client';
@@ -43,9 +47,13 @@ export async function startDevComputer(
     }
   }
 
-  const configDirectory = path.join(STATE_DIRECTORY, 'desktop');
   const client = cleanup.add(
-    new DesktopClient({ configDirectory, env, cwd, onServeLine: onLine }),
+    new DesktopClient({
+      configDirectory: DESKTOP_CONFIG_DIRECTORY,
+      env,
+      cwd,
+      onServeLine: onLine,
+    }),
   );
   await client.logIn(hubUrl, credentials).catch((error: Error) => {
     throw createLoginError(error.message.trim().split('\n').at(-1) ?? '');

@@ -7,6 +7,7 @@ import { Account, HubResponseError, type Credentials } from './harness/account';
 import { PrerequisiteError } from './harness/prerequisites';
 
 export const STATE_DIRECTORY = path.join(__dirname, '.state');
+export const DESKTOP_CONFIG_DIRECTORY = path.join(STATE_DIRECTORY, 'desktop');
 const SECRETS_PATH = path.join(STATE_DIRECTORY, 'secrets.json');
 
 export interface DevSecrets extends Credentials {

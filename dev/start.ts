@@ -112,6 +112,7 @@ runMain(async cleanup => {
   Metro           http://localhost:${metroPort}
   Scripted model  ${model.url}
   Computer        online, with a real shell and ${screenDescription}
+  Its commands    npm run reachdeck -- --help
   Mailbox         emailed codes are printed here
 
   Ctrl-C stops everything.
