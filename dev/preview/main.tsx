@@ -6,7 +6,7 @@ import '../../global.css';
 import './preview.css';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
@@ -14,6 +14,7 @@ import {
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createPreviewServices } from './services';
+import { exposeControls } from './services/controls';
 
 const NOTCH_PORTRAIT = { top: 47, right: 0, bottom: 34, left: 0 };
 const NOTCH_LANDSCAPE = { top: 0, right: 47, bottom: 21, left: 47 };
@@ -27,6 +28,21 @@ function getInsets(width: number, height: number): EdgeInsets {
   return height < 700 ? HOME_BUTTON_PORTRAIT : NOTCH_PORTRAIT;
 }
 
+/** react-native-web reports a `fontScale` of 1, and reads the window's size again on each resize. */
+function exposeFontScale(): void {
+  let fontScale = 1;
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
+  exposeControls({
+    setFontScale(value) {
+      fontScale = value;
+      visualViewport?.dispatchEvent(new Event('resize'));
+    },
+  });
+}
+
+exposeFontScale();
 const services = createPreviewServices();
 
 function Preview(): ReactElement {

@@ -2,6 +2,8 @@
 declare global {
   interface PreviewControls {
     setForeground(isForeground: boolean): void;
+    /** Sets what `useWindowDimensions` reports. It does not enlarge any text. */
+    setFontScale(fontScale: number): void;
   }
 
   interface Window {

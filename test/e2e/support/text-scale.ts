@@ -9,16 +9,25 @@ interface Fiber {
   } | null;
 }
 
+/** Resolves once the components that read `fontScale` have rendered again. */
+function setFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate(async value => {
+    window.preview.setFontScale(value);
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
+}
+
 /**
  * Enlarges the text that is on the page, as a phone's text size setting does, and returns the
  * function that restores it. react-native-web ignores `allowFontScaling` and
- * `maxFontSizeMultiplier`, so they are read from React's tree. `useWindowDimensions` still reports
- * a `fontScale` of 1.
+ * `maxFontSizeMultiplier`, so they are read from React's tree.
  */
 export async function scaleText(
   page: Page,
   fontScale: number,
 ): Promise<() => Promise<void>> {
+  await setFontScale(page, fontScale);
   const styleSheet = await page.evaluateHandle(scale => {
     const textElements = document.querySelectorAll(
       '[dir="auto"], [dir="auto"] span, input, textarea',
@@ -46,5 +55,8 @@ export async function scaleText(
     style.textContent = rules.join('\n');
     return document.head.appendChild(style);
   }, fontScale);
-  return () => styleSheet.evaluate(style => style.remove());
+  return async () => {
+    await styleSheet.evaluate(style => style.remove());
+    await setFontScale(page, 1);
+  };
 }
