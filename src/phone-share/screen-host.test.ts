@@ -30,6 +30,8 @@ async function showPictures(...texts) {
 beforeEach(async () => {
   jest.useFakeTimers({ advanceTimers: true });
   runtime = await startTestRuntime();
+  // Only Android reports the background behind a system dialog.
+  runtime.services.deviceInfo.platform = 'android';
   capture = runtime.services.screenCapture;
 });
 

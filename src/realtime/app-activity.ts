@@ -1,5 +1,6 @@
+import type { CoreServices } from '../services/core';
 import { ObservableValue } from '../utils/emitter';
-import type { ReadonlyValue, Unsubscribe } from '../utils/emitter';
+import type { Unsubscribe } from '../utils/emitter';
 
 /** Android delivers a dialog's result shortly before it reports the foreground. */
 const DIALOG_RETURN_TIMEOUT_MS = 2000;
@@ -7,6 +8,7 @@ const DIALOG_RETURN_TIMEOUT_MS = 2000;
 /**
  * Whether the user is in the app. Android reports `background` for any system
  * dialog, so the app's own pickers, share sheets and consent prompts are counted.
+ * iOS keeps the app in the foreground behind them, so its `background` is always real.
  */
 export class AppActivity {
   readonly isActive: ObservableValue<boolean>;
@@ -14,12 +16,17 @@ export class AppActivity {
 
   private openDialogCount = 0;
 
-  constructor(private readonly isForeground: ReadonlyValue<boolean>) {
-    this.isActive = new ObservableValue(isForeground.get());
-    this.dispose = isForeground.subscribe(() => this.update());
+  constructor(
+    private readonly services: Pick<
+      CoreServices,
+      'deviceInfo' | 'isForeground'
+    >,
+  ) {
+    this.isActive = new ObservableValue(services.isForeground.get());
+    this.dispose = services.isForeground.subscribe(() => this.update());
   }
 
-  /** Keeps the app active until the promise of `showDialog` settles. */
+  /** On Android, keeps the app active until the promise of `showDialog` settles. */
   async runSystemDialog<Result>(
     showDialog: () => Promise<Result>,
   ): Promise<Result> {
@@ -28,13 +35,16 @@ export class AppActivity {
       return await showDialog();
     } finally {
       this.openDialogCount -= 1;
-      if (!this.isForeground.get()) {
+      if (!this.services.isForeground.get()) {
         setTimeout(() => this.update(), DIALOG_RETURN_TIMEOUT_MS);
       }
     }
   }
 
   private update(): void {
-    this.isActive.set(this.isForeground.get() || this.openDialogCount > 0);
+    const { deviceInfo, isForeground } = this.services;
+    const isBehindDialog =
+      deviceInfo.platform === 'android' && this.openDialogCount > 0;
+    this.isActive.set(isForeground.get() || isBehindDialog);
   }
 }

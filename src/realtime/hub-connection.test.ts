@@ -62,7 +62,8 @@ test('registers the same device again in the foreground', async () => {
   expect(hub.devices.size).toBe(1);
 });
 
-test("stays connected behind the app's own system dialog", async () => {
+test("on Android, stays connected behind the app's own system dialog", async () => {
+  services.deviceInfo.platform = 'android';
   await runtime.activity.runSystemDialog(async () =>
     services.isForeground.set(false),
   );
@@ -72,7 +73,16 @@ test("stays connected behind the app's own system dialog", async () => {
   expect(hub.getReceived('device:leave')).toHaveLength(0);
 });
 
-test('leaves when a system dialog ends and the app does not return', async () => {
+test('on iOS, leaves in the background although a system dialog is open', async () => {
+  services.deviceInfo.platform = 'ios';
+  void runtime.activity.runSystemDialog(() => new Promise(() => {}));
+  services.isForeground.set(false);
+  await advanceTime();
+  expect(hub.getReceived('device:leave')).toHaveLength(1);
+});
+
+test('on Android, leaves when a system dialog ends and the app does not return', async () => {
+  services.deviceInfo.platform = 'android';
   await runtime.activity.runSystemDialog(async () =>
     services.isForeground.set(false),
   );

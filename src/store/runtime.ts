@@ -19,7 +19,7 @@ function createRuntime(
   preloadedState: Partial<RootState>,
 ): Runtime {
   const socket = new HubSocket(services.network.createSocket);
-  const activity = new AppActivity(services.isForeground);
+  const activity = new AppActivity(services);
   const connection = new HubConnection(socket, async () => ({
     deviceId: store.getState().thisPhone.deviceId,
     name: await getDefaultDeviceName(services.deviceInfo),
