@@ -3,11 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useColors } from '../theme';
+import { getBannerColor } from '../theme';
 import type { Tone } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -18,13 +19,11 @@ interface BannerProps {
   detail?: string;
   onPress?: () => void;
   onDismiss?: () => void;
-  /** A control at the end of the banner. */
+  /** A control at the end of the banner, or below large text. */
   action?: ReactNode;
   testID?: string;
 }
 
-/** 10%. The tiles' 16% would take the detail text below a contrast of 4.5. */
-const TINT_ALPHA_HEX = '1A';
 const CONTENT_CLASS =
   'min-h-[52px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5';
 
@@ -40,23 +39,29 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 2 : 1;
   const content = (
     <>
       <Icon icon={icon} color={tone} />
       <View className="flex-1">
         {overline !== undefined && (
-          <Text variant="detail" numberOfLines={1}>
+          <Text variant="detail" numberOfLines={maxLineCount}>
             {overline}
           </Text>
         )}
         <Text
           className="font-semibold"
-          numberOfLines={overline === undefined ? 3 : 1}
+          numberOfLines={
+            overline === undefined ? 3 * maxLineCount : maxLineCount
+          }
         >
           {title}
         </Text>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}
+        {isLargeText && action && (
+          <View className="-ml-2 self-start">{action}</View>
+        )}
       </View>
     </>
   );
@@ -65,7 +70,7 @@ export function Banner({
       role="status"
       testID={testID}
       className="flex-row items-center rounded-card pr-1"
-      style={{ backgroundColor: colors[tone] + TINT_ALPHA_HEX }}
+      style={{ backgroundColor: getBannerColor(tone) }}
     >
       {onPress ? (
         <Pressable
@@ -79,7 +84,7 @@ export function Banner({
       ) : (
         <View className={CONTENT_CLASS}>{content}</View>
       )}
-      {action}
+      {!isLargeText && action}
       {onDismiss && (
         <IconButton
           icon={X}

@@ -50,7 +50,7 @@ export function ConfirmDialog({
           className="rounded-[20px] border border-input bg-background"
           contentContainerClassName="gap-3 p-5"
         >
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
           {message !== undefined && <Text color="muted">{message}</Text>}

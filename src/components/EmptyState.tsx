@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { Button } from './Button';
 import type { ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsCompactHeight } from './useIsCompactHeight';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -25,18 +28,48 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
+  const gapClass = isCompact ? 'mt-3' : 'mt-5';
   return (
-    <View className="grow items-center justify-center px-6 py-8">
-      <IconTile icon={icon} tone={tone} size="large" />
-      <Text variant="heading" role="heading" className="mt-5 text-center">
+    <View
+      className={clsx(
+        'grow items-center justify-center',
+        isCompact ? 'py-3' : 'py-8',
+        isLargeText ? 'px-2' : 'px-6',
+      )}
+    >
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isCompact || isLargeText ? 'medium' : 'large'}
+      />
+      <Text
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={1.6}
+        className={clsx('max-w-full text-center', gapClass)}
+      >
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="muted" className="mt-2 max-w-72 text-center">
+        <Text
+          color="muted"
+          className={clsx(
+            'mt-2 w-full text-center',
+            isCompact || isLargeText ? 'max-w-[480px]' : 'max-w-72',
+          )}
+        >
           {message}
         </Text>
       )}
-      <View className="mt-5 w-full max-w-[264px] gap-2">
+      <View
+        className={clsx(
+          'w-full gap-2',
+          gapClass,
+          isLargeText ? 'max-w-[480px]' : 'max-w-[264px]',
+        )}
+      >
         {action && <Button {...action} />}
         {children}
       </View>

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { i18n } from '../i18n';
 import { EmptyState } from './EmptyState';
 
@@ -25,7 +25,10 @@ export class ErrorBoundary extends Component<
       return this.props.children;
     }
     return (
-      <View className="flex-1 bg-background">
+      <ScrollView
+        className="flex-1 bg-background"
+        contentContainerClassName="grow px-4 py-12"
+      >
         <EmptyState
           icon={TriangleAlert}
           tone="danger"
@@ -36,7 +39,7 @@ export class ErrorBoundary extends Component<
             onPress: () => this.setState({ hasFailed: false }),
           }}
         />
-      </View>
+      </ScrollView>
     );
   }
 }

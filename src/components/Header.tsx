@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { IconButton } from './IconButton';
 import { StatusDot } from './StatusDot';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 interface LargeHeaderProps {
   title: string;
@@ -21,10 +23,16 @@ export function LargeHeader({
   title,
   actions,
 }: LargeHeaderProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   return (
-    <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-3">
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 px-4',
+        isCompact ? 'min-h-[52px] py-1' : 'min-h-[68px] py-3',
+      )}
+    >
       <Text
-        variant="title"
+        variant={isCompact ? 'heading' : 'title'}
         role="heading"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
@@ -36,6 +44,9 @@ export function LargeHeader({
     </View>
   );
 }
+
+/** A header does not scroll, so its text must leave room for the content. */
+const MAX_FONT_SCALE = 1.6;
 
 interface BackHeaderProps extends LargeHeaderProps {
   subtitle?: string;
@@ -77,15 +88,23 @@ export function BackHeader({
           variant="rowTitle"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle !== undefined &&
           (status ? (
-            <StatusDot tone={status} label={subtitle} />
+            <StatusDot
+              tone={status}
+              label={subtitle}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            />
           ) : (
-            <Text variant="detail" numberOfLines={1}>
+            <Text
+              variant="detail"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ))}

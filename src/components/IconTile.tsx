@@ -6,10 +6,16 @@ import { TINT_CLASSES } from '../theme';
 import type { Tone } from '../theme';
 import { Icon } from './Icon';
 
+const SIZES = {
+  regular: { tileClass: 'h-10 w-10 rounded-tile', iconSize: 20 },
+  medium: { tileClass: 'h-14 w-14 rounded-[16px]', iconSize: 28 },
+  large: { tileClass: 'h-24 w-24 rounded-[28px]', iconSize: 44 },
+};
+
 interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
-  size?: 'regular' | 'large';
+  size?: keyof typeof SIZES;
 }
 
 export function IconTile({
@@ -17,16 +23,16 @@ export function IconTile({
   tone = 'link',
   size = 'regular',
 }: IconTileProps): ReactElement {
-  const isLarge = size === 'large';
+  const { tileClass, iconSize } = SIZES[size];
   return (
     <View
       className={clsx(
         'items-center justify-center',
-        isLarge ? 'h-24 w-24 rounded-[28px]' : 'h-10 w-10 rounded-tile',
+        tileClass,
         TINT_CLASSES[tone],
       )}
     >
-      <Icon icon={icon} color={tone} size={isLarge ? 44 : 20} />
+      <Icon icon={icon} color={tone} size={iconSize} />
     </View>
   );
 }

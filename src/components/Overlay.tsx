@@ -54,7 +54,11 @@ export function Overlay({
         ]}
       >
         <Animated.View
-          style={[styles.panel, slideStyle]}
+          style={[
+            styles.panel,
+            placement === 'center' && { marginBottom: insets.bottom + 12 },
+            slideStyle,
+          ]}
           pointerEvents="box-none"
         >
           <View

@@ -11,7 +11,7 @@ import {
   useState,
 } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ThemeScope, useScheme } from '../theme';
 
 /** Adds or replaces the layer `id`, or removes it when `content` is null. */
@@ -65,6 +65,7 @@ export function PortalHost({ children }: PortalProps): ReactElement {
 /**
  * Renders `children` over the whole app, with the caller's theme and
  * navigation. Other contexts between the host and the caller are not visible.
+ * It closes the keyboard of the screen below.
  */
 export function Portal({ children }: PortalProps): null {
   const id = useId();
@@ -72,6 +73,8 @@ export function Portal({ children }: PortalProps): null {
   const scheme = useScheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  // `children` mount one render later, so a field with `autoFocus` keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => {
     setLayer(
       id,

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { StatusDot } from './StatusDot';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowProps {
   title: string;
@@ -16,7 +17,7 @@ export interface RowProps {
   icon?: LucideIcon;
   tone?: Tone;
   titleColor?: ColorName;
-  /** The current value of a setting, shown before the chevron. */
+  /** The current value of a setting, shown before the chevron, or below large text. */
   value?: string;
   /** Replaces the chevron inside the pressable area. `null` shows nothing. */
   accessory?: ReactNode;
@@ -55,6 +56,8 @@ export function Row({
   accessibilityLabel,
   testID,
 }: RowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   const isDisabled = disabled || disabledReason !== undefined;
   const detailText = disabledReason ?? detail;
   const hasChevron =
@@ -66,20 +69,30 @@ export function Row({
         <Text
           variant="rowTitle"
           color={isDisabled ? 'muted' : titleColor}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
         >
           {title}
         </Text>
         {detailText !== undefined &&
           (status ? (
-            <StatusDot tone={status} label={detailText} />
+            <StatusDot
+              tone={status}
+              label={detailText}
+              numberOfLines={maxLineCount}
+            />
           ) : (
-            <Text variant="detail" numberOfLines={isDisabled ? undefined : 2}>
+            <Text
+              variant="detail"
+              numberOfLines={isDisabled ? undefined : maxLineCount}
+            >
               {detailText}
             </Text>
           ))}
+        {value !== undefined && isLargeText && (
+          <Text color="muted">{value}</Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text color="muted" numberOfLines={1} className="max-w-[45%]">
           {value}
         </Text>

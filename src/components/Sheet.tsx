@@ -45,6 +45,7 @@ export function Sheet({
               variant="heading"
               role="heading"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.6}
               className="flex-1"
             >
               {title}

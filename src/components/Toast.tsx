@@ -17,6 +17,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VISIBLE_DURATION_MS = 4000;
+/** The height of the tallest header, and a gap. */
+const HEADER_CLEARANCE = 72;
 const ICONS = { success: CircleCheck, danger: CircleAlert, link: Info };
 
 interface Toast {
@@ -29,10 +31,10 @@ const ToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error('useToast must be called inside ToastHost');
 });
 
-/** Returns a function that shows a message in the caller's theme and announces it. */
+/** Returns a function that shows a message in the inverse of the caller's theme and announces it. */
 export function useToast(): (message: string, tone?: Toast['tone']) => void {
   const setToast = useContext(ToastContext);
-  const scheme = useScheme();
+  const scheme = useScheme() === 'dark' ? 'light' : 'dark';
   return useCallback(
     (message, tone = 'link') => {
       setToast({ message, tone, scheme });
@@ -46,7 +48,7 @@ interface ToastHostProps {
   children: ReactNode;
 }
 
-/** Draws the current toast at the top, where no keyboard or sheet covers it. */
+/** Draws the current toast below the header, where no keyboard or sheet covers it. */
 export function ToastHost({ children }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
@@ -63,12 +65,12 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
         <View
           pointerEvents="none"
           className="absolute inset-0 px-4"
-          style={{ paddingTop: insets.top + 8 }}
+          style={{ paddingTop: insets.top + HEADER_CLEARANCE }}
         >
           <ThemeScope scheme={toast.scheme}>
             <View
               role="alert"
-              className="max-w-full flex-row items-center gap-2.5 self-center rounded-[22px] border border-muted/30 bg-card px-4 py-3"
+              className="max-w-full flex-row items-center gap-2.5 self-center rounded-[22px] bg-background px-4 py-3"
             >
               <Icon icon={ICONS[toast.tone]} color={toast.tone} size={18} />
               <Text className="shrink font-medium">{toast.message}</Text>

@@ -4,7 +4,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+} from 'react-native';
 import '../i18n';
 import { ServicesContext } from '../services';
 import {
@@ -74,6 +79,12 @@ describe('a Sheet', () => {
     renderSheet(jest.fn());
     expect(screen.getByText('Options')).toBeOnTheScreen();
     expect(screen.queryByText('Screen content')).toBeNull();
+  });
+
+  test('closes the keyboard of the screen below', () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    renderSheet(jest.fn());
+    expect(dismiss).toHaveBeenCalledTimes(1);
   });
 
   test("closes on Android's back button", () => {

@@ -34,5 +34,7 @@ export { TextField } from './TextField';
 export { ToastHost, useToast } from './Toast';
 export { useAnnouncement } from './useAnnouncement';
 export { useBackHandler } from './useBackHandler';
+export { useIsCompactHeight } from './useIsCompactHeight';
+export { useIsLargeText } from './useIsLargeText';
 export { usePendingAction } from './usePendingAction';
 export { useSubmission } from './useSubmission';

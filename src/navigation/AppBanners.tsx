@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { EventPayload } from '../api/types';
 import { Banner, useAnnouncement } from '../components';
 import { signInNoticeChanged } from '../devices/devices-slice';
@@ -84,19 +84,25 @@ interface AppBannersProps {
   isTabRoute?: boolean;
 }
 
+/** Scrolls past 40% of the height, so that large text or several banners leave room for the screen. */
 export function AppBanners({
   isTabRoute = false,
 }: AppBannersProps): ReactElement {
   const isOffline = useConnectionStatus() === 'offline';
   return (
-    <View>
-      {isOffline && <OfflineBanner />}
+    <ScrollView
+      className="max-h-[40%] shrink-0 grow-0"
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
+    >
       {FEATURE_UIS.map((ui, index) => ui.Banner && <ui.Banner key={index} />)}
+      {isOffline && <OfflineBanner />}
       {isTabRoute && <SignInNotice />}
       {isTabRoute &&
         FEATURE_UIS.map(
           (ui, index) => ui.TabBanner && <ui.TabBanner key={index} />,
         )}
-    </View>
+    </ScrollView>
   );
 }

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon, Text } from '../components';
+import { Icon, Text, useIsCompactHeight } from '../components';
 import type { TabDefinition } from './types';
 
 interface TabButtonProps {
@@ -14,6 +15,7 @@ interface TabButtonProps {
 function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const badgeCount = tab.useBadgeCount?.() ?? 0;
+  const isCompact = useIsCompactHeight();
   const label = t(tab.labelKey);
   const color = isSelected ? 'link' : 'muted';
   return (
@@ -26,7 +28,10 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       }
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-[50px] flex-1 items-center justify-center gap-0.5 pt-1.5 active:opacity-60"
+      className={clsx(
+        'flex-1 items-center justify-center active:opacity-60',
+        isCompact ? 'min-h-11 flex-row gap-3' : 'min-h-[50px] gap-0.5 pt-1.5',
+      )}
     >
       <View>
         <Icon icon={tab.icon} color={color} size={24} />
@@ -39,7 +44,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
         )}
       </View>
       <Text
-        variant="tab"
+        variant={isCompact ? 'caption' : 'tab'}
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}

@@ -59,6 +59,14 @@ export const TINT_CLASSES: Record<Tone, string> = {
   muted: 'bg-muted/tint',
 };
 
+/**
+ * Returns a banner's fill as `#RRGGBBAA`. Both themes use the dark palette's bright tone at 16%:
+ * the light palette's tones are darkened for text, and their tints look grey on `background`.
+ */
+export function getBannerColor(tone: Tone): string {
+  return `${DARK_COLORS[tone]}29`;
+}
+
 /** Returns the red, green and blue channels of a `#RRGGBB` colour. */
 export function parseHexColor(color: string): number[] {
   return [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16));
