@@ -18,13 +18,18 @@ _SHORT_ID_LENGTH = 8
 async def print_jobs(limit: int) -> None:
     async with open_session() as session:
         page = await session.api.request("GET", "/jobs", AgentJobPage, query={"limit": limit})
+        offline_ids = {
+            device.id for device in await session.api.list_devices() if not device.online
+        }
     if not page.items:
         print_line("No jobs yet. Start one with `reachdeck jobs start DEVICE INSTRUCTION`.")
         return
     rows = (
         (
             str(job.id)[:_SHORT_ID_LENGTH],
-            STATE_LABELS[job.state],
+            "Offline"
+            if job.device_id in offline_ids and not job.finished_at
+            else STATE_LABELS[job.state],
             job.device_name,
             f"{job.created_at.astimezone():%Y-%m-%d %H:%M}",
             job.title,

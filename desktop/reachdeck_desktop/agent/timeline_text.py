@@ -1,8 +1,11 @@
 """A job's timeline as text for a terminal."""
 
+import re
+
 from reachdeck_desktop.cli.output import escape_text
 from reachdeck_desktop.generated.models import AgentJob, AgentStep
 
+_CARRIAGE_RETURN = re.compile(r"\r\n?")
 STATE_LABELS = {
     "queued": "Queued",
     "running": "Running",
@@ -43,7 +46,8 @@ def format_step(step: AgentStep) -> str:
 
 
 def _format_step_text(step: AgentStep) -> str:
-    text = step.text
+    # An action is shown exactly, because the user approves it.
+    text = step.text if step.kind == "action" else _CARRIAGE_RETURN.sub("\n", step.text)
     match step.kind:
         case "action":
             label = _TOOL_LABELS[step.tool] if step.tool else "Unknown tool"

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -58,6 +59,22 @@ async def computer(account, agent_settings, home):
     computer = await account.serve_features(feature)
     computer.connection = feature.connection
     return computer
+
+
+@pytest.fixture
+async def network(monkeypatch, computer):
+    """Controls the served computer's connection. While the event is clear, it cannot reconnect."""
+    is_up = asyncio.Event()
+    is_up.set()
+    connection = computer.connection
+    connect = connection.connect
+
+    async def connect_when_up(prepare):
+        await is_up.wait()
+        await connect(prepare)
+
+    monkeypatch.setattr(connection, "connect", connect_when_up)
+    return is_up
 
 
 @pytest.fixture

@@ -21,10 +21,28 @@ async def test_start_prints_the_timeline(cli, computer, model, home):
     assert "> List ~\nnotes.txt\n\nOne \\x1b[2J file\n\n[Done]" in result.stdout
 
 
+async def test_crlf_in_output_is_printed_as_a_newline(cli, computer, model, home):
+    (home / "a.csv").write_bytes(b"name,size\r\nlog,3\r\n")
+    model.queue(create_call("read_file", path="a.csv"), create_completion("Done"))
+
+    result = await cli.run("jobs", "start", "laptop", "Read it")
+
+    assert "name,size\nlog,3\n" in result.stdout
+
+
 async def test_list_shows_a_job_of_the_phone(cli, job):
     await job.wait_for_state("running")
 
     assert f"{str(job.id)[:8]}  Running  Laptop" in (await cli.run("jobs")).stdout
+
+
+async def test_list_shows_that_a_job_is_offline(cli, job, account, computer, network):
+    await job.wait_for_state("running")
+    network.clear()
+    await computer.connection.disconnect()
+    await account.wait_for_device(computer.id, lambda device: not device.online)
+
+    assert f"{str(job.id)[:8]}  Offline  Laptop" in (await cli.run("jobs")).stdout
 
 
 async def test_cancel_takes_the_start_of_an_id(cli, job):

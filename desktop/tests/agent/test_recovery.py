@@ -3,7 +3,6 @@
 import asyncio
 
 import psutil
-import pytest
 
 from reachdeck_desktop.credentials import load_credentials
 from reachdeck_desktop.host import Host
@@ -47,22 +46,6 @@ async def test_cancel_ends_a_daemon_of_an_earlier_command(job, model):
     await job.control("cancel")
 
     await wait_until(lambda: not is_running(pid))
-
-
-@pytest.fixture
-async def network(monkeypatch, computer):
-    """Controls the served computer's connection. While the event is clear, it cannot reconnect."""
-    is_up = asyncio.Event()
-    is_up.set()
-    connection = computer.connection
-    connect = connection.connect
-
-    async def connect_when_up(prepare):
-        await is_up.wait()
-        await connect(prepare)
-
-    monkeypatch.setattr(connection, "connect", connect_when_up)
-    return is_up
 
 
 async def test_cancel_reaches_a_computer_that_was_offline(job, model, account, computer, network):
