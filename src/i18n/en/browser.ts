@@ -88,7 +88,8 @@ export const browserStrings = {
   'bookmarks.import.tooLarge': 'This file is too large. The limit is 5 MB.',
   'bookmarks.import.noBookmarks':
     'This file holds no bookmarks. Choose the HTML file that your browser exports.',
-  'bookmarks.import.unreadable': 'This file could not be read.',
+  'bookmarks.import.unreadable':
+    'This file couldn’t be read as UTF-8 text. Export your bookmarks again from a current browser, and choose that file.',
   'error.bookmark_exists': 'This page is already in your bookmarks',
 
   'history.title': 'History',

@@ -148,3 +148,12 @@ describe('an import', () => {
     expect(await screen.findByText('Too many')).toBeOnTheScreen();
   });
 });
+
+test('a file that cannot be decoded names the expected encoding', async () => {
+  const { services } = await renderBookmarks();
+  jest
+    .spyOn(services, 'pickTextFile')
+    .mockRejectedValue(new Error('The picked file is not valid UTF-8'));
+  await press('Import bookmarks');
+  expect(await screen.findByText(/read as UTF-8 text/)).toBeOnTheScreen();
+});

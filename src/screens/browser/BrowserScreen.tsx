@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getSyncedUrl } from '../../browser/address';
 import {
   selectActiveTab,
@@ -28,6 +28,9 @@ import { Toolbar } from './components/Toolbar';
 import { useBookmarkImport } from './hooks/useBookmarkImport';
 import { useMountedTabs } from './hooks/useMountedTabs';
 
+/** From this width the tab strip sits beside the toolbar, which leaves a landscape page more height. */
+const SINGLE_ROW_WIDTH = 740;
+
 function getHandoffItem(tab: Tab | undefined): HandoffItem | null {
   const ref = getSyncedUrl(tab?.url ?? '');
   return tab === undefined || ref === null
@@ -40,6 +43,7 @@ export function BrowserScreen({
 }: ScreenProps<'Browser'>): ReactElement {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_WIDTH;
   const tabs = useAppSelector(selectTabs);
   const activeTab = useAppSelector(selectActiveTab);
   const mountedTabs = useMountedTabs(tabs, activeTab);
@@ -79,20 +83,24 @@ export function BrowserScreen({
         <Screen
           scroll={false}
           header={
-            <>
-              <TabStrip
-                tabs={tabs}
-                activeTabId={activeTab?.id}
-                onOpenSwitcher={() => navigation.navigate('TabSwitcher')}
-              />
-              <Toolbar
-                url={url}
-                page={page}
-                pageRef={pageRef}
-                onEditAddress={() => setEditedTabId(activeTab?.id ?? null)}
-                onOpenMenu={() => setIsMenuOpen(true)}
-              />
-            </>
+            <View className={isSingleRow ? 'flex-row-reverse' : 'flex-col'}>
+              <View className={isSingleRow ? 'flex-1 pt-0.5' : 'pt-0'}>
+                <TabStrip
+                  tabs={tabs}
+                  activeTabId={activeTab?.id}
+                  onOpenSwitcher={() => navigation.navigate('TabSwitcher')}
+                />
+              </View>
+              <View className={isSingleRow ? 'flex-1' : 'flex-none'}>
+                <Toolbar
+                  url={url}
+                  page={page}
+                  pageRef={pageRef}
+                  onEditAddress={() => setEditedTabId(activeTab?.id ?? null)}
+                  onOpenMenu={() => setIsMenuOpen(true)}
+                />
+              </View>
+            </View>
           }
         >
           {mountedTabs.map(tab => (

@@ -20,6 +20,7 @@ import {
   Section,
   useBackHandler,
 } from '../../../components';
+import { useServices } from '../../../services';
 import { useAppSelector } from '../../../store/hooks';
 import { SharingBanner } from '../../phone-share/SharingBanner';
 import { useSuggestions } from '../hooks/useSuggestions';
@@ -39,6 +40,7 @@ export function AddressEditor({
   onCancel,
 }: AddressEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { platform } = useServices().deviceInfo;
   const engineId = useAppSelector(state => state.searchEngine);
   const [text, setText] = useState(currentUrl ?? '');
   const [isChoosingEngine, setIsChoosingEngine] = useState(false);
@@ -74,7 +76,7 @@ export function AddressEditor({
                   ? t('browser.unsupportedUrl')
                   : undefined
               }
-              keyboardType="web-search"
+              keyboardType={platform === 'ios' ? 'web-search' : 'url'}
               returnKeyType="go"
               autoFocus
               selectTextOnFocus

@@ -63,6 +63,7 @@ export function StartPage({
                   variant="detail"
                   color="foreground"
                   numberOfLines={2}
+                  maxFontSizeMultiplier={1.3}
                   className="text-center"
                 >
                   {getPageTitle(page)}

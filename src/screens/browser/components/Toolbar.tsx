@@ -14,7 +14,7 @@ import { Icon, IconButton, ProgressBar, Text } from '../../../components';
 import type { WebPageHandle } from '../../../services/browser';
 import type { PageState } from './BrowserPage';
 
-/** Below this width, a disabled forward button leaves its room to the host. */
+/** Below this width, a disabled forward button is hidden to widen the address. */
 const NARROW_WIDTH = 360;
 
 const SECURITY_INDICATORS = {
