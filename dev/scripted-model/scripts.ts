@@ -1,3 +1,5 @@
+import { splitQuote } from '../../src/jobs/instruction';
+
 export interface ChatMessage {
   role: 'system' | 'user' | 'assistant' | 'tool';
   content: string | object[] | null;
@@ -132,6 +134,7 @@ export function getScriptedReply(messages: ChatMessage[]): ScriptedReply {
     .slice(instructionIndex)
     .filter(({ role }) => role === 'tool')
     .map(({ content }) => String(content));
-  const turns = getTurns(String(messages[instructionIndex].content).trim());
+  const { prose } = splitQuote(String(messages[instructionIndex].content));
+  const turns = getTurns(prose.trim());
   return turns[toolResults.length](toolResults[toolResults.length - 1] ?? '');
 }

@@ -1,4 +1,9 @@
-import { isValidInstruction, quoteText } from './instruction';
+import {
+  isValidInstruction,
+  prependQuote,
+  quoteText,
+  splitQuote,
+} from './instruction';
 
 test('counts an emoji as one character, as the hub does', () => {
   expect(isValidInstruction('🙂'.repeat(4000))).toBe(true);
@@ -17,4 +22,22 @@ test('keeps the end of a quote that is too long', () => {
 
   expect(isValidInstruction(quote)).toBe(true);
   expect(quote).toMatch(/^```\n….*error\n```$/);
+});
+
+test.each([1, 3990, 3991, 4000])(
+  'a prepended quote keeps an instruction of %i characters valid',
+  length => {
+    const instruction = prependQuote('x'.repeat(length), 'y'.repeat(9000));
+
+    expect(isValidInstruction(instruction)).toBe(true);
+  },
+);
+
+test('splits off a quote that holds a code block', () => {
+  const quote = 'Run:\n```\nmake\n```';
+
+  expect(splitQuote(prependQuote('Why?', quote))).toEqual({
+    quote,
+    prose: 'Why?',
+  });
 });

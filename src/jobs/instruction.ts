@@ -1,6 +1,7 @@
 export const MAX_INSTRUCTION_LENGTH = 4000;
-// Leaves room for the user's own question.
+// The rest of an instruction is left for the user's own text.
 const MAX_QUOTE_LENGTH = 3000;
+const QUOTED_INSTRUCTION = /^(.*?)^(`{3,})\n(.*?)\n\2$(.*)/ms;
 
 /** Counts code points, as the hub does. */
 export function countCharacters(text: string): number {
@@ -12,14 +13,38 @@ export function isValidInstruction(text: string): boolean {
   return characterCount > 0 && characterCount <= MAX_INSTRUCTION_LENGTH;
 }
 
-/** Returns `text` as a Markdown code block. A long text keeps its end, where errors are. */
-export function quoteText(text: string): string {
+function createFence(text: string): string {
+  const backtickRuns = text.match(/`+/g) ?? [];
+  return '`'.repeat(Math.max(2, ...backtickRuns.map(run => run.length)) + 1);
+}
+
+/** Returns `text` as a Markdown code block. Past `maxLength` it keeps the end, where errors are. */
+export function quoteText(text: string, maxLength = MAX_QUOTE_LENGTH): string {
   const characters = Array.from(text.trimEnd());
-  const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';
-  const quote = ellipsis + characters.slice(-MAX_QUOTE_LENGTH).join('');
-  const backtickRuns = quote.match(/`+/g) ?? [];
-  const fence = '`'.repeat(
-    Math.max(2, ...backtickRuns.map(run => run.length)) + 1,
-  );
+  const quote =
+    characters.length > maxLength
+      ? `…${characters.slice(characters.length - maxLength + 1).join('')}`
+      : characters.join('');
+  const fence = createFence(quote);
   return `${fence}\n${quote}\n${fence}`;
+}
+
+/** Puts as much of `context` before `instruction` as `MAX_INSTRUCTION_LENGTH` allows. */
+export function prependQuote(instruction: string, context: string): string {
+  const markupLength = 2 * `${createFence(context)}\n`.length + '\n'.length;
+  const maxLength =
+    MAX_INSTRUCTION_LENGTH - countCharacters(instruction) - markupLength;
+  return maxLength > 0
+    ? `${quoteText(context, maxLength)}\n${instruction}`
+    : instruction;
+}
+
+/** Separates the first block that `quoteText` made from the text around it. */
+export function splitQuote(text: string): { quote: string; prose: string } {
+  const match = QUOTED_INSTRUCTION.exec(text);
+  if (match === null) {
+    return { quote: '', prose: text };
+  }
+  const [, before, , quote, after] = match;
+  return { quote, prose: `${before.trim()}\n${after.trim()}`.trim() };
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/types';
-import type { AgentJob } from './types';
+import type { AgentJob, JobStatus } from './types';
 
 function needsUser(job: AgentJob): boolean {
   return job.state === 'awaiting_input';
@@ -29,4 +29,9 @@ export function selectWaitingJobCount(state: RootState): number {
 /** Returns the computer's current name, or its last one if it was removed. */
 export function selectDeviceName(state: RootState, job: AgentJob): string {
   return state.devices.byId[job.deviceId ?? '']?.name ?? job.deviceName;
+}
+
+export function selectJobStatus(state: RootState, job: AgentJob): JobStatus {
+  const device = state.devices.byId[job.deviceId ?? ''];
+  return !job.finishedAt && device?.online === false ? 'offline' : job.state;
 }

@@ -102,6 +102,23 @@ test('acceptance check 8: a cancelled job adds no further step', async ({
   expect(await fetchSteps(account)).toEqual(steps);
 });
 
+test('a follow-up to a finished job runs, and its directory opens in Files', async ({
+  phone,
+  startComputer,
+}) => {
+  const computer = await startComputer();
+  await computer.writeHomeFile('report.txt', '');
+  await startJob(phone, 'say hello');
+
+  await getButton(phone, 'Follow up').click();
+  await phone.getByLabel('Instruction', { exact: true }).fill('say **bye**');
+  await getButton(phone, 'Start job').click();
+  await expect(phone.getByText('bye', { exact: true })).toBeVisible();
+  await getButton(phone, 'Open the working folder, Home').last().click();
+
+  await expect(phone.getByText('report.txt')).toBeVisible();
+});
+
 test('a file is written only after its diff is allowed', async ({
   phone,
   startComputer,

@@ -1,5 +1,6 @@
 """Creating, finding and changing jobs. Every query is limited to one account."""
 
+import re
 from collections.abc import Callable, Sequence
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from reachdeck_hub.jobs.models import JobRecord
 from reachdeck_hub.jobs.schemas import AgentJob, JobCreation, JobFailure, JobFailureCode
 
 IS_ACTIVE = JobRecord.finished_at.is_(None)
+CODE_BLOCK = re.compile(r"(`{3,}).*?(\1|\Z)", re.DOTALL)
 
 
 async def get_job(
@@ -88,7 +90,7 @@ async def fail_abandoned_jobs(hub: Hub, condition: ColumnElement[bool]) -> None:
 
 def create_title(instruction: str) -> str:
     """Returns the first line that is outside a code block, or else the first line of all."""
-    prose = "".join(instruction.split("```")[::2]).lstrip("`").strip() or instruction
+    prose = CODE_BLOCK.sub("", instruction).strip() or instruction
     title = " ".join(prose.split("\n")[0].split())
     is_too_long = len(title) > limits.MAX_TITLE_LENGTH
     return title[: limits.MAX_TITLE_LENGTH - 1].rstrip() + "…" if is_too_long else title

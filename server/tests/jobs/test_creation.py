@@ -48,6 +48,7 @@ async def test_repeated_request_creates_one_job(phone, computer):
     [
         ("Free up  disk space\r\nStart in /var", "Free up disk space"),
         ("```\nerror: 1\n```\nWhy does this fail?", "Why does this fail?"),
+        ("````\nRun:\n```\nmake\n```\n````\nWhy?", "Why?"),
         ("x" * 200, "x" * 79 + "…"),
     ],
 )

@@ -13,6 +13,8 @@ export type JobsParams = {
         instruction?: string;
         /** Terminal text to ask about, in place of `instruction`. */
         quotedText?: string;
+        /** A finished job that this one follows. `summary` is quoted before the instruction. */
+        earlierJob?: { title: string; summary: string };
         workDir?: string;
       }
     | undefined;

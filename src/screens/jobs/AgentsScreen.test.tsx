@@ -69,3 +69,14 @@ test('drops a job that was deleted while the phone was away', async () => {
 
   expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
 });
+
+test('shows a running job as offline while its computer is', async () => {
+  const { hub, job } = createHubWithJob();
+  await openAgents(hub);
+  await screen.findByText('Running');
+
+  await act(async () => hub.updateDevice(job.deviceId!, { online: false }));
+
+  const name = /Free up disk space, Offline/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Divider,
   EmptyState,
   ErrorState,
   IconButton,
@@ -17,6 +16,7 @@ import {
   usePendingAction,
   useToast,
 } from '../../components';
+import { CardSegment } from '../../components/CardSegment';
 import { getErrorMessage } from '../../i18n/error-message';
 import { useNow } from '../../i18n/useNow';
 import { selectJobSections } from '../../jobs/job-selectors';
@@ -28,6 +28,7 @@ import {
   useAppSelector,
   useConnectionStatus,
 } from '../../store/hooks';
+import { useOfflineReason } from '../../store/useOfflineReason';
 import { JobRow } from './components/JobRow';
 
 const WITHOUT_SCROLL_ANCHOR = { disabled: true };
@@ -59,16 +60,9 @@ function renderJob(
       )}
     >
       {sectionTitle && <SectionLabel title={sectionTitle} />}
-      <View
-        className={clsx(
-          'overflow-hidden bg-card',
-          sectionTitle && 'rounded-t-card',
-          isLast && 'rounded-b-card',
-        )}
-      >
+      <CardSegment isFirst={sectionTitle !== undefined} isLast={isLast}>
         <JobRow job={job} now={now} />
-        {!isLast && <Divider />}
-      </View>
+      </CardSegment>
     </View>
   );
 }
@@ -81,6 +75,7 @@ export function AgentsScreen({
   const showToast = useToast();
   const now = useNow();
   const status = useConnectionStatus();
+  const offlineReason = useOfflineReason();
   const { hasLoaded, hasLoadFailed } = useAppSelector(state => state.jobs);
   const { active, finished } = useAppSelector(selectJobSections);
   const refresh = (): Promise<void> => dispatch(refreshJobs());
@@ -125,7 +120,7 @@ export function AgentsScreen({
           tone="agent"
           title={t('jobs.emptyTitle')}
           message={t('jobs.emptyMessage')}
-          action={newJobButton}
+          action={{ ...newJobButton, disabledReason: offlineReason }}
         />
       );
     }

@@ -38,6 +38,14 @@ test('names the model', async () => {
   expect(screen.getByLabelText('Model: scripted-model')).toBeOnTheScreen();
 });
 
+test('opens the working directory in Files', async () => {
+  const { hub } = await openJob([], { workDir: '/srv/site' });
+
+  await pressButton('Open the working folder, /srv/site');
+
+  expect(hub.getReceived('files:list')).toMatchObject([{ path: '/srv/site' }]);
+});
+
 test('shows the end of long output, and the rest on a tap', async () => {
   const text = `first\n${'line\n'.repeat(18)}last\n`;
   await openJob([
@@ -179,4 +187,71 @@ test('says so when another device deletes the job', async () => {
   expect(
     await screen.findByText('This job no longer exists'),
   ).toBeOnTheScreen();
+});
+
+describe('while the computer is offline', () => {
+  async function openOfflineJob() {
+    const { hub, jobId } = await openJob([
+      { kind: 'action', tool: 'run_command', text: 'make' },
+    ]);
+    const { deviceId } = hub.jobs.getJob(jobId);
+    await act(async () => hub.updateDevice(deviceId!, { online: false }));
+  }
+
+  test('says so', async () => {
+    await openOfflineJob();
+
+    expect(screen.getByText('Work laptop is offline')).toBeOnTheScreen();
+  });
+
+  test('shows no command as in progress', async () => {
+    await openOfflineJob();
+
+    expect(screen.getByLabelText('make, No result yet')).toBeOnTheScreen();
+  });
+
+  test('cancels the job', async () => {
+    await openOfflineJob();
+
+    await pressButton('Cancel job');
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+});
+
+test('copies a code block of a message', async () => {
+  const { services } = await openJob([
+    { kind: 'message', text: 'Run:\n```sh\nmake test\n```' },
+  ]);
+
+  await pressButton('Copy code');
+
+  expect(await services.clipboard.getText()).toBe('make test');
+});
+
+describe('a follow-up to a finished job', () => {
+  async function startFollowUp(text: string) {
+    const { hub } = await openJob([{ kind: 'message', text: 'Freed 41 GB' }], {
+      state: 'succeeded',
+      workDir: '/srv/site',
+    });
+    await pressButton('Follow up');
+    fireEvent.changeText(screen.getByLabelText('Instruction'), text);
+    await pressButton('Start job');
+    return [...hub.jobs.byId.values()];
+  }
+
+  test('quotes the earlier instruction and answer', async () => {
+    const [, followUp] = await startFollowUp('Empty the Trash too');
+
+    expect(followUp.instruction).toMatch(
+      /Free up disk space.*Freed 41 GB.*Empty the Trash too$/s,
+    );
+  });
+
+  test('runs on the same computer, in the same directory', async () => {
+    const [{ deviceId }, followUp] = await startFollowUp('Empty the Trash too');
+
+    expect(followUp).toMatchObject({ deviceId, workDir: '/srv/site' });
+  });
 });

@@ -19,6 +19,7 @@ import { FinishedJobActions } from './components/FinishedJobActions';
 import { FollowUpComposer } from './components/FollowUpComposer';
 import { JobHeader } from './components/JobHeader';
 import { useJob } from './hooks/useJob';
+import { useStepLoader } from './hooks/useStepLoader';
 import { Timeline, TimelineSkeleton } from './timeline/Timeline';
 
 interface JobViewProps {
@@ -28,6 +29,7 @@ interface JobViewProps {
 function JobView({ job }: JobViewProps): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState('');
+  const loader = useStepLoader(job.id);
   const { id, title, deviceId, finishedAt, followUps } = job;
   useReportHandoff(deviceId ? { kind: 'job', ref: id, title, deviceId } : null);
 
@@ -42,6 +44,7 @@ function JobView({ job }: JobViewProps): ReactElement {
           {finishedAt ? (
             <FinishedJobActions
               job={job}
+              loader={loader}
               unreadTexts={unreadTexts.filter(Boolean)}
             />
           ) : (
@@ -51,7 +54,7 @@ function JobView({ job }: JobViewProps): ReactElement {
       }
     >
       <Divider inset="none" />
-      <Timeline job={job} unsentText={unsentText} />
+      <Timeline job={job} loader={loader} unsentText={unsentText} />
       <DiscardGuard
         title={t('jobs.detail.discardTitle')}
         hasUnsentText={!finishedAt && draft.trim() !== ''}

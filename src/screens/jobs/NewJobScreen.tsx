@@ -1,3 +1,4 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState } from 'react';
@@ -9,13 +10,18 @@ import {
   Button,
   EmptyState,
   ErrorText,
+  Row,
   Screen,
   Section,
 } from '../../components';
 import { selectComputers } from '../../devices/device-selectors';
 import { useUnavailableReason } from '../../devices/useDevice';
 import { getErrorMessage } from '../../i18n/error-message';
-import { isValidInstruction, quoteText } from '../../jobs/instruction';
+import {
+  isValidInstruction,
+  prependQuote,
+  quoteText,
+} from '../../jobs/instruction';
 import { useOpenTab } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
@@ -35,6 +41,7 @@ export function NewJobScreen({
   const [createJob, { data: createdJob, error }] = useCreateJobMutation();
   const { getId } = useRetryId();
 
+  const { earlierJob } = params;
   const initialInstruction = params.quotedText
     ? `${t('jobs.form.explainQuote')}\n${quoteText(params.quotedText)}`
     : (params.instruction ?? '');
@@ -57,7 +64,11 @@ export function NewJobScreen({
   }, [createdJob, navigation]);
 
   async function handleStart(): Promise<void> {
-    const job = { ...target, instruction: instruction.trim() };
+    const text = instruction.trim();
+    const job = {
+      ...target,
+      instruction: earlierJob ? prependQuote(text, earlierJob.summary) : text,
+    };
     await createJob({ jobCreation: { ...job, requestId: getId(job) } });
   }
 
@@ -107,6 +118,14 @@ export function NewJobScreen({
       }
     >
       <InstructionField value={instruction} onChangeText={setInstruction} />
+      {earlierJob && (
+        <Section
+          title={t('jobs.form.earlierJob')}
+          footer={t('jobs.form.earlierJobNote')}
+        >
+          <Row icon={CornerDownRight} tone="agent" title={earlierJob.title} />
+        </Section>
+      )}
       <Section title={t('jobs.form.computer')}>
         {computers.map(device => (
           <ComputerChoice

@@ -1,75 +1,70 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeleteJobMutation } from '../../../api/generated/endpoints';
-import { Button, ConfirmDialog } from '../../../components';
-import { getErrorMessage } from '../../../i18n/error-message';
-import { jobRemoved } from '../../../jobs/jobs-slice';
+import { Button } from '../../../components';
+import { summarizeJob } from '../../../jobs/job-summary';
+import type { StepLoader } from '../../../jobs/step-loader';
 import type { AgentJob } from '../../../jobs/types';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { useAppDispatch, useIsOnline } from '../../../store/hooks';
+import { useIsOnline, useObservable } from '../../../store/hooks';
+
+// Side by side, or stacked when large text makes a label too wide.
+const BUTTON_CLASS = 'min-w-[45%] grow';
 
 interface FinishedJobActionsProps {
   job: AgentJob;
-  /** Follow-ups that the job never read. Run again adds them to the instruction. */
+  loader: StepLoader;
+  /** Follow-ups that the job never read. Both actions add them to the new instruction. */
   unreadTexts: string[];
 }
 
 export function FinishedJobActions({
   job,
+  loader,
   unreadTexts,
 }: FinishedJobActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const [deleteJob, { error }] = useDeleteJobMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function handleDelete(): Promise<void> {
-    if (!(await deleteJob({ jobId: job.id })).error) {
-      dispatch(jobRemoved(job.id));
-      navigation.goBack();
-    }
-  }
+  const { steps, hasLoaded } = useObservable(loader.state);
+  const target = {
+    deviceId: job.deviceId ?? '',
+    workDir: job.workDir ?? undefined,
+  };
 
   function handleRunAgain(): void {
     navigation.navigate('NewJob', {
-      deviceId: job.deviceId ?? '',
+      ...target,
       instruction: [job.instruction, ...unreadTexts].join('\n\n'),
-      workDir: job.workDir ?? undefined,
+    });
+  }
+
+  function handleFollowUp(): void {
+    navigation.navigate('NewJob', {
+      ...target,
+      instruction: unreadTexts.join('\n\n'),
+      earlierJob: { title: job.title, summary: summarizeJob(job, steps) },
     });
   }
 
   return (
-    <View className="flex-row gap-2">
-      <Button
-        label={t('common.delete')}
-        icon={Trash2}
-        variant="secondary"
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
-        className="flex-1"
-      />
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('jobs.detail.runAgain')}
         icon={RotateCw}
+        variant="secondary"
         disabled={!isOnline}
         onPress={handleRunAgain}
-        className="flex-1"
+        className={BUTTON_CLASS}
       />
-      <ConfirmDialog
-        visible={isConfirming}
-        title={t('jobs.detail.deleteTitle')}
-        message={t('jobs.detail.deleteMessage', { title: job.title })}
-        confirmLabel={t('jobs.detail.deleteConfirm')}
-        destructive
-        error={error && getErrorMessage(error)}
-        onConfirm={handleDelete}
-        onCancel={() => setIsConfirming(false)}
+      <Button
+        label={t('jobs.detail.followUpJob')}
+        icon={CornerDownRight}
+        disabled={!isOnline || !hasLoaded}
+        onPress={handleFollowUp}
+        className={BUTTON_CLASS}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,17 +17,18 @@ import Search from 'lucide-react-native/icons/search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { JobState, JobTool } from '../../../jobs/types';
+import type { JobStatus, JobTool } from '../../../jobs/types';
 import type { Tone } from '../../../theme';
 
-export const STATE_APPEARANCES: Record<
-  JobState,
+export const STATUS_APPEARANCES: Record<
+  JobStatus,
   { icon: LucideIcon; tone: Tone }
 > = {
   queued: { icon: Clock, tone: 'muted' },
   running: { icon: LoaderCircle, tone: 'link' },
   paused: { icon: Pause, tone: 'agent' },
   awaiting_input: { icon: ShieldAlert, tone: 'warning' },
+  offline: { icon: CloudOff, tone: 'warning' },
   succeeded: { icon: Check, tone: 'success' },
   failed: { icon: TriangleAlert, tone: 'danger' },
   cancelled: { icon: Ban, tone: 'muted' },

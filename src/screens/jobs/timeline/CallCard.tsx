@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -9,14 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Card, Divider, Icon, Text } from '../../../components';
 import { i18n } from '../../../i18n';
-import { formatDuration } from '../../../i18n/format';
+import { formatDuration, formatNumber } from '../../../i18n/format';
 import {
   getBodyLines,
   getCallBody,
   getCallPreview,
 } from '../../../jobs/call-body';
+import { selectJobStatus } from '../../../jobs/job-selectors';
 import type { ToolCall } from '../../../jobs/timeline';
-import type { AgentStep } from '../../../jobs/types';
+import type { AgentJob, AgentStep } from '../../../jobs/types';
+import { useAppSelector } from '../../../store/hooks';
 import { useColors } from '../../../theme';
 import { TOOL_ICONS } from '../components/job-appearance';
 import { DiffLines } from './DiffLines';
@@ -29,6 +32,7 @@ const STATUS_ICONS = {
   failed: { icon: X, color: 'danger' },
   denied: { icon: Ban, color: 'warning' },
   stopped: { icon: Ban, color: 'muted' },
+  unknown: { icon: CloudOff, color: 'muted' },
 } as const;
 
 function getTitle(action: AgentStep | undefined): string {
@@ -42,14 +46,14 @@ function getTitle(action: AgentStep | undefined): string {
 
 interface CallCardProps {
   call: ToolCall;
-  isJobFinished: boolean;
+  job: AgentJob;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
 export function CallCard({
   call,
-  isJobFinished,
+  job,
   isExpanded,
   onToggle,
 }: CallCardProps): ReactElement {
@@ -57,7 +61,12 @@ export function CallCard({
   const colors = useColors();
   const { action, screenshot, result } = call;
   const title = getTitle(action);
-  const status = result?.outcome ?? (isJobFinished ? 'stopped' : 'running');
+  const isComputerOffline = useAppSelector(
+    state => selectJobStatus(state, job) === 'offline',
+  );
+  const pendingStatus = isComputerOffline ? 'unknown' : 'running';
+  const status =
+    result?.outcome ?? (job.finishedAt ? 'stopped' : pendingStatus);
   const durationMs = result?.durationMs ?? 0;
 
   const body = getCallBody(call);
@@ -98,7 +107,9 @@ export function CallCard({
           <Text variant="detail">{t('jobs.call.denied')}</Text>
         )}
         {durationMs >= MIN_SHOWN_DURATION_MS && (
-          <Text variant="detail">{formatDuration(durationMs)}</Text>
+          <Text variant="detail" className="shrink-0">
+            {formatDuration(durationMs)}
+          </Text>
         )}
         {status === 'running' ? (
           <ActivityIndicator size="small" color={colors.link} />
@@ -128,6 +139,7 @@ export function CallCard({
       {hasMore && previewLines.length > 0 && (
         <Pressable
           role="button"
+          aria-expanded={isExpanded}
           onPress={onToggle}
           className="min-h-11 items-center justify-center active:bg-input/60"
         >
@@ -135,7 +147,9 @@ export function CallCard({
             {isExpanded
               ? t('jobs.call.showLess')
               : allLines.length > previewLines.length
-                ? t('jobs.call.showAll', { count: allLines.length })
+                ? t('jobs.call.showAll', {
+                    lineCount: formatNumber(allLines.length),
+                  })
                 : t('jobs.call.showMore')}
           </Text>
         </Pressable>

@@ -5,6 +5,8 @@ import type { TextStyle } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import type { RenderRules } from 'react-native-markdown-display';
 import { useOpenUrl } from '../../../browser/useOpenUrl';
+import { CommandCard } from '../../../components';
+import { i18n } from '../../../i18n';
 import { MONOSPACE_FONTS, useColors } from '../../../theme';
 import type { Palette } from '../../../theme';
 
@@ -12,15 +14,6 @@ import type { Palette } from '../../../theme';
 const parser = MarkdownIt({ linkify: true });
 
 function createStyles(colors: Palette): Record<string, TextStyle> {
-  const code = { fontFamily: MONOSPACE_FONTS.regular, fontSize: 13 };
-  const block = {
-    ...code,
-    lineHeight: 19,
-    backgroundColor: colors.card,
-    borderWidth: 0,
-    borderRadius: 10,
-    padding: 12,
-  };
   const heading = { fontSize: 16, lineHeight: 22, fontWeight: '700' } as const;
   const marker = { marginLeft: 2, marginRight: 8, color: colors.muted };
   return {
@@ -38,13 +31,12 @@ function createStyles(colors: Palette): Record<string, TextStyle> {
     ordered_list_icon: marker,
     link: { color: colors.link },
     code_inline: {
-      ...code,
+      fontFamily: MONOSPACE_FONTS.regular,
+      fontSize: 13,
       backgroundColor: colors.input,
       borderWidth: 0,
       padding: 0,
     },
-    code_block: block,
-    fence: block,
     blockquote: {
       backgroundColor: colors.background,
       borderColor: colors.input,
@@ -58,6 +50,14 @@ function createStyles(colors: Palette): Record<string, TextStyle> {
     th: { fontWeight: '600' },
   };
 }
+
+const renderCodeBlock: RenderRules['fence'] = ({ key, content }) => (
+  <CommandCard
+    key={key}
+    command={content.trimEnd()}
+    copyLabel={i18n.t('jobs.call.copyCode')}
+  />
+);
 
 function createRules(openUrl: (url: string) => void): RenderRules {
   function renderLink(
@@ -77,6 +77,13 @@ function createRules(openUrl: (url: string) => void): RenderRules {
   return {
     link,
     blocklink: link,
+    fence: renderCodeBlock,
+    code_block: renderCodeBlock,
+    textgroup: ({ key }, children, _parents, styles) => (
+      <Text key={key} selectable style={styles.textgroup}>
+        {children}
+      </Text>
+    ),
     // Loading an image would let a model send data to any host, so it becomes a link.
     image: ({ key, attributes, content }, _children, _parents, styles) =>
       renderLink(key, attributes.src, content || attributes.src, styles.link),

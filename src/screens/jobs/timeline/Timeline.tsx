@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Button, EmptyState, ErrorState, Skeleton } from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
+import type { StepLoader } from '../../../jobs/step-loader';
 import type { AgentJob } from '../../../jobs/types';
 import { useConnectionStatus, useObservable } from '../../../store/hooks';
 import { useColors } from '../../../theme';
-import { useStepLoader } from '../hooks/useStepLoader';
-import { JobStatus } from './JobStatus';
+import { Instruction } from './Instruction';
+import { StatusLine } from './StatusLine';
 import { TimelineList } from './TimelineList';
 import { UserBubble } from './UserBubble';
 
@@ -30,17 +31,21 @@ export function TimelineSkeleton(): ReactElement {
 
 interface TimelineProps {
   job: AgentJob;
+  loader: StepLoader;
   /** A follow-up that was still being typed when the job ended. */
   unsentText: string;
 }
 
-export function Timeline({ job, unsentText }: TimelineProps): ReactElement {
+export function Timeline({
+  job,
+  loader,
+  unsentText,
+}: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useConnectionStatus() === 'offline';
-  const loader = useStepLoader(job.id);
   const { steps, hasLoaded, hasOlder, error } = useObservable(loader.state);
-  const instruction = <UserBubble text={job.instruction} />;
+  const instruction = <Instruction text={job.instruction} />;
 
   if (!hasLoaded) {
     return (
@@ -91,7 +96,7 @@ export function Timeline({ job, unsentText }: TimelineProps): ReactElement {
       footer={
         <>
           {retryButton}
-          <JobStatus job={job} />
+          <StatusLine job={job} />
           {job.followUps.map(({ id, text }) => (
             <UserBubble key={id} text={text} note={pendingNote} />
           ))}

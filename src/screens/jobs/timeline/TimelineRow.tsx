@@ -40,6 +40,5 @@ export function TimelineRow({
       <ApprovalCard key={seq} action={action} lastScreenshot={lastScreenshot} />
     );
   }
-  const isJobFinished = job.finishedAt !== null;
-  return <CallCard call={item} isJobFinished={isJobFinished} {...expansion} />;
+  return <CallCard call={item} job={job} {...expansion} />;
 }

@@ -1,31 +1,30 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner, Icon, Text, useAnnouncement } from '../../../components';
-import { useDevice } from '../../../devices/useDevice';
 import { formatDuration } from '../../../i18n/format';
-import { selectDeviceName } from '../../../jobs/job-selectors';
+import { selectDeviceName, selectJobStatus } from '../../../jobs/job-selectors';
 import type { AgentJob } from '../../../jobs/types';
 import { useAppSelector } from '../../../store/hooks';
 import { useColors } from '../../../theme';
-import { STATE_APPEARANCES } from '../components/job-appearance';
+import { STATUS_APPEARANCES } from '../components/job-appearance';
 
-interface JobStatusProps {
+interface StatusLineProps {
   job: AgentJob;
 }
 
 /** The last line of the timeline: what the job is doing, or how it ended. */
-export function JobStatus({ job }: JobStatusProps): ReactElement | null {
+export function StatusLine({ job }: StatusLineProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const device = useDevice(job.deviceId ?? '');
+  const status = useAppSelector(state => selectJobStatus(state, job));
   const deviceName = useAppSelector(state => selectDeviceName(state, job));
-  const { icon, tone } = STATE_APPEARANCES[job.state];
+  const { icon, tone } = STATUS_APPEARANCES[status];
+  const offlineTitle = t('jobs.status.computerOffline', { deviceName });
   // An approval card announces its own title.
-  useAnnouncement(
-    job.prompt?.kind === 'approval' ? undefined : t(`jobs.state.${job.state}`),
-  );
+  const stateLabel =
+    job.prompt?.kind === 'approval' ? undefined : t(`jobs.state.${job.state}`);
+  useAnnouncement(status === 'offline' ? offlineTitle : stateLabel);
 
   if (job.failure) {
     return (
@@ -37,11 +36,10 @@ export function JobStatus({ job }: JobStatusProps): ReactElement | null {
       />
     );
   }
-  if (!job.finishedAt && device?.online === false) {
-    const title = t('jobs.status.computerOffline', { deviceName });
+  if (status === 'offline') {
     const detail = t('jobs.status.computerOfflineDetail');
     return (
-      <Banner icon={CloudOff} tone="warning" title={title} detail={detail} />
+      <Banner icon={icon} tone={tone} title={offlineTitle} detail={detail} />
     );
   }
   if (job.state === 'awaiting_input' || job.state === 'failed') {
