@@ -1,9 +1,9 @@
 """A directory's names in display order, from which pages are read."""
 
 import heapq
-import json
 import os
 import re
+import time
 import unicodedata
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
@@ -14,18 +14,31 @@ from typing import Literal
 
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.files.backend import FileSystemBackend
+from reachdeck_desktop.files.paths import decode_path, encode_path
 
 # `list.sort` holds the GIL until it returns, which stalls the event loop and with it every
 # terminal. A run of this length sorts in about 2 ms, and pages are merged from the runs.
 RUN_LENGTH = 4096
+# `scandir` releases the GIL for each entry, but takes it back before a waiting thread wakes, and
+# each release restarts that thread's switch interval. Only a real pause hands the GIL over.
+RUN_PAUSE_SECONDS = 0.001
 # Numbers in names are padded to this many digits, so that `file2` sorts before `file10`.
 NUMBER_WIDTH = 20
+MAX_SORT_VALUE = 10**NUMBER_WIDTH - 1
+RANK_LENGTH = 1 + NUMBER_WIDTH
 
 NUMBER_PATTERN = re.compile("[0-9]+")
 ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
+CURSOR_PATTERN = re.compile(f"([0-9]{{{RANK_LENGTH}}})(.+)", re.DOTALL)
 
-SortKey = tuple[bool, int, str, str]
-"""The group (directory or file), the size or time, the collation key, and the name."""
+SortKey = str
+"""The rank, the collation key, NUL, and the name.
+
+The rank is one digit for the group (directory or file), then the padded size or time.
+"""
+
+SortedRun = tuple[SortKey, ...]
+"""The garbage collector, which holds the GIL throughout, stops traversing a tuple of strings."""
 
 
 @dataclass(frozen=True)
@@ -48,20 +61,23 @@ def get_collation_key(name: str) -> str:
     return NUMBER_PATTERN.sub(lambda match: match[0].zfill(NUMBER_WIDTH), fold_text(name))
 
 
+def create_sort_key(rank: str, name: str) -> SortKey:
+    return f"{rank}{get_collation_key(name)}\0{name}"
+
+
+def get_entry_name(key: SortKey) -> str:
+    return key.rpartition("\0")[2]
+
+
 def encode_cursor(key: SortKey) -> str:
-    group, value, _, name = key
-    return json.dumps([group, value, name])
+    return key[:RANK_LENGTH] + encode_path(get_entry_name(key))
 
 
 def decode_cursor(cursor: str) -> SortKey:
-    try:
-        fields = json.loads(cursor)
-    except (ValueError, RecursionError):
-        fields = None
-    match fields:
-        case [bool(group), int(value), str(name)]:
-            return (group, value, get_collation_key(name), name)
-    raise RequestError("invalid_request", "cursor is not a nextCursor of this device.")
+    match = CURSOR_PATTERN.fullmatch(cursor)
+    if match is None:
+        raise RequestError("invalid_request", "cursor is not a nextCursor of this device.")
+    return create_sort_key(match[1], decode_path(match[2]))
 
 
 def is_directory(entry: os.DirEntry[str]) -> bool:
@@ -74,7 +90,7 @@ def is_directory(entry: os.DirEntry[str]) -> bool:
 def get_sort_value(entry: os.DirEntry[str], options: ListingOptions) -> int:
     try:
         if options.sort_key == "modifiedAt":
-            return entry.stat().st_mtime_ns
+            return min(max(entry.stat().st_mtime_ns, 0), MAX_SORT_VALUE)
         if options.sort_key == "size" and not entry.is_dir():
             return entry.stat().st_size
     except OSError:
@@ -96,8 +112,9 @@ def scan_directory(
             if is_file and options.directories_only:
                 continue
             # Directories come first in either direction.
-            group = is_file != options.descending
-            yield (group, get_sort_value(entry, options), get_collation_key(entry.name), entry.name)
+            group = "1" if is_file != options.descending else "0"
+            value = str(get_sort_value(entry, options)).zfill(NUMBER_WIDTH)
+            yield create_sort_key(group + value, entry.name)
 
 
 class DirectoryIndex:
@@ -107,10 +124,11 @@ class DirectoryIndex:
         self, directory: Path, options: ListingOptions, backend: FileSystemBackend
     ) -> None:
         self._descending = options.descending
-        self._runs: list[list[SortKey]] = []
+        self._runs: list[SortedRun] = []
         keys = scan_directory(directory, options, backend)
-        while run := sorted(islice(keys, RUN_LENGTH)):
+        while run := tuple(sorted(islice(keys, RUN_LENGTH))):
             self._runs.append(run)
+            time.sleep(RUN_PAUSE_SECONDS)
         self.entry_count = sum(len(run) for run in self._runs)
 
     def read_page(self, cursor: str | None, limit: int) -> tuple[list[str], str | None]:
@@ -119,9 +137,9 @@ class DirectoryIndex:
         tails = [self._iterate_after(run, last_key) for run in self._runs]
         keys = list(islice(heapq.merge(*tails, reverse=self._descending), limit + 1))
         next_cursor = encode_cursor(keys[limit - 1]) if len(keys) > limit else None
-        return [name for *_, name in keys[:limit]], next_cursor
+        return [get_entry_name(key) for key in keys[:limit]], next_cursor
 
-    def _iterate_after(self, run: list[SortKey], last_key: SortKey | None) -> Iterator[SortKey]:
+    def _iterate_after(self, run: SortedRun, last_key: SortKey | None) -> Iterator[SortKey]:
         if self._descending:
             indexes = range((bisect_left(run, last_key) if last_key else len(run)) - 1, -1, -1)
         else:

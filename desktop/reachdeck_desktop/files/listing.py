@@ -16,7 +16,7 @@ from reachdeck_desktop.files.paths import resolve_path
 from reachdeck_desktop.files.reading import read_status
 from reachdeck_desktop.generated.models import FileListRequest, FilePage
 
-# An index takes about 250 bytes per entry. An evicted one is rebuilt for its next page.
+# An index takes about 150 bytes per entry. An evicted one is rebuilt for its next page.
 MAX_INDEX_COUNT = 3
 
 IndexKey = tuple[Path, ListingOptions]

@@ -94,6 +94,23 @@ async def test_cursor_survives_changes_to_the_directory(viewer, tmp_path, descen
     assert await viewer.list_names(tmp_path, cursor=cursor, descending=descending) == names[2:]
 
 
+async def test_cursor_holds_a_name_that_is_not_utf8(viewer, tmp_path):
+    create_files(tmp_path, os.fsdecode(b"a\xff"), "b")
+    cursor = (await viewer.list_page(tmp_path, limit=1)).next_cursor
+
+    assert await viewer.list_names(tmp_path, cursor=cursor) == ["b"]
+
+
+async def test_time_before_1970_sorts_as_oldest(viewer, tmp_path):
+    create_files(tmp_path, "new", "old")
+    os.utime(tmp_path / "old", (-1000, -1000))
+    page = await viewer.list_page(tmp_path, sort_key="modifiedAt", limit=1)
+
+    names = await viewer.list_names(tmp_path, sort_key="modifiedAt", cursor=page.next_cursor)
+
+    assert (page.items[0].name, names) == ("old", ["new"])
+
+
 async def test_foreign_cursor_is_refused(viewer, tmp_path):
     assert await get_error_code(viewer.list_page(tmp_path, cursor="[1]")) == "invalid_request"
 
