@@ -1,3 +1,4 @@
+import type { MediaSource } from '../services/files';
 import { toUint8Array } from '../utils/bytes';
 import { downloadFile } from './download-file';
 import { moveToUnusedName } from './file-storage';
@@ -9,8 +10,8 @@ export interface FileSource {
   list(query: ListQuery): Promise<FilePage>;
   /** Resolves to fewer than `length` bytes only at the end of the file. */
   read(path: string, offset: number, length: number): Promise<Uint8Array>;
-  /** Resolves to an address from which `VideoPlayer` plays and seeks. It may expire. */
-  getStreamUri(entry: FileEntry): Promise<string>;
+  /** Resolves to where `VideoPlayer` plays and seeks the file. */
+  getMediaSource(entry: FileEntry): Promise<MediaSource>;
   /**
    * Resolves to a local address of the whole file. A copy goes in `directory`, which the caller
    * removes afterwards.
@@ -26,16 +27,20 @@ export function createRemoteSource(
   context: TransferContext,
   deviceId: string,
 ): FileSource {
-  const { socket, hubUrl, fileSystem } = context;
+  const { socket, hubUrl, token, fileSystem } = context;
   return {
     list: query => socket.request('files:list', { ...query, deviceId }),
     async read(path, offset, length) {
       const request = { deviceId, path, offset, length };
       return toUint8Array((await socket.request('files:read', request)).data);
     },
-    async getStreamUri({ path }) {
+    async getMediaSource({ path }) {
       const { url } = await socket.request('files:get', { deviceId, path });
-      return hubUrl + url;
+      // With the token, the hub serves the URL after its ticket has expired.
+      return {
+        uri: hubUrl + url,
+        headers: { Authorization: `Bearer ${token}` },
+      };
     },
     async getFileUri({ path, name }, directory, controls) {
       const request = { deviceId, path, directory: `${directory}/partial` };

@@ -6,13 +6,14 @@ import type { VideoPlayerProps } from '../services/files';
 
 export function VideoPlayer({
   uri,
+  headers,
   startSeconds,
   onProgress,
   onError,
 }: VideoPlayerProps): ReactElement {
   const source = useMemo(
-    () => ({ uri, startPosition: Math.round(startSeconds * 1000) }),
-    [uri, startSeconds],
+    () => ({ uri, headers, startPosition: Math.round(startSeconds * 1000) }),
+    [uri, headers, startSeconds],
   );
   return (
     <Video

@@ -3,6 +3,7 @@ import type { Schemas } from '../api/types';
 import type { FileSource } from '../files/file-source';
 import type { FileEntry, FilePage, ListQuery } from '../files/file-types';
 import { getErrorCode } from '../i18n/error-message';
+import type { MediaSource } from '../services/files';
 import type { LocalEntry } from '../services/phone-share';
 import type { Runtime } from '../store/types';
 import { openAllGrants } from './grant-actions';
@@ -77,8 +78,8 @@ export class SharedFiles implements FileSource {
     });
   }
 
-  getStreamUri({ path }: FileEntry): Promise<string> {
-    return this.withFile(path, async ({ uri }) => uri);
+  getMediaSource({ path }: FileEntry): Promise<MediaSource> {
+    return this.withFile(path, async ({ uri }) => ({ uri }));
   }
 
   /** Copies the file, because the PDF view and the share sheet cannot read a granted address. */

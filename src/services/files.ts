@@ -63,8 +63,13 @@ export interface PdfViewProps {
   onError(): void;
 }
 
-export interface VideoPlayerProps {
+export interface MediaSource {
   uri: string;
+  /** Sent with every request for `uri`. */
+  headers?: Record<string, string>;
+}
+
+export interface VideoPlayerProps extends MediaSource {
   startSeconds: number;
   onProgress(seconds: number): void;
   onError(): void;

@@ -3,6 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Query, Request, Response
+from fastapi.security import HTTPBearer
 from starlette.requests import ClientDisconnect
 
 from reachdeck_hub.auth.models import Session
@@ -41,8 +42,10 @@ async def find_host(hub: Hub, session: Session, device_id: UUID) -> str:
     return get_host_socket_id(device, Capability.FILES)
 
 
-async def verify_ticket(hub: HubDependency, ticket: str = "") -> DownloadTicket:
-    return decode_ticket(hub.settings, ticket)
+async def verify_ticket(hub: HubDependency, request: Request, ticket: str = "") -> DownloadTicket:
+    # As a dependency, the token would be listed in the OpenAPI file as required.
+    bearer = await HTTPBearer(auto_error=False)(request)
+    return decode_ticket(hub.settings, ticket, bearer.credentials if bearer else None)
 
 
 CurrentTicket = Annotated[DownloadTicket, Depends(verify_ticket)]
@@ -67,7 +70,7 @@ async def download_file(
     range_header: Annotated[str, Header(alias="Range")] = "",
     paced: Annotated[bool, Query(description="`files:progress` reports will follow.")] = False,
 ) -> Response:
-    """Streams the file of a `files:get` URL from its host. The ticket is the only credential."""
+    """Streams the file of a `files:get` URL from its host. The ticket is its credential."""
     host_socket_id = await find_host(
         hub, await get_session(hub, ticket.session_id), ticket.device_id
     )

@@ -1,49 +1,19 @@
 """The download's request, the phone and the host are each on another hub process."""
 
-import asyncio
-import socket
-from contextlib import AsyncExitStack
-from subprocess import DEVNULL
-
 import httpx
 import pytest
-from redis.asyncio import Redis
-from redis.exceptions import ConnectionError as RedisConnectionError
 
 from reachdeck_hub.files import pacer
 from tests.files.file_host import MIB, FileHost
 from tests.support.clients import ClientFactory
-from tests.support.server import run_hub
-from tests.support.waiting import wait_until
+from tests.support.cluster import run_cluster
 
 PROCESS_COUNT = 3
 
 
 @pytest.fixture(scope="module")
 async def hubs(database_url):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    redis_url = f"redis://127.0.0.1:{port}"
-    server = await asyncio.create_subprocess_exec(
-        "redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", "", stdout=DEVNULL
-    )
-    async with AsyncExitStack() as stack:
-        stack.push_async_callback(server.wait)
-        stack.callback(server.terminate)
-        redis = await stack.enter_async_context(Redis.from_url(redis_url))
-
-        async def has_subscribers(expected_count):
-            try:
-                return (await redis.pubsub_numsub("reachdeck"))[0][1] == expected_count
-            except RedisConnectionError:
-                return False
-
-        await wait_until(lambda: has_subscribers(0))
-        hubs = [
-            await stack.enter_async_context(run_hub(database_url, redis_url=redis_url))
-            for _ in range(PROCESS_COUNT)
-        ]
-        await wait_until(lambda: has_subscribers(PROCESS_COUNT))
+    async with run_cluster(database_url, PROCESS_COUNT) as (hubs, _redis):
         yield hubs
 
 

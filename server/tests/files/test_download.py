@@ -116,11 +116,28 @@ async def test_session_token_is_not_a_ticket(anonymous, phone):
     assert response.status_code == 401
 
 
-async def test_expired_url_is_refused(anonymous, host, phone, monkeypatch):
+@pytest.fixture
+async def expired_url(host, phone, monkeypatch):
     monkeypatch.setattr(events, "TICKET_LIFETIME", timedelta(seconds=-1))
-    download = await host.request_download(phone)
+    return (await host.request_download(phone))["url"]
 
-    assert (await anonymous.http.get(download["url"])).status_code == 401
+
+async def test_expired_url_is_refused(anonymous, expired_url):
+    assert (await anonymous.http.get(expired_url)).status_code == 401
+
+
+async def test_expired_url_works_with_the_token_of_its_session(host, phone, expired_url):
+    assert (await phone.http.get(expired_url)).content == host.content
+
+
+async def test_expired_url_is_refused_with_the_token_of_another_session(computer, expired_url):
+    assert (await computer.http.get(expired_url)).status_code == 401
+
+
+async def test_expired_url_is_refused_with_the_token_of_its_revoked_session(phone, expired_url):
+    await phone.http.post("/auth/logout")
+
+    assert (await phone.http.get(expired_url)).status_code == 401
 
 
 async def test_url_ends_with_its_session(anonymous, phone, download):

@@ -252,7 +252,7 @@ export interface paths {
     };
     /**
      * Download File
-     * @description Streams the file of a `files:get` URL from its host. The ticket is the only credential.
+     * @description Streams the file of a `files:get` URL from its host. The ticket is its credential.
      */
     get: operations['downloadFile'];
     put?: never;

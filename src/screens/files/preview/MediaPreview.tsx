@@ -25,7 +25,7 @@ export function MediaPreview({
 
   const loadStream = useCallback(
     async () => ({
-      uri: await source.getStreamUri(entry),
+      ...(await source.getMediaSource(entry)),
       startSeconds: secondsRef.current,
       loadId: uuid.v4(),
       items: [],
@@ -60,6 +60,7 @@ export function MediaPreview({
         <VideoPlayer
           key={page.loadId}
           uri={page.uri}
+          headers={page.headers}
           startSeconds={page.startSeconds}
           onProgress={seconds => (secondsRef.current = seconds)}
           onError={handleError}
