@@ -22,13 +22,20 @@ export interface ListingPage {
   totalCount: number;
 }
 
+/** Removes the differences that search and sorting ignore: case, accents and normal form. */
+function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
 // Intl.Collator crosses into Java for each comparison on Android, so names are ranked once.
 function getRank(position: Position, sortKey: SortKey): Rank {
   const { kind, name } = position;
-  const sortName = name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
+  const sortName = foldText(name).replace(/\d+/g, digits =>
+    digits.padStart(NUMBER_WIDTH, '0'),
+  );
   const value = sortKey === 'name' ? 0 : position[sortKey];
   return [kind !== 'directory', value, sortName, name];
 }
@@ -41,6 +48,25 @@ function compareRanks(left: Rank, right: Rank, descending: boolean): number {
   }
   const order = left[index]! < right[index]! ? -1 : 1;
   return descending && index > 0 ? -order : order;
+}
+
+/** Returns the index of the first of the sorted `items` that follows `rank`. */
+function findIndexAfter(
+  items: RankedEntry[],
+  rank: Rank,
+  descending: boolean,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareRanks(items[middle].rank, rank, descending) > 0) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
 }
 
 function encodeCursor({ kind, name, size, modifiedAt }: Position): string {
@@ -75,15 +101,14 @@ export class DirectoryListing {
     const { cursor, limit = DEFAULT_PAGE_SIZE } = query;
     const { sortKey = 'name', descending = false } = query;
     const items = this.getView(query);
-    const lastRank = cursor ? decodeCursor(cursor, sortKey) : undefined;
-    const remaining = lastRank
-      ? items.filter(({ rank }) => compareRanks(rank, lastRank, descending) > 0)
-      : items;
-    const entries = remaining.slice(0, limit).map(({ entry }) => entry);
+    const start = cursor
+      ? findIndexAfter(items, decodeCursor(cursor, sortKey), descending)
+      : 0;
+    const end = start + limit;
+    const entries = items.slice(start, end).map(({ entry }) => entry);
     return {
       entries,
-      nextCursor:
-        remaining.length > limit ? encodeCursor(entries.at(-1)!) : null,
+      nextCursor: end < items.length ? encodeCursor(entries.at(-1)!) : null,
       totalCount: items.length,
     };
   }
@@ -95,7 +120,7 @@ export class DirectoryListing {
     includeHidden = false,
     directoriesOnly = false,
   }: ListQuery): RankedEntry[] {
-    const text = query.normalize('NFC').toLowerCase();
+    const text = foldText(query);
     const key = [
       sortKey,
       descending,
@@ -109,7 +134,7 @@ export class DirectoryListing {
           ({ name, kind }) =>
             (includeHidden || !name.startsWith('.')) &&
             (!directoriesOnly || kind === 'directory') &&
-            name.toLowerCase().includes(text),
+            (text === '' || foldText(name).includes(text)),
         )
         .map(entry => ({ entry, rank: getRank(entry, sortKey) }))
         .sort((left, right) => compareRanks(left.rank, right.rank, descending));

@@ -54,6 +54,25 @@ describe('listing', () => {
     ]);
   });
 
+  test('ignores accents in a search', async () => {
+    writeAppFiles('Résumé.pdf', 'notes.txt');
+
+    expect(await listNames({ path: 'App folder', query: 'resume' })).toEqual([
+      'Résumé.pdf',
+    ]);
+  });
+
+  test('continues a descending listing after its cursor', async () => {
+    writeAppFiles('a', 'b', 'c', 'd', 'e');
+    const query = { path: 'App folder', descending: true, limit: 2 };
+    const { nextCursor } = await listPage(query);
+
+    expect(await listNames({ ...query, cursor: nextCursor })).toEqual([
+      'c',
+      'b',
+    ]);
+  });
+
   test('repeats no entry when the directory grows between two pages', async () => {
     writeAppFiles('b', 'c', 'd');
     const { nextCursor } = await listPage({ path: 'App folder', limit: 2 });
