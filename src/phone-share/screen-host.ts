@@ -72,7 +72,10 @@ export class ScreenHost {
    */
   private followForeground(isForeground: boolean): void {
     if (!isForeground && this.broadcaster) {
-      this.runtime.store.dispatch(endShare('background'));
+      const { store, activity } = this.runtime;
+      store.dispatch(
+        endShare(activity.isActive.get() ? 'systemDialog' : 'background'),
+      );
     }
   }
 

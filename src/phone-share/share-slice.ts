@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-export type EndReason = 'stopped' | 'system' | 'background' | 'unreachable';
+export type EndReason =
+  'stopped' | 'system' | 'background' | 'systemDialog' | 'unreachable';
 export type FailureReason = 'refused' | 'failed';
 
 export interface ShareViewer {

@@ -54,12 +54,19 @@ export const phoneShareStrings = {
   'share.live.title': 'You’re sharing',
   'share.live.message':
     'Your other devices see what this app shows. They can’t tap or type. Leaving the app ends the share.',
+  'share.live.message.android':
+    'Your other devices see what this app shows. They can’t tap or type. Leaving the app, even for a file picker, ends the share.',
   'share.stopped.title': 'Sharing ended',
   'share.stopped.message': 'Nobody can see this app any more.',
   'share.system.title': 'Sharing ended',
   'share.system.message': 'Your phone stopped the screen recording.',
   'share.background.title': 'Sharing ended',
   'share.background.message': 'It stopped when you left the app.',
+  'share.systemDialog.title': 'Sharing ended',
+  'share.systemDialog.message':
+    'It stopped when a picker or share sheet covered the app.',
+  'share.systemDialog.notice':
+    'Sharing ended when a picker or share sheet covered the app',
   'share.unreachable.title': 'Sharing ended',
   'share.unreachable.message': 'It stopped when “Be reachable” was turned off.',
   'share.refused.title': 'Permission not given',

@@ -1,4 +1,4 @@
-import { LocalFilesProvider } from '../../screens/phone-share/LocalFilesProvider';
+import { PhoneShareProvider } from '../../screens/phone-share/PhoneShareProvider';
 import { SharePhoneScreen } from '../../screens/phone-share/SharePhoneScreen';
 import { SharingBanner } from '../../screens/phone-share/SharingBanner';
 import {
@@ -13,7 +13,7 @@ export type PhoneShareParams = {
 
 export const phoneShareUi: FeatureUi = {
   routes: [{ name: 'SharePhone', getComponent: () => SharePhoneScreen }],
-  Provider: LocalFilesProvider,
+  Provider: PhoneShareProvider,
   Banner: SharingBanner,
   thisPhoneRows: [SharedDirectoriesRow, SharePhoneRow],
 };

@@ -19,6 +19,7 @@ import {
   useAnnouncement,
 } from '../../components';
 import { endShare, startShare } from '../../phone-share/share-actions';
+import { useServices } from '../../services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useOfflineReason } from '../../store/useOfflineReason';
 import { ViewerList } from './ViewerList';
@@ -35,6 +36,7 @@ const APPEARANCES = {
   stopped: ENDED,
   system: ENDED,
   background: ENDED,
+  systemDialog: ENDED,
   unreachable: ENDED,
   refused: { icon: ShieldX, tone: 'warning' },
   failed: { icon: TriangleAlert, tone: 'danger' },
@@ -75,6 +77,7 @@ export function SharePhoneScreen(): ReactElement {
   );
   const title = t(`share.${status}.title`);
   const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { platform } = useServices().deviceInfo;
   useAnnouncement(title);
   return (
     <Screen
@@ -90,8 +93,13 @@ export function SharePhoneScreen(): ReactElement {
         <Text variant="heading" role="heading" className="text-center">
           {title}
         </Text>
-        <Text color="muted" className="mt-2 max-w-72 text-center">
-          {t(`share.${status}.message`)}
+        <Text
+          color="muted"
+          className={`mt-2 text-center ${hasIcon ? 'max-w-72' : ''}`}
+        >
+          {status === 'live' && platform === 'android'
+            ? t('share.live.message.android')
+            : t(`share.${status}.message`)}
         </Text>
       </View>
       {status === 'live' ? (

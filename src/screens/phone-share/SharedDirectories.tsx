@@ -36,7 +36,11 @@ export function SharedDirectories(): ReactElement {
   const [grantToRemove, setGrantToRemove] = useState<FolderGrant>();
 
   function handleOpen(name: string): void {
-    navigation.push('Files', { deviceId: deviceId!, path: name });
+    navigation.push('Files', {
+      deviceId: deviceId!,
+      path: name,
+      breadcrumbs: [{ name, path: name }],
+    });
   }
 
   async function handleAdd(brokenGrant?: FolderGrant): Promise<void> {
