@@ -19,6 +19,20 @@ test('a slow answer to an earlier query is dropped', async () => {
   expect(loader.state.get().page.items).toEqual([0]);
 });
 
+test('a page is outdated until the next query has its answer', async () => {
+  const loader = new PagedLoader(loadNumbers);
+  await loader.reload();
+
+  const load = loader.reload(async () => ({ items: [], nextCursor: null }));
+  expect(loader.state.get()).toMatchObject({
+    page: { items: [0] },
+    isOutdated: true,
+  });
+
+  await load;
+  expect(loader.state.get().isOutdated).toBeFalsy();
+});
+
 test('a page is requested once, however often the end is reached', async () => {
   const loadPage = jest.fn(loadNumbers);
   const loader = new PagedLoader(loadPage);

@@ -13,6 +13,8 @@ export interface PagedState<LoadedPage> {
   error?: unknown;
   /** Changes when `page` answers another query, whose list starts again at the top. */
   queryIndex?: number;
+  /** True while `page` still answers the previous query. */
+  isOutdated?: boolean;
 }
 
 export type LoadPage<LoadedPage extends Page<unknown, unknown>> = (
@@ -34,6 +36,7 @@ export class PagedLoader<LoadedPage extends Page<unknown, unknown>> {
     if (loadPage !== this.loadPage) {
       this.loadPage = loadPage;
       this.queryIndex += 1;
+      this.state.set({ ...this.state.get(), isOutdated: true });
     }
     return this.load(null, []);
   };
@@ -63,7 +66,7 @@ export class PagedLoader<LoadedPage extends Page<unknown, unknown>> {
         page: { ...page, items: previousItems.concat(page.items) },
         queryIndex: this.queryIndex,
       }),
-      (error: unknown) => ({ ...this.state.get(), error }),
+      (error: unknown) => ({ ...this.state.get(), error, isOutdated: false }),
     );
     if (this.pendingRequest === request) {
       this.pendingRequest = undefined;

@@ -8,38 +8,14 @@ export type Listing = Pages<FilePage>;
 
 export function useListing(
   { source, unavailableReason }: DeviceFiles,
-  {
-    path,
-    basePath,
-    sortKey,
-    descending,
-    query,
-    includeHidden,
-    directoriesOnly,
-  }: ListQuery,
+  query: ListQuery,
 ): Listing {
+  // Compared by value, so a caller may build `query` on every render.
+  const queryJson = JSON.stringify(query);
   const loadPage = useCallback(
     (cursor: string | null) =>
-      source.list({
-        path,
-        basePath,
-        sortKey,
-        descending,
-        query,
-        includeHidden,
-        directoriesOnly,
-        cursor,
-      }),
-    [
-      source,
-      path,
-      basePath,
-      sortKey,
-      descending,
-      query,
-      includeHidden,
-      directoriesOnly,
-    ],
+      source.list({ ...JSON.parse(queryJson), cursor }),
+    [source, queryJson],
   );
   return usePages(loadPage, unavailableReason === undefined);
 }

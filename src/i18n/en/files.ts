@@ -16,6 +16,8 @@ export const filesStrings = {
   'files.empty.title': 'This folder is empty',
   'files.empty.message': 'Files that are put here appear in this list.',
   'files.empty.sendMessage': 'Send a file from this phone to put it here.',
+  'files.lostGrant.message': 'Tap it in Shared folders to pick it again.',
+  'files.lostGrant.action': 'Show shared folders',
   'files.noFolders.title': 'No folders in here',
   'files.noMatch.title': 'No matches',
   'files.noMatch.message': 'No name in this folder contains “{{query}}”.',
@@ -36,6 +38,7 @@ export const filesStrings = {
 
   'files.action.send': 'Send a file here',
   'files.action.terminal': 'Open terminal here',
+  'files.action.agent': 'Run agent here',
   'files.action.hidden': 'Show hidden files',
   'files.action.copyPath': 'Copy path',
   'files.action.refresh': 'Refresh',
@@ -64,11 +67,12 @@ export const filesStrings = {
   'files.picker.disabled': 'Open a folder to use it',
 
   'transfers.title': 'Transfers',
-  'transfers.section.unfinished': 'In progress',
+  'transfers.section.active': 'In progress',
+  'transfers.section.failed': 'Failed',
   'transfers.section.done': 'Finished',
   'transfers.clear': 'Clear finished',
   'transfers.empty.title': 'No transfers',
-  'transfers.empty.message': 'Files that you save, share or send appear here.',
+  'transfers.empty.message': 'Files you save, share or send appear here.',
   'transfers.empty.action': 'Back to Files',
   'transfers.more': '{{count}} more in Transfers',
   'transfers.progress': '{{transferred}} of {{size}}',
@@ -93,9 +97,8 @@ export const filesStrings = {
   'files.hint.phone_full': 'Free some space, then try again.',
   'files.hint.file_not_found': 'It was moved, renamed or deleted.',
   'files.hint.broken_link': 'What it points to doesn’t exist.',
-  'files.hint.device_offline': 'This screen carries on as soon as it is back.',
-  'files.hint.hub_unreachable':
-    'This screen carries on as soon as you are online.',
+  'files.hint.device_offline': 'This screen carries on when it’s back.',
+  'files.hint.hub_unreachable': 'This screen carries on when you’re online.',
 
   'error.permission_denied': 'No permission',
   'error.permission_lost': 'Permission lost — re-add folder',

@@ -26,7 +26,12 @@ export const filesUi: FeatureUi = {
     { name: 'Transfers', getComponent: () => TransfersScreen },
   ],
   fullScreenRoutes: [
-    { name: 'FilePreview', getComponent: () => FilePreviewScreen },
+    {
+      name: 'FilePreview',
+      getComponent: () => FilePreviewScreen,
+      // From iOS 26, a swipe anywhere would go back instead of panning an image or scrubbing.
+      options: { fullScreenGestureEnabled: false },
+    },
   ],
   Provider: TransferNotices,
   DeviceSection: DeviceTransfers,

@@ -17,11 +17,16 @@ import { sendFiles } from '../../files/transfer-actions';
 import { selectSentCount } from '../../files/transfers-slice';
 import type { DeviceFiles } from '../../files/useFileSource';
 import type { Listing } from '../../files/useListing';
+import { getErrorCode } from '../../i18n/error-message';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../store/hooks';
 import { Breadcrumbs } from './components/Breadcrumbs';
 import { EmptyDirectory } from './components/EmptyDirectory';
 import { EntryList } from './components/EntryList';
-import { FileErrorBanner, FileErrorState } from './components/FileError';
+import {
+  FileErrorBanner,
+  FileErrorState,
+  LostGrantState,
+} from './components/FileError';
 import { useTransferBar } from './hooks/useTransferBar';
 import { useErrorToast } from './hooks/useErrorToast';
 import { useFileActions } from './hooks/useFileActions';
@@ -128,7 +133,12 @@ export function DirectoryView({
     return (
       <Screen scroll={false} header={header}>
         <Breadcrumbs breadcrumbs={breadcrumbs} onOpen={openBreadcrumb} />
-        <FileErrorState error={listing.error} onRetry={listing.retry} />
+        {files.localFiles &&
+        getErrorCode(listing.error) === 'permission_lost' ? (
+          <LostGrantState onShowRoots={() => openBreadcrumb()} />
+        ) : (
+          <FileErrorState error={listing.error} onRetry={listing.retry} />
+        )}
       </Screen>
     );
   }

@@ -121,6 +121,15 @@ describe('browsing', () => {
     expect(screen.queryByText('Send a file here')).toBeNull();
     expect(screen.queryByText('Open terminal here')).toBeNull();
   });
+
+  test('"Run agent here" starts a new job in the open folder', async () => {
+    hub.files.addDirectory('site');
+    await renderFiles({ path: `${HOME_DIRECTORY}/site` });
+    await press('More options');
+    await press('Run agent here');
+    expect(screen.getByRole('heading', { name: 'New job' })).toBeOnTheScreen();
+    expect(screen.getByText(`${HOME_DIRECTORY}/site`)).toBeOnTheScreen();
+  });
 });
 
 describe('errors', () => {
@@ -220,6 +229,14 @@ describe('previews', () => {
     await waitFor(() => expect(services.fileSystem.listPaths()).toEqual([]));
   });
 
+  test('a video is requested with the token, which outlasts its ticket', async () => {
+    hub.files.addFile('clip.mp4', 'frames');
+    const { store } = await renderFiles({ path: 'clip.mp4' });
+    expect(await screen.findByTestId('video-player')).toHaveProp('headers', {
+      Authorization: `Bearer ${store.getState().session.token}`,
+    });
+  });
+
   test('a video whose address expired carries on where it was', async () => {
     hub.files.addFile('clip.mp4', 'frames');
     await renderFiles({ path: 'clip.mp4' });
@@ -299,6 +316,16 @@ describe('transfers', () => {
     expect(
       await screen.findByRole('button', { name: 'Options for photo.jpg' }),
     ).toBeOnTheScreen();
+  });
+
+  test('a failed transfer is listed apart from those in progress', async () => {
+    const { services } = await openArchiveOptions();
+    jest.spyOn(services.fileSystem, 'move').mockRejectedValue(new Error('EIO'));
+    await press(/^Save/);
+    await press('More options');
+    await press('Transfers');
+    expect(await screen.findByText('Failed')).toBeOnTheScreen();
+    expect(screen.queryByText('In progress')).toBeNull();
   });
 
   test('clearing the finished transfers keeps the saved file', async () => {

@@ -10,13 +10,15 @@ import {
   Screen,
 } from '../../components';
 import { removeTransfer } from '../../files/transfer-actions';
-import {
-  isUnfinished,
-  selectVisibleTransfers,
-} from '../../files/transfers-slice';
+import { selectVisibleTransfers } from '../../files/transfers-slice';
+import type { Transfer } from '../../files/transfers-slice';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { TransferRow } from './components/TransferRow';
+
+function getSection({ status }: Transfer): 'active' | 'failed' | 'done' {
+  return status === 'failed' || status === 'done' ? status : 'active';
+}
 
 export function TransfersScreen({
   navigation,
@@ -24,8 +26,10 @@ export function TransfersScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const transfers = useAppSelector(selectVisibleTransfers);
+  const active = transfers.filter(item => getSection(item) === 'active');
+  const failed = transfers.filter(item => getSection(item) === 'failed');
   const finished = transfers
-    .filter(transfer => !isUnfinished(transfer))
+    .filter(item => getSection(item) === 'done')
     .reverse();
 
   const header = (
@@ -50,14 +54,10 @@ export function TransfersScreen({
     <Screen scroll={false} header={header}>
       <View className="w-full max-w-[720px] flex-1 self-center">
         <CardList
-          items={[...transfers.filter(isUnfinished), ...finished]}
+          items={[...active, ...failed, ...finished]}
           getKey={({ id }) => id}
           getSectionTitle={transfer =>
-            t(
-              isUnfinished(transfer)
-                ? 'transfers.section.unfinished'
-                : 'transfers.section.done',
-            )
+            t(`transfers.section.${getSection(transfer)}`)
           }
           renderRow={transfer => <TransferRow transfer={transfer} />}
           emptyState={

@@ -28,12 +28,17 @@ export function Breadcrumbs({
         size={18}
         onPress={() => onOpen()}
       />
+      {/* Outside the scroll view, it keeps a clipped name apart from the icon. */}
+      {breadcrumbs.length > 0 && (
+        <View className="-ml-1.5">
+          <Icon icon={ChevronRight} color="muted" size={14} />
+        </View>
+      )}
       <ScrollView
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        className="-ml-1.5"
         contentContainerClassName="items-center pr-2.5"
         onContentSizeChange={() =>
           scrollRef.current?.scrollToEnd({ animated: false })
@@ -44,7 +49,9 @@ export function Breadcrumbs({
           const name = getDisplayName(breadcrumb.name);
           return (
             <Fragment key={breadcrumb.path}>
-              <Icon icon={ChevronRight} color="muted" size={14} />
+              {index > 0 && (
+                <Icon icon={ChevronRight} color="muted" size={14} />
+              )}
               <Pressable
                 role="link"
                 aria-label={name}

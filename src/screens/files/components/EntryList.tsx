@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { CardSegment, Text, usePendingAction } from '../../../components';
 import type { FileEntry, FilePage } from '../../../files/file-types';
 import type { Listing } from '../../../files/useListing';
@@ -47,42 +47,49 @@ export function EntryList({
   }
 
   return (
-    <FlashList
-      key={listing.queryIndex}
-      data={items}
-      renderItem={renderEntry}
-      keyExtractor={entry => entry.path}
-      getItemType={entry => (entry.isDir ? 'directory' : 'file')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={listing.loadMore}
-      onEndReachedThreshold={4}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={colors.muted}
-        />
-      }
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        <PageFooter pages={listing}>
-          {items.length > 0 && (
-            <Text variant="detail">
-              {t('files.itemCount', {
-                count: totalCount,
-                value: formatNumber(totalCount),
-              })}
-            </Text>
-          )}
-        </PageFooter>
-      }
-    />
+    <View
+      aria-busy={listing.isOutdated}
+      className="flex-1"
+      style={listing.isOutdated && styles.outdated}
+    >
+      <FlashList
+        key={listing.queryIndex}
+        data={items}
+        renderItem={renderEntry}
+        keyExtractor={entry => entry.path}
+        getItemType={entry => (entry.isDir ? 'directory' : 'file')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={listing.loadMore}
+        onEndReachedThreshold={4}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.muted}
+          />
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          <PageFooter pages={listing}>
+            {items.length > 0 && (
+              <Text variant="detail">
+                {t('files.itemCount', {
+                  count: totalCount,
+                  value: formatNumber(totalCount),
+                })}
+              </Text>
+            )}
+          </PageFooter>
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: 16 },
+  outdated: { opacity: 0.5 },
 });

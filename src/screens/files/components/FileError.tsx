@@ -59,6 +59,30 @@ export function FileErrorState({
   );
 }
 
+interface LostGrantStateProps {
+  onShowRoots: () => void;
+}
+
+/** Replaces a directory of this phone whose grant is lost, which no retry brings back. */
+export function LostGrantState({
+  onShowRoots,
+}: LostGrantStateProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('error.permission_lost');
+  useAnnouncement(title);
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState
+        icon={Lock}
+        tone="warning"
+        title={title}
+        message={t('files.lostGrant.message')}
+        action={{ label: t('files.lostGrant.action'), onPress: onShowRoots }}
+      />
+    </ScrollView>
+  );
+}
+
 /** Stands above content that is no longer current. */
 export function FileErrorBanner({
   error,

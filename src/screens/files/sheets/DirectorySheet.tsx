@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eye from 'lucide-react-native/icons/eye';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
@@ -36,6 +37,7 @@ export function DirectorySheet({
   const isComputer = useDevice(deviceId)?.kind === 'computer';
   const sendDisabledReason = useUnavailableReason(deviceId, 'files');
   const terminalDisabledReason = useUnavailableReason(deviceId, 'terminal');
+  const agentDisabledReason = useUnavailableReason(deviceId, 'agent');
   const includeHidden = useAppSelector(
     state => state.filePreferences.includeHidden,
   );
@@ -71,13 +73,22 @@ export function DirectorySheet({
               navigation.push('Terminal', { deviceId, workingDirectory: path }),
             )}
           />
+          <Row
+            icon={Sparkles}
+            tone="agent"
+            title={t('files.action.agent')}
+            disabledReason={agentDisabledReason}
+            onPress={closeAnd(() =>
+              navigation.push('NewJob', { deviceId, workDir: path }),
+            )}
+          />
           <CopyPathRow path={path} onCopy={onClose} />
         </Card>
       )}
       <Card dividers="tile">
         <SwitchRow
           icon={Eye}
-          tone="agent"
+          tone="muted"
           title={t('files.action.hidden')}
           value={includeHidden}
           onValueChange={value =>
