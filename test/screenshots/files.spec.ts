@@ -1,11 +1,22 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, rm, symlink, truncate, utimes } from 'node:fs/promises';
+import {
+  chmod,
+  mkdir,
+  rm,
+  symlink,
+  truncate,
+  utimes,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { startLinkProxy } from '../../bench/support/link-proxy';
+import type { CleanupStack } from '../../dev/harness/cleanup';
 import type { Computer } from '../../dev/harness/computer';
+import { getPythonExecutable } from '../../dev/harness/prerequisites';
+import { createTemporaryDirectory } from '../../dev/harness/temporary-directory';
 import { SAMPLE_SCRIPT } from '../../dev/sample-files';
 import {
   chooseDirectoryAction,
@@ -64,6 +75,35 @@ async function closeSheet(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 }
 
+/** Chromium's PDF viewer reports no load. A blank picture compresses to less than this. */
+const MIN_DRAWN_PDF_SIZE = 25_000;
+
+async function waitForPdfPage(page: Page): Promise<void> {
+  await expect
+    .poll(async () => (await page.getByTitle('PDF').screenshot()).length)
+    .toBeGreaterThan(MIN_DRAWN_PDF_SIZE);
+}
+
+/** Returns a `reachdeck` that file modes bind, which they don't for root's capabilities. */
+async function getUnprivilegedExecutable(
+  cleanup: CleanupStack,
+): Promise<string> {
+  const executable = getPythonExecutable('reachdeck');
+  if (process.getuid!() !== 0) {
+    return executable;
+  }
+  const scriptPath = path.join(
+    await createTemporaryDirectory(cleanup),
+    'reachdeck',
+  );
+  await writeFile(
+    scriptPath,
+    `#!/bin/sh\nexec setpriv --bounding-set=-all --inh-caps=-all '${executable}' "$@"\n`,
+    { mode: 0o755 },
+  );
+  return scriptPath;
+}
+
 test('browsing', async ({ phone, startComputer }) => {
   const computer = await startComputer({ name: 'Work laptop' });
   await writeReports(phone, computer);
@@ -115,7 +155,12 @@ test('previews', async ({ phone, startComputer }) => {
   ] as const) {
     await getRow(phone, fileName).click();
     await expect(content).toBeAttached();
-    await captureScreenshots(phone, `files/preview-${name}`);
+    if (name === 'pdf') {
+      await waitForPdfPage(phone);
+    }
+    await captureScreenshots(phone, `files/preview-${name}`, {
+      sizes: name === 'text' ? ['standard', 'small', 'landscape'] : undefined,
+    });
     await goBack(phone);
   }
 });
@@ -164,7 +209,9 @@ test('transfers', async ({ phone, hub, cleanup, startComputer }) => {
   await chooseFileAction(phone, 'export.py', 'Save');
   await chooseDirectoryAction(phone, 'Transfers');
   await expect(phone.getByRole('alert')).toBeHidden();
-  await captureScreenshots(phone, 'files/transfers');
+  await captureScreenshots(phone, 'files/transfers', {
+    sizes: ['standard', 'small'],
+  });
 
   await phone.getByRole('tab', { name: 'Devices' }).click();
   await openDevice(phone, computer.name);
@@ -190,6 +237,78 @@ test('directory picker', async ({ phone, startComputer }) => {
   await captureScreenshots(phone, 'files/picker', {
     sizes: ['standard', 'landscape'],
   });
+});
+
+test('long names', async ({ phone, startComputer }) => {
+  const computer = await startComputer({
+    name: 'Workstation in the second-floor studio',
+  });
+  const directoryName = 'Scanned receipts and invoices for the 2026 tax return';
+  const fileName = `${'Quarterly_report_final_reviewed_'.repeat(5)}.txt`;
+  await computer.writeHomeFile(`${directoryName}/${fileName}`, '');
+  await openFiles(phone, computer.name, 'Home', directoryName);
+  await expect(getRow(phone, fileName)).toBeVisible();
+  await captureScreenshots(phone, 'files/long-names', {
+    sizes: ['standard', 'small'],
+  });
+
+  await getRow(phone, fileName).click();
+  await expect(phone.getByText('This file is empty')).toBeVisible();
+  await captureScreenshots(phone, 'files/preview-empty');
+});
+
+test('no permission', async ({ phone, cleanup, startComputer }) => {
+  const computer = await startComputer({
+    name: 'Work laptop',
+    executable: await getUnprivilegedExecutable(cleanup),
+  });
+  await mkdir(path.join(computer.homeDirectory, 'Private'), { mode: 0 });
+  await mkdir(path.join(computer.homeDirectory, 'Archive'), { mode: 0o555 });
+  await chmod(await computer.writeHomeFile('salaries.zip', 'secret'), 0);
+  await openFiles(phone, computer.name, 'Home', 'Private');
+  await expect(
+    phone.getByRole('heading', { name: 'No permission' }),
+  ).toBeVisible();
+  await captureScreenshots(phone, 'files/no-permission');
+  await goBack(phone);
+
+  await chooseFileAction(phone, 'salaries.zip', 'Save');
+  await expect(phone.getByText('salaries.zip: No permission')).toBeVisible();
+  await getRow(phone, 'Archive').click();
+  await sendFile(phone, 'notes.txt', Buffer.from('text'));
+  await expect(phone.getByText('notes.txt: No permission')).toBeVisible();
+  await captureScreenshots(phone, 'files/transfer-refused');
+});
+
+test('full disks', async ({ phone, startComputer }) => {
+  const computer = await startComputer({ name: 'Work laptop' });
+  await computer.writeHomeFile('receipts.zip', randomBytes(380_000));
+  // Every write to /dev/full fails with ENOSPC.
+  await phone.route(/\/files\/upload/, async route => {
+    const uploadId = new URL(route.request().url()).searchParams.get(
+      'uploadId',
+    )!;
+    const partialPath = path.join(
+      computer.homeDirectory,
+      `.reachdeck-${uploadId}.part`,
+    );
+    await rm(partialPath);
+    await symlink('/dev/full', partialPath);
+    await route.continue();
+  });
+  await openFiles(phone, computer.name, 'Home');
+  await sendFile(phone, 'whiteboard.jpg', randomBytes(240_000));
+  await expect(
+    phone.getByText('whiteboard.jpg: The computer’s disk is full'),
+  ).toBeVisible();
+  await captureScreenshots(phone, 'files/computer-full');
+
+  await phone.evaluate(() => (window.preview.fileSystem.freeSize = 0));
+  await chooseFileAction(phone, 'receipts.zip', 'Save');
+  await expect(
+    phone.getByText(/^Not enough space on this phone/),
+  ).toBeVisible();
+  await captureScreenshots(phone, 'files/phone-full');
 });
 
 test('errors', async ({ phone, context, startComputer }) => {

@@ -2,6 +2,7 @@ import {
   answerConsent,
   pickDirectory,
   revokeGrant,
+  startSharing,
   writePhoneFile,
 } from '../e2e/phone-page';
 import {
@@ -27,9 +28,9 @@ test('shared folders', async ({ phone }) => {
   }
   await revokeGrant(phone, '/storage/Voice memos');
   await getButton(phone, /^Voice memos/).click();
-  await expect(getButton(phone, 'Retry')).toBeVisible();
+  await expect(getButton(phone, 'Show shared folders')).toBeVisible();
   await captureScreenshots(phone, 'this-phone/folder-lost');
-  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Show shared folders').click();
   await captureScreenshots(phone, 'this-phone/folders', {
     sizes: ['standard', 'small'],
   });
@@ -39,6 +40,24 @@ test('shared folders', async ({ phone }) => {
   await getButton(phone, /^App folder/).click();
   await expect(getButton(phone, /^Trips/)).toBeVisible();
   await captureScreenshots(phone, 'this-phone/app-folder');
+});
+
+test('share ended by a picker', async ({ phone }) => {
+  await startSharing(phone);
+  await getButton(phone, 'Back').click();
+  await getButton(phone, /^Shared folders/).click();
+  // Android reports the background while a picker is open.
+  await phone.evaluate(() => {
+    window.preview.directories.pickPath = () => {
+      window.preview.setForeground(false);
+      return null;
+    };
+  });
+  await getButton(phone, 'Add folder').click();
+  await expect(getButton(phone, 'Stop sharing')).toBeHidden();
+  await setForeground(phone, true);
+  await expect(phone.getByText(/^Sharing ended when/)).toBeVisible();
+  await captureScreenshots(phone, 'this-phone/share-ended-by-picker');
 });
 
 test('share', async ({ phone, account, openPhone, context }) => {

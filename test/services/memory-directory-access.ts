@@ -101,10 +101,12 @@ export class MemoryDirectoryAccess implements DirectoryAccess {
     offset: number,
     length: number,
   ): Promise<Uint8Array> {
-    const blob = this.fileSystem.readBlob(this.resolvePath(uri));
-    return new Uint8Array(
-      await blob.slice(offset, offset + length).arrayBuffer(),
+    const blob = this.fileSystem.readSlice(
+      this.resolvePath(uri),
+      offset,
+      offset + length,
     );
+    return new Uint8Array(await blob.arrayBuffer());
   }
 
   async duplicateFile(uri: string, targetPath: string): Promise<void> {

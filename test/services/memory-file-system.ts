@@ -33,6 +33,20 @@ export class MemoryFileSystem implements FileSystem {
     return new Blob(this.getContent(path), { type });
   }
 
+  /** Copies only the bytes from `start` up to `end`, where slicing `readBlob` copies them all. */
+  readSlice(path: string, start: number, end: number): Blob {
+    let offset = 0;
+    const parts = this.getContent(path).map(part => {
+      const slice = part.subarray(
+        Math.max(start - offset, 0),
+        Math.max(end - offset, 0),
+      );
+      offset += part.length;
+      return slice;
+    });
+    return new Blob(parts.filter(part => part.length > 0));
+  }
+
   writeBytes(path: string, bytes: Uint8Array): void {
     this.files.set(path, [new Uint8Array(bytes)]);
   }
@@ -102,7 +116,7 @@ export class MemoryFileSystem implements FileSystem {
     end,
     signal,
   }: UploadOptions): Promise<HttpResponse> {
-    const body = this.readBlob(path).slice(start, end);
+    const body = this.readSlice(path, start, end);
     const response = await this.fetch(
       new Request(url, { method: 'PUT', headers, body, signal }),
     );

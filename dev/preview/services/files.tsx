@@ -6,6 +6,13 @@ import type {
   VideoPlayerProps,
 } from '../../../src/services/files';
 import { MemoryFileSystem } from '../../../test/services/memory-file-system';
+import { exposeControls } from './controls';
+
+declare global {
+  interface PreviewControls {
+    fileSystem: MemoryFileSystem;
+  }
+}
 
 const FILL_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 };
 
@@ -46,6 +53,7 @@ function PdfView({ uri }: PdfViewProps): ReactElement {
   );
 }
 
+/** A `video` element can't send `headers`, so here a URL expires and the app renews it. */
 function VideoPlayer({
   uri,
   startSeconds,
@@ -65,5 +73,6 @@ function VideoPlayer({
 }
 
 export function createFilesServices(): FilesServices {
+  exposeControls({ fileSystem });
   return { fileSystem, filePicker: { pickFiles }, PdfView, VideoPlayer };
 }
