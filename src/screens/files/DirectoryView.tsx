@@ -3,13 +3,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   BackHeader,
   IconButton,
   Screen,
   SearchField,
   SkeletonRows,
+  useIsCompactHeight,
 } from '../../components';
 import { useDevice } from '../../devices/useDevice';
 import type { FileBreadcrumb, FileEntry } from '../../files/file-types';
@@ -37,8 +38,6 @@ import { FileSheet } from './sheets/FileSheet';
 import { SortSheet } from './sheets/SortSheet';
 
 const MAX_QUERY_LENGTH = 255;
-/** Below it, as in landscape, the breadcrumbs and the search field share a row. */
-const SHORT_WINDOW_HEIGHT = 480;
 const DEVICE_OFFLINE = { code: 'device_offline' };
 
 function useReloadAfterSend(deviceId: string, { page, reload }: Listing): void {
@@ -79,7 +78,7 @@ export function DirectoryView({
   const showError = useErrorToast();
   const device = useDevice(deviceId);
   const isOnline = useIsOnline();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompactHeight = useIsCompactHeight();
   const [openSheet, setOpenSheet] = useState<
     'sort' | 'directory' | FileEntry
   >();
@@ -150,8 +149,8 @@ export function DirectoryView({
         {page && error && (isOnline || files.localFiles) ? (
           <FileErrorBanner error={error} onRetry={listing.reload} />
         ) : null}
-        <View className={isShortWindow ? 'flex-row' : undefined}>
-          <View className={isShortWindow ? 'flex-1' : undefined}>
+        <View className={isCompactHeight ? 'flex-row' : undefined}>
+          <View className={isCompactHeight ? 'flex-1' : undefined}>
             <Breadcrumbs breadcrumbs={breadcrumbs} onOpen={openBreadcrumb} />
           </View>
           <SearchField
@@ -159,7 +158,7 @@ export function DirectoryView({
             value={searchText}
             maxLength={MAX_QUERY_LENGTH}
             onChangeText={onChangeSearchText}
-            className={isShortWindow ? 'w-72 pb-2 pr-4' : 'px-4 pb-3'}
+            className={isCompactHeight ? 'w-72 pb-2 pr-4' : 'px-4 pb-3'}
           />
         </View>
         {page ? (

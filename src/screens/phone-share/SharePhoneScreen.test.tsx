@@ -16,6 +16,7 @@ function openPicker() {
 
 beforeEach(async () => {
   runtime = await renderApp({ route: { name: 'SharePhone' } });
+  runtime.services.deviceInfo.platform = 'android';
   await act(() => runtime.store.dispatch(startShare()));
 });
 

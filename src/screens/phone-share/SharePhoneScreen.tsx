@@ -24,7 +24,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useOfflineReason } from '../../store/useOfflineReason';
 import { ViewerList } from './ViewerList';
 
-/** In a shorter window, the icon would push the status and the viewers out of view. */
+/** In a shorter window, or with larger text, the icon would push the status and the viewers out of view. */
 const MIN_HEIGHT_FOR_ICON = 600;
 
 const READY = { icon: ScreenShare, tone: 'link' } as const;
@@ -76,7 +76,8 @@ export function SharePhoneScreen(): ReactElement {
     'reason' in screenShare ? screenShare.reason : screenShare.state,
   );
   const title = t(`share.${status}.title`);
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { height, fontScale } = useWindowDimensions();
+  const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const { platform } = useServices().deviceInfo;
   useAnnouncement(title);
   return (
