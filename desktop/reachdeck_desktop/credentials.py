@@ -58,6 +58,7 @@ def save_credentials(account: Account, token: str) -> None:
         # A headless computer has no keyring, and falls through to the file.
         with contextlib.suppress(KeyringError):
             keyring.set_password(KEYRING_SERVICE, KEYRING_USERNAME, token)
+            _get_token_path().unlink()
             return
     write_private_file(_get_token_path(), token)
 
@@ -65,19 +66,24 @@ def save_credentials(account: Account, token: str) -> None:
 def delete_token() -> None:
     _get_token_path().unlink(missing_ok=True)
     if _is_keyring_enabled():
+        # An empty file means signed out, even if an unreachable keyring still holds a token.
+        write_private_file(_get_token_path(), "")
         with contextlib.suppress(KeyringError):
             keyring.delete_password(KEYRING_SERVICE, KEYRING_USERNAME)
 
 
 def _load_token() -> str | None:
     with contextlib.suppress(FileNotFoundError):
-        return _get_token_path().read_text(encoding="utf-8")
+        return _get_token_path().read_text(encoding="utf-8") or None
     if not _is_keyring_enabled():
         return None
     try:
         return keyring.get_password(KEYRING_SERVICE, KEYRING_USERNAME)
-    except NoKeyringError:
-        return None
+    except NoKeyringError as error:
+        raise ClientError(
+            "This shell can't reach the system keyring, which holds the sign-in. "
+            "Run the command on the desktop, or run `reachdeck login` here."
+        ) from error
     except KeyringError as error:
         raise ClientError("The system keyring is locked. Unlock it and try again.") from error
 

@@ -7,6 +7,7 @@ from keyring.backends import fail
 
 from reachdeck_desktop import credentials
 from reachdeck_desktop.credentials import Account, NotSignedInError
+from reachdeck_desktop.errors import ClientError
 
 ACCOUNT = Account(
     hub_url="https://hub.example.com", email="me@example.com", device_id=uuid4(), device_name="Mac"
@@ -59,5 +60,28 @@ def test_deleted_token_is_gone(backend_class):
 
     credentials.delete_token()
 
+    with pytest.raises(NotSignedInError):
+        credentials.load_credentials()
+
+
+def test_shell_without_the_keyring_is_told_where_the_token_is():
+    keyring.set_keyring(MemoryKeyring())
+    credentials.save_credentials(ACCOUNT, "secret")
+    keyring.set_keyring(fail.Keyring())
+
+    with pytest.raises(ClientError, match="can't reach the system keyring"):
+        credentials.load_credentials()
+
+
+def test_sign_out_without_the_keyring_does_not_restore_its_older_token():
+    desktop_keyring = MemoryKeyring()
+    keyring.set_keyring(desktop_keyring)
+    credentials.save_credentials(ACCOUNT, "token of the first hub")
+    keyring.set_keyring(fail.Keyring())
+    credentials.save_credentials(ACCOUNT, "token of the second hub")
+
+    credentials.delete_token()
+
+    keyring.set_keyring(desktop_keyring)
     with pytest.raises(NotSignedInError):
         credentials.load_credentials()
