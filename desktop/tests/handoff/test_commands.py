@@ -4,6 +4,7 @@ import pytest
 
 from reachdeck_desktop.generated.models import BrowserTabPage, HandoffPage
 from reachdeck_desktop.handoff.report import report_handoff
+from tests.support.wait import wait_until
 
 URL = "https://docs.example.com/deploy?a=1&b=$(id)"
 
@@ -73,6 +74,24 @@ async def test_continue_finds_this_computers_file_without_serve(laptop, phone, c
     await report_handoff(phone.api, "file", str(path), path.name, laptop.device_id)
 
     assert (await cli.run("continue")).stdout == f"{path}\n"
+
+
+async def test_continue_opens_a_file_apart_from_its_own_output(
+    laptop, phone, cli, tmp_path, monkeypatch
+):
+    launcher = tmp_path / "xdg-open"
+    launcher.write_text('#!/bin/sh\necho "Toolkit warning" >&2\ntouch "$1.opened"\n')
+    launcher.chmod(0o700)
+    monkeypatch.setenv("PATH", str(tmp_path), prepend=":")
+    monkeypatch.setenv("DISPLAY", "")
+    path = tmp_path / "notes.txt"
+    path.touch()
+    await report_handoff(phone.api, "file", str(path), path.name, laptop.device_id)
+
+    result = await cli.run("continue")
+
+    await wait_until((tmp_path / "notes.txt.opened").exists)
+    assert "Toolkit warning" not in result.stderr
 
 
 @pytest.mark.parametrize("kind", ["file", "job"])
