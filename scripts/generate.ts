@@ -70,6 +70,7 @@ function generateDesktopModels(): void {
     '--input-file-type=openapi',
     `--output=${MODELS_PATH}`,
     '--output-model-type=pydantic_v2.BaseModel',
+    '--base-class=reachdeck_desktop.connection.wire_model.WireModel',
     '--target-python-version=3.11',
     `--custom-file-header=# ${HEADER}`,
     '--snake-case-field',

@@ -80,11 +80,22 @@ def test_table_aligns_wide_characters(capsys):
     assert capsys.readouterr().out == "日本  a\nabcd  b\n"
 
 
+def list_imported_modules(*args):
+    command = [sys.executable, "-X", "importtime", "-m", "reachdeck_desktop", *args]
+    log = subprocess.run(command, capture_output=True, text=True, check=False).stderr
+    return {line.rpartition("|")[2].strip() for line in log.splitlines()}
+
+
 def test_help_imports_no_imaging_or_network_library():
-    command = [sys.executable, "-X", "importtime", "-m", "reachdeck_desktop", "--help"]
+    modules = list_imported_modules("--help")
 
-    log = subprocess.run(command, capture_output=True, text=True, check=True).stderr
-
-    modules = {line.rpartition("|")[2].strip() for line in log.splitlines()}
     assert "typer" in modules
     assert modules.isdisjoint({"numpy", "cv2", "simplejpeg", "mss", "aiohttp", "socketio"})
+
+
+@pytest.mark.parametrize("command", ["devices", "continue", "jobs"])
+def test_command_imports_no_socket_or_imaging_library_before_it_needs_one(command):
+    modules = list_imported_modules(command)
+
+    assert "aiohttp" in modules
+    assert modules.isdisjoint({"numpy", "cv2", "socketio"})

@@ -14,6 +14,8 @@ BIDIRECTIONAL_CONTROLS = frozenset(
 
 def escape_text(text: str, *, keep_layout: bool = False) -> str:
     """Show control characters as escapes. `keep_layout` leaves newlines and tabs as they are."""
+    if text.isprintable():
+        return text
     kept_characters = "\n\t" if keep_layout else ""
     return "".join(
         character.encode("unicode_escape").decode()
@@ -35,11 +37,14 @@ def print_table(headers: Sequence[str] | None, rows: Iterable[Sequence[str]]) ->
     if headers:
         lines.insert(0, [header.upper() for header in headers])
     widths = [max(map(cell_len, column)) for column in zip(*lines, strict=True)]
-    for line in lines:
+
+    def format_line(line: list[str]) -> str:
         cells = (
             cell + " " * (width - cell_len(cell)) for cell, width in zip(line, widths, strict=True)
         )
-        typer.echo("  ".join(cells).rstrip())
+        return "  ".join(cells).rstrip() + "\n"
+
+    typer.echo("".join(map(format_line, lines)), nl=False)
 
 
 def _is_control(character: str) -> bool:

@@ -4,15 +4,17 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable, Hashable
 from dataclasses import dataclass
-from typing import Any, TypeVar
+from typing import TYPE_CHECKING, Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 
-from reachdeck_desktop.connection.hub_socket import HubSocket
 from reachdeck_desktop.connection.tasks import BackgroundTasks, KeyedLock, call_handler
 from reachdeck_desktop.errors import HubUnreachableError, RequestError
 from reachdeck_desktop.generated.models import StreamClose
+
+if TYPE_CHECKING:
+    from reachdeck_desktop.connection.hub_socket import HubSocket
 
 logger = logging.getLogger(__name__)
 
@@ -117,6 +119,9 @@ class HubConnection:
 
     async def connect(self, prepare: Callable[[], Awaitable[None]] | None = None) -> None:
         """Connect once. `prepare` runs on the new socket before the connect callbacks."""
+        # Socket.IO is slow to import, and many commands use only the REST API.
+        from reachdeck_desktop.connection.hub_socket import HubSocket
+
         await self.disconnect()
         socket = HubSocket(self._hub_url, self._dispatch)
         self._socket = socket
@@ -186,7 +191,7 @@ class HubConnection:
         async with self._ordering.acquire(payload.stream_id):
             await self._end_stream(payload)
 
-    async def _clean_up_after(self, socket: HubSocket) -> None:
+    async def _clean_up_after(self, socket: "HubSocket") -> None:
         await socket.wait_until_closed()
         # A stream whose opening handler is still running holds a lock but isn't tracked yet.
         busy_stream_ids = {key for key in self._ordering.get_active_keys() if isinstance(key, UUID)}

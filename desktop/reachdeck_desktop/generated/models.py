@@ -5,11 +5,13 @@ from __future__ import annotations
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AwareDatetime, ConfigDict, Field
 from typing_extensions import TypeAliasType
 
+from reachdeck_desktop.connection.wire_model import WireModel
 
-class Account(BaseModel):
+
+class Account(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -41,7 +43,7 @@ ImageAspectRatio = TypeAliasType(
 )
 
 
-class Bookmark(BaseModel):
+class Bookmark(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -52,7 +54,7 @@ class Bookmark(BaseModel):
     imported_at: Annotated[AwareDatetime, Field(alias="importedAt", title="Importedat")]
 
 
-class BookmarkFolder(BaseModel):
+class BookmarkFolder(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -60,7 +62,7 @@ class BookmarkFolder(BaseModel):
     name: Annotated[str, Field(title="Name")]
 
 
-class BookmarkFolderPage(BaseModel):
+class BookmarkFolderPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -68,7 +70,7 @@ class BookmarkFolderPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class BookmarkImportResult(BaseModel):
+class BookmarkImportResult(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -79,7 +81,7 @@ class BookmarkImportResult(BaseModel):
 Folder = TypeAliasType("Folder", Annotated[str, Field(max_length=5242880, title="Folder")])
 
 
-class BookmarkInput(BaseModel):
+class BookmarkInput(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -88,7 +90,7 @@ class BookmarkInput(BaseModel):
     folder: Annotated[Folder | None, Field(title="Folder")] = None
 
 
-class BookmarkPage(BaseModel):
+class BookmarkPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -96,7 +98,7 @@ class BookmarkPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class BrowserTab(BaseModel):
+class BrowserTab(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -108,7 +110,7 @@ class BrowserTab(BaseModel):
     updated_at: Annotated[AwareDatetime, Field(alias="updatedAt", title="Updatedat")]
 
 
-class BrowserTabPage(BaseModel):
+class BrowserTabPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -116,7 +118,7 @@ class BrowserTabPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class CodeRequest(BaseModel):
+class CodeRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -133,7 +135,7 @@ DeviceName = TypeAliasType(
 )
 
 
-class CodeVerification(BaseModel):
+class CodeVerification(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -146,34 +148,34 @@ class CodeVerification(BaseModel):
     device_name: Annotated[DeviceName | None, Field(alias="deviceName", title="Devicename")] = None
 
 
-class DeviceRemoval(BaseModel):
+class DeviceRemoval(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
 
 
-class DeviceRename(BaseModel):
+class DeviceRename(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     name: Annotated[str, Field(max_length=40, min_length=1, title="Name")]
 
 
-class EmailConfirmation(BaseModel):
+class EmailConfirmation(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     code: Annotated[str, Field(pattern="^[0-9]{6}$", title="Code")]
 
 
-class Empty(BaseModel):
+class Empty(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
 
 
-class ErrorBody(BaseModel):
+class ErrorBody(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -181,7 +183,7 @@ class ErrorBody(BaseModel):
     message: Annotated[str, Field(max_length=4000, title="Message")]
 
 
-class FileBreadcrumb(BaseModel):
+class FileBreadcrumb(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -189,7 +191,7 @@ class FileBreadcrumb(BaseModel):
     path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
 
 
-class FileChunk(BaseModel):
+class FileChunk(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -203,7 +205,7 @@ class FileChunk(BaseModel):
     ]
 
 
-class FileDownloadProgress(BaseModel):
+class FileDownloadProgress(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -227,7 +229,7 @@ FreeSize = TypeAliasType(
 )
 
 
-class FileEntry(BaseModel):
+class FileEntry(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -325,7 +327,7 @@ NextCursor = TypeAliasType(
 )
 
 
-class FilePage(BaseModel):
+class FilePage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -359,7 +361,7 @@ Version = TypeAliasType(
 )
 
 
-class FileStatus(BaseModel):
+class FileStatus(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -375,7 +377,7 @@ class FileStatus(BaseModel):
     ]
 
 
-class FileUploadStatus(BaseModel):
+class FileUploadStatus(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -390,7 +392,7 @@ class FileUploadStatus(BaseModel):
     ]
 
 
-class FilesProgressContract(BaseModel):
+class FilesProgressContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -398,7 +400,7 @@ class FilesProgressContract(BaseModel):
     result: Empty
 
 
-class HandoffReport(BaseModel):
+class HandoffReport(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -409,7 +411,7 @@ class HandoffReport(BaseModel):
     device_id: Annotated[UUID | None, Field(alias="deviceId", title="Deviceid")] = None
 
 
-class Handshake(BaseModel):
+class Handshake(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -419,7 +421,7 @@ class Handshake(BaseModel):
     ] = 1
 
 
-class Health(BaseModel):
+class Health(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -429,7 +431,7 @@ class Health(BaseModel):
     codes_enabled: Annotated[bool, Field(alias="codesEnabled", title="Codesenabled")]
 
 
-class HistoryItem(BaseModel):
+class HistoryItem(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -439,7 +441,7 @@ class HistoryItem(BaseModel):
     visited_at: Annotated[AwareDatetime, Field(alias="visitedAt", title="Visitedat")]
 
 
-class HistoryPage(BaseModel):
+class HistoryPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -447,7 +449,7 @@ class HistoryPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class HistoryVisit(BaseModel):
+class HistoryVisit(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -459,7 +461,7 @@ class HistoryVisit(BaseModel):
 Code = TypeAliasType("Code", Annotated[str, Field(pattern="^[0-9]{6}$", title="Code")])
 
 
-class IdentityProof(BaseModel):
+class IdentityProof(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -467,7 +469,7 @@ class IdentityProof(BaseModel):
     code: Annotated[Code | None, Field(title="Code")] = None
 
 
-class ImportedLink(BaseModel):
+class ImportedLink(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -479,7 +481,7 @@ class ImportedLink(BaseModel):
 ModelName = TypeAliasType("ModelName", Annotated[str, Field(max_length=200, title="Modelname")])
 
 
-class JobClaim(BaseModel):
+class JobClaim(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -488,7 +490,7 @@ class JobClaim(BaseModel):
     model_name: Annotated[ModelName | None, Field(alias="modelName", title="Modelname")]
 
 
-class JobClickTarget(BaseModel):
+class JobClickTarget(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -501,7 +503,7 @@ WorkDir = TypeAliasType(
 )
 
 
-class JobCreation(BaseModel):
+class JobCreation(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -518,7 +520,7 @@ class JobCreation(BaseModel):
     work_dir: Annotated[WorkDir | None, Field(alias="workDir", title="Workdir")] = None
 
 
-class JobFollowUp(BaseModel):
+class JobFollowUp(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -526,14 +528,14 @@ class JobFollowUp(BaseModel):
     text: Annotated[str, Field(max_length=4000, min_length=1, title="Text")]
 
 
-class JobReference(BaseModel):
+class JobReference(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     job_id: Annotated[UUID, Field(alias="jobId", title="Jobid")]
 
 
-class JobRemoveContract(BaseModel):
+class JobRemoveContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -541,7 +543,7 @@ class JobRemoveContract(BaseModel):
     result: Empty
 
 
-class JobReply(BaseModel):
+class JobReply(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -553,14 +555,14 @@ class JobReply(BaseModel):
 Image = TypeAliasType("Image", Annotated[bytes, Field(max_length=2000000, title="Image")])
 
 
-class JobSync(BaseModel):
+class JobSync(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     runner_id: Annotated[UUID, Field(alias="runnerId", title="Runnerid")]
 
 
-class LoginRequest(BaseModel):
+class LoginRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -569,7 +571,7 @@ class LoginRequest(BaseModel):
     device_name: Annotated[DeviceName | None, Field(alias="deviceName", title="Devicename")] = None
 
 
-class PasswordChange(BaseModel):
+class PasswordChange(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -580,7 +582,7 @@ class PasswordChange(BaseModel):
     ]
 
 
-class RequestOrigin(BaseModel):
+class RequestOrigin(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -589,7 +591,7 @@ class RequestOrigin(BaseModel):
     kind: Annotated[Literal["computer", "phone"], Field(title="DeviceKind")]
 
 
-class ScreenAck(BaseModel):
+class ScreenAck(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -597,7 +599,7 @@ class ScreenAck(BaseModel):
     sequence: Annotated[int, Field(ge=0, lt=9007199254740992, title="Sequence")]
 
 
-class ScreenAckContract(BaseModel):
+class ScreenAckContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -605,35 +607,35 @@ class ScreenAckContract(BaseModel):
     result: Empty
 
 
-class ScreenCapture(BaseModel):
+class ScreenCapture(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     data: Annotated[bytes, Field(title="Data")]
 
 
-class ScreenCaptureRequest(BaseModel):
+class ScreenCaptureRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
 
 
-class ScreenClipboard(BaseModel):
+class ScreenClipboard(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     text: Annotated[str, Field(max_length=262144, title="Text")]
 
 
-class ScreenClipboardRequest(BaseModel):
+class ScreenClipboardRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
 
 
-class ScreenClipboardWrite(BaseModel):
+class ScreenClipboardWrite(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -641,7 +643,7 @@ class ScreenClipboardWrite(BaseModel):
     text: Annotated[str, Field(max_length=262144, title="Text")]
 
 
-class ScreenDisplay(BaseModel):
+class ScreenDisplay(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -652,7 +654,7 @@ class ScreenDisplay(BaseModel):
     is_primary: Annotated[bool, Field(alias="isPrimary", title="Isprimary")]
 
 
-class ScreenDisplayList(BaseModel):
+class ScreenDisplayList(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -660,7 +662,7 @@ class ScreenDisplayList(BaseModel):
     displays: Annotated[list[ScreenDisplay], Field(max_length=32, title="Displays")]
 
 
-class ScreenDisplaysContract(BaseModel):
+class ScreenDisplaysContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -668,7 +670,7 @@ class ScreenDisplaysContract(BaseModel):
     result: Empty
 
 
-class ScreenFailure(BaseModel):
+class ScreenFailure(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -677,7 +679,7 @@ class ScreenFailure(BaseModel):
     message: Annotated[str, Field(max_length=1000, title="Message")]
 
 
-class ScreenFailureContract(BaseModel):
+class ScreenFailureContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -690,7 +692,7 @@ LatencyMs = TypeAliasType(
 )
 
 
-class ScreenImage(BaseModel):
+class ScreenImage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -709,7 +711,7 @@ ErrorCode = TypeAliasType(
 )
 
 
-class ScreenInputAck(BaseModel):
+class ScreenInputAck(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -719,7 +721,7 @@ class ScreenInputAck(BaseModel):
     is_pending: Annotated[bool, Field(alias="isPending", title="Ispending")] = False
 
 
-class ScreenInputAckContract(BaseModel):
+class ScreenInputAckContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -730,7 +732,7 @@ class ScreenInputAckContract(BaseModel):
 ImageId = TypeAliasType("ImageId", Annotated[int, Field(ge=0, lt=9007199254740992)])
 
 
-class ScreenMoveAction(BaseModel):
+class ScreenMoveAction(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -744,7 +746,7 @@ DisplayId = TypeAliasType(
 )
 
 
-class ScreenOpened(BaseModel):
+class ScreenOpened(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -761,7 +763,7 @@ class ScreenOpened(BaseModel):
     ] = False
 
 
-class ScreenPointerPosition(BaseModel):
+class ScreenPointerPosition(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -773,7 +775,7 @@ class ScreenPointerPosition(BaseModel):
     ] = 0
 
 
-class ScreenPointerPositionContract(BaseModel):
+class ScreenPointerPositionContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -781,7 +783,7 @@ class ScreenPointerPositionContract(BaseModel):
     result: Empty
 
 
-class ScreenPointerShape(BaseModel):
+class ScreenPointerShape(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -793,7 +795,7 @@ class ScreenPointerShape(BaseModel):
     data: Annotated[bytes, Field(title="Data")]
 
 
-class ScreenPointerShapeContract(BaseModel):
+class ScreenPointerShapeContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -801,7 +803,7 @@ class ScreenPointerShapeContract(BaseModel):
     result: Empty
 
 
-class ScreenRaiseWindow(BaseModel):
+class ScreenRaiseWindow(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -811,7 +813,7 @@ class ScreenRaiseWindow(BaseModel):
     ]
 
 
-class ScreenReadClipboardContract(BaseModel):
+class ScreenReadClipboardContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -819,7 +821,7 @@ class ScreenReadClipboardContract(BaseModel):
     result: ScreenClipboard
 
 
-class ScreenRectangle(BaseModel):
+class ScreenRectangle(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -829,14 +831,14 @@ class ScreenRectangle(BaseModel):
     height: Annotated[float, Field(gt=0.0, le=65536.0, title="Height")]
 
 
-class ScreenRefresh(BaseModel):
+class ScreenRefresh(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
 
 
-class ScreenRefreshContract(BaseModel):
+class ScreenRefreshContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -844,7 +846,7 @@ class ScreenRefreshContract(BaseModel):
     result: Empty
 
 
-class ScreenScrollAction(BaseModel):
+class ScreenScrollAction(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -855,7 +857,7 @@ class ScreenScrollAction(BaseModel):
     delta_y: Annotated[float, Field(alias="deltaY", ge=-10000.0, le=10000.0, title="Deltay")]
 
 
-class ScreenTextAction(BaseModel):
+class ScreenTextAction(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -864,7 +866,7 @@ class ScreenTextAction(BaseModel):
     delete_count: Annotated[int, Field(alias="deleteCount", ge=0, le=4096, title="Deletecount")] = 0
 
 
-class ScreenViewport(BaseModel):
+class ScreenViewport(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -873,7 +875,7 @@ class ScreenViewport(BaseModel):
     region: ScreenRectangle | None = None
 
 
-class ScreenWindow(BaseModel):
+class ScreenWindow(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -887,21 +889,21 @@ class ScreenWindow(BaseModel):
     is_minimized: Annotated[bool, Field(alias="isMinimized", title="Isminimized")]
 
 
-class ScreenWindowList(BaseModel):
+class ScreenWindowList(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     windows: Annotated[list[ScreenWindow], Field(max_length=256, title="Windows")]
 
 
-class ScreenWindowsRequest(BaseModel):
+class ScreenWindowsRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     stream_id: Annotated[UUID, Field(alias="streamId", title="Streamid")]
 
 
-class ScreenWriteClipboardContract(BaseModel):
+class ScreenWriteClipboardContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -909,7 +911,7 @@ class ScreenWriteClipboardContract(BaseModel):
     result: Empty
 
 
-class SessionRevokeContract(BaseModel):
+class SessionRevokeContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -917,7 +919,7 @@ class SessionRevokeContract(BaseModel):
     result: Empty
 
 
-class SignInNotice(BaseModel):
+class SignInNotice(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -925,7 +927,7 @@ class SignInNotice(BaseModel):
     at: Annotated[AwareDatetime, Field(title="At")]
 
 
-class SignInResult(BaseModel):
+class SignInResult(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -933,7 +935,7 @@ class SignInResult(BaseModel):
     user: Account
 
 
-class SignupRequest(BaseModel):
+class SignupRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -944,7 +946,7 @@ class SignupRequest(BaseModel):
 Message = TypeAliasType("Message", Annotated[str, Field(max_length=1000, title="Message")])
 
 
-class StreamClose(BaseModel):
+class StreamClose(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -953,7 +955,7 @@ class StreamClose(BaseModel):
     message: Annotated[Message | None, Field(title="Message")] = None
 
 
-class StreamCloseContract(BaseModel):
+class StreamCloseContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -961,7 +963,7 @@ class StreamCloseContract(BaseModel):
     result: Empty
 
 
-class SuccessAcknowledgement(BaseModel):
+class SuccessAcknowledgement(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -969,7 +971,7 @@ class SuccessAcknowledgement(BaseModel):
     result: Annotated[dict[str, Any] | None, Field(title="Result")] = None
 
 
-class TabInput(BaseModel):
+class TabInput(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -977,21 +979,21 @@ class TabInput(BaseModel):
     title: Annotated[str, Field(max_length=5242880, title="Title")] = ""
 
 
-class TabList(BaseModel):
+class TabList(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     tabs: Annotated[list[TabInput], Field(max_length=20, title="Tabs")]
 
 
-class TabsChange(BaseModel):
+class TabsChange(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     device_id: Annotated[UUID, Field(alias="deviceId", title="Deviceid")]
 
 
-class TabsUpdateContract(BaseModel):
+class TabsUpdateContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -999,7 +1001,7 @@ class TabsUpdateContract(BaseModel):
     result: Empty
 
 
-class TerminalAck(BaseModel):
+class TerminalAck(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1015,7 +1017,7 @@ class TerminalAck(BaseModel):
     ]
 
 
-class TerminalClose(BaseModel):
+class TerminalClose(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1033,7 +1035,7 @@ InflatedSize = TypeAliasType(
 )
 
 
-class TerminalData(BaseModel):
+class TerminalData(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1071,7 +1073,7 @@ class TerminalData(BaseModel):
     ]
 
 
-class TerminalGap(BaseModel):
+class TerminalGap(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1093,7 +1095,7 @@ class TerminalGap(BaseModel):
     ]
 
 
-class TerminalInput(BaseModel):
+class TerminalInput(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1110,7 +1112,7 @@ class TerminalInput(BaseModel):
     ]
 
 
-class TerminalInputAck(BaseModel):
+class TerminalInputAck(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1126,7 +1128,7 @@ class TerminalInputAck(BaseModel):
     ]
 
 
-class TerminalListRequest(BaseModel):
+class TerminalListRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1139,7 +1141,7 @@ WorkingDirectory = TypeAliasType(
 )
 
 
-class TerminalOpen(BaseModel):
+class TerminalOpen(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1182,7 +1184,7 @@ class TerminalOpen(BaseModel):
     ]
 
 
-class TerminalReply(BaseModel):
+class TerminalReply(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1197,7 +1199,7 @@ class TerminalReply(BaseModel):
     ]
 
 
-class TerminalResize(BaseModel):
+class TerminalResize(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1219,7 +1221,7 @@ Command = TypeAliasType(
 )
 
 
-class TerminalSession(BaseModel):
+class TerminalSession(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1248,7 +1250,7 @@ class TerminalSession(BaseModel):
     exit_code: Annotated[int | None, Field(alias="exitCode", title="Exitcode")] = None
 
 
-class TerminalStatus(BaseModel):
+class TerminalStatus(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1257,7 +1259,7 @@ class TerminalStatus(BaseModel):
     is_reading_secret: Annotated[bool, Field(alias="isReadingSecret", title="Isreadingsecret")]
 
 
-class UnavailableCapability(BaseModel):
+class UnavailableCapability(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1268,7 +1270,7 @@ class UnavailableCapability(BaseModel):
     reason: Annotated[str, Field(max_length=500, title="Reason")]
 
 
-class AccountSignInContract(BaseModel):
+class AccountSignInContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1276,7 +1278,7 @@ class AccountSignInContract(BaseModel):
     result: Empty
 
 
-class AgentStep(BaseModel):
+class AgentStep(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1328,7 +1330,7 @@ class AgentStep(BaseModel):
     ] = None
 
 
-class AgentStepPage(BaseModel):
+class AgentStepPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1336,7 +1338,7 @@ class AgentStepPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class Device(BaseModel):
+class Device(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1358,7 +1360,7 @@ class Device(BaseModel):
     created_at: Annotated[AwareDatetime, Field(alias="createdAt", title="Createdat")]
 
 
-class DeviceHeartbeatContract(BaseModel):
+class DeviceHeartbeatContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1366,7 +1368,7 @@ class DeviceHeartbeatContract(BaseModel):
     result: Empty
 
 
-class DeviceLeaveContract(BaseModel):
+class DeviceLeaveContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1374,7 +1376,7 @@ class DeviceLeaveContract(BaseModel):
     result: Empty
 
 
-class DevicePage(BaseModel):
+class DevicePage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1382,7 +1384,7 @@ class DevicePage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class DeviceRegistration(BaseModel):
+class DeviceRegistration(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1406,7 +1408,7 @@ class DeviceRegistration(BaseModel):
     reachable: Annotated[bool, Field(title="Reachable")] = True
 
 
-class DeviceRemoveContract(BaseModel):
+class DeviceRemoveContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1414,7 +1416,7 @@ class DeviceRemoveContract(BaseModel):
     result: Empty
 
 
-class DeviceRequest(BaseModel):
+class DeviceRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1422,7 +1424,7 @@ class DeviceRequest(BaseModel):
     origin: RequestOrigin | None = None
 
 
-class DeviceUpdateContract(BaseModel):
+class DeviceUpdateContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1430,7 +1432,7 @@ class DeviceUpdateContract(BaseModel):
     result: Empty
 
 
-class ErrorAcknowledgement(BaseModel):
+class ErrorAcknowledgement(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1438,7 +1440,7 @@ class ErrorAcknowledgement(BaseModel):
     error: ErrorBody
 
 
-class FileDownload(BaseModel):
+class FileDownload(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1457,7 +1459,7 @@ class FileDownload(BaseModel):
     expires_at: Annotated[AwareDatetime, Field(alias="expiresAt", title="Expiresat")]
 
 
-class FileListRequest(BaseModel):
+class FileListRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1485,7 +1487,7 @@ class FileListRequest(BaseModel):
     )
 
 
-class FileReadRequest(BaseModel):
+class FileReadRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1499,7 +1501,7 @@ class FileReadRequest(BaseModel):
     length: Annotated[int, Field(ge=1, le=1048576, title="Length")]
 
 
-class FileRequest(BaseModel):
+class FileRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1508,7 +1510,7 @@ class FileRequest(BaseModel):
     path: Annotated[str, Field(max_length=8192, min_length=1, pattern="^[^\\x00]*$", title="Path")]
 
 
-class FileUploadReference(BaseModel):
+class FileUploadReference(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1527,7 +1529,7 @@ class FileUploadReference(BaseModel):
     ]
 
 
-class FileUploadRequest(BaseModel):
+class FileUploadRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1548,7 +1550,7 @@ class FileUploadRequest(BaseModel):
     size: Annotated[int, Field(ge=0, le=9007199254740991, title="Size")]
 
 
-class FileWriteRequest(BaseModel):
+class FileWriteRequest(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1569,7 +1571,7 @@ class FileWriteRequest(BaseModel):
     data: Annotated[bytes, Field(max_length=1048576, title="Data")]
 
 
-class FilesCommitContract(BaseModel):
+class FilesCommitContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1577,7 +1579,7 @@ class FilesCommitContract(BaseModel):
     result: FileEntry
 
 
-class FilesDiscardContract(BaseModel):
+class FilesDiscardContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1585,7 +1587,7 @@ class FilesDiscardContract(BaseModel):
     result: Empty
 
 
-class FilesGetContract(BaseModel):
+class FilesGetContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1593,7 +1595,7 @@ class FilesGetContract(BaseModel):
     result: FileDownload
 
 
-class FilesListContract(BaseModel):
+class FilesListContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1601,7 +1603,7 @@ class FilesListContract(BaseModel):
     result: FilePage
 
 
-class FilesPutContract(BaseModel):
+class FilesPutContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1609,7 +1611,7 @@ class FilesPutContract(BaseModel):
     result: FileUploadStatus
 
 
-class FilesReadContract(BaseModel):
+class FilesReadContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1617,7 +1619,7 @@ class FilesReadContract(BaseModel):
     result: FileChunk
 
 
-class FilesStatContract(BaseModel):
+class FilesStatContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1625,7 +1627,7 @@ class FilesStatContract(BaseModel):
     result: FileStatus
 
 
-class FilesWriteContract(BaseModel):
+class FilesWriteContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1633,7 +1635,7 @@ class FilesWriteContract(BaseModel):
     result: FileUploadStatus
 
 
-class Handoff(BaseModel):
+class Handoff(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1645,7 +1647,7 @@ class Handoff(BaseModel):
     updated_at: Annotated[AwareDatetime, Field(alias="updatedAt", title="Updatedat")]
 
 
-class HandoffPage(BaseModel):
+class HandoffPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1653,7 +1655,7 @@ class HandoffPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class HandoffUpdateContract(BaseModel):
+class HandoffUpdateContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1661,14 +1663,14 @@ class HandoffUpdateContract(BaseModel):
     result: Empty
 
 
-class HistoryUpload(BaseModel):
+class HistoryUpload(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     visits: Annotated[list[HistoryVisit], Field(max_length=100, title="Visits")]
 
 
-class JobControl(BaseModel):
+class JobControl(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1680,7 +1682,7 @@ class JobControl(BaseModel):
     reply: JobReply | None = None
 
 
-class JobFailure(BaseModel):
+class JobFailure(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1700,7 +1702,7 @@ class JobFailure(BaseModel):
     detail: Annotated[str, Field(max_length=1000, title="Detail")] = ""
 
 
-class JobFailureReport(BaseModel):
+class JobFailureReport(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1708,7 +1710,7 @@ class JobFailureReport(BaseModel):
     failure: JobFailure
 
 
-class JobPrompt(BaseModel):
+class JobPrompt(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1716,7 +1718,7 @@ class JobPrompt(BaseModel):
     seq: Annotated[int, Field(ge=1, le=500001, title="Seq")]
 
 
-class JobPromptReport(BaseModel):
+class JobPromptReport(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1724,7 +1726,7 @@ class JobPromptReport(BaseModel):
     prompt: JobPrompt
 
 
-class JobStepEvent(BaseModel):
+class JobStepEvent(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1777,7 +1779,7 @@ class JobStepEvent(BaseModel):
     image: Annotated[Image | None, Field(title="Image")] = None
 
 
-class ScreenButtonAction(BaseModel):
+class ScreenButtonAction(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1797,7 +1799,7 @@ class ScreenButtonAction(BaseModel):
     ] = []
 
 
-class ScreenCaptureContract(BaseModel):
+class ScreenCaptureContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1805,7 +1807,7 @@ class ScreenCaptureContract(BaseModel):
     result: ScreenCapture
 
 
-class ScreenConfiguration(BaseModel):
+class ScreenConfiguration(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1817,7 +1819,7 @@ class ScreenConfiguration(BaseModel):
     ]
 
 
-class ScreenConfigureContract(BaseModel):
+class ScreenConfigureContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1825,7 +1827,7 @@ class ScreenConfigureContract(BaseModel):
     result: Empty
 
 
-class ScreenKeyAction(BaseModel):
+class ScreenKeyAction(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1843,7 +1845,7 @@ class ScreenKeyAction(BaseModel):
     ] = []
 
 
-class ScreenLayer(BaseModel):
+class ScreenLayer(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1854,7 +1856,7 @@ class ScreenLayer(BaseModel):
     image_ids: Annotated[list[ImageId], Field(alias="imageIds", max_length=48, title="Imageids")]
 
 
-class ScreenOpen(BaseModel):
+class ScreenOpen(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1868,7 +1870,7 @@ class ScreenOpen(BaseModel):
     display_id: Annotated[DisplayId | None, Field(alias="displayId", title="Displayid")] = None
 
 
-class ScreenOpenContract(BaseModel):
+class ScreenOpenContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1876,7 +1878,7 @@ class ScreenOpenContract(BaseModel):
     result: ScreenOpened
 
 
-class ScreenRaiseWindowContract(BaseModel):
+class ScreenRaiseWindowContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1884,7 +1886,7 @@ class ScreenRaiseWindowContract(BaseModel):
     result: ScreenWindow
 
 
-class ScreenWindowsContract(BaseModel):
+class ScreenWindowsContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1892,7 +1894,7 @@ class ScreenWindowsContract(BaseModel):
     result: ScreenWindowList
 
 
-class TermAckContract(BaseModel):
+class TermAckContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1900,7 +1902,7 @@ class TermAckContract(BaseModel):
     result: Empty
 
 
-class TermCloseContract(BaseModel):
+class TermCloseContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1908,7 +1910,7 @@ class TermCloseContract(BaseModel):
     result: Empty
 
 
-class TermDataContract(BaseModel):
+class TermDataContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1916,7 +1918,7 @@ class TermDataContract(BaseModel):
     result: Empty
 
 
-class TermGapContract(BaseModel):
+class TermGapContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1924,7 +1926,7 @@ class TermGapContract(BaseModel):
     result: Empty
 
 
-class TermInputAckContract(BaseModel):
+class TermInputAckContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1932,7 +1934,7 @@ class TermInputAckContract(BaseModel):
     result: Empty
 
 
-class TermInputContract(BaseModel):
+class TermInputContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1940,7 +1942,7 @@ class TermInputContract(BaseModel):
     result: Empty
 
 
-class TermReplyContract(BaseModel):
+class TermReplyContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1948,7 +1950,7 @@ class TermReplyContract(BaseModel):
     result: Empty
 
 
-class TermResizeContract(BaseModel):
+class TermResizeContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1956,7 +1958,7 @@ class TermResizeContract(BaseModel):
     result: Empty
 
 
-class TermStatusContract(BaseModel):
+class TermStatusContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1964,14 +1966,14 @@ class TermStatusContract(BaseModel):
     result: Empty
 
 
-class TerminalList(BaseModel):
+class TerminalList(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
     items: Annotated[list[TerminalSession], Field(max_length=64, title="Items")]
 
 
-class TerminalOpened(BaseModel):
+class TerminalOpened(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -1996,7 +1998,7 @@ class TerminalOpened(BaseModel):
     ]
 
 
-class AgentJob(BaseModel):
+class AgentJob(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2045,7 +2047,7 @@ class AgentJob(BaseModel):
     finished_at: Annotated[AwareDatetime | None, Field(alias="finishedAt", title="Finishedat")]
 
 
-class AgentJobPage(BaseModel):
+class AgentJobPage(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2053,7 +2055,7 @@ class AgentJobPage(BaseModel):
     next_cursor: Annotated[str | None, Field(alias="nextCursor", title="Nextcursor")]
 
 
-class DevicePingContract(BaseModel):
+class DevicePingContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2061,7 +2063,7 @@ class DevicePingContract(BaseModel):
     result: Empty
 
 
-class DeviceRegisterContract(BaseModel):
+class DeviceRegisterContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2069,7 +2071,7 @@ class DeviceRegisterContract(BaseModel):
     result: Device
 
 
-class JobClaimContract(BaseModel):
+class JobClaimContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2077,7 +2079,7 @@ class JobClaimContract(BaseModel):
     result: AgentJob
 
 
-class JobControlContract(BaseModel):
+class JobControlContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2085,7 +2087,7 @@ class JobControlContract(BaseModel):
     result: AgentJob
 
 
-class JobFailContract(BaseModel):
+class JobFailContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2093,7 +2095,7 @@ class JobFailContract(BaseModel):
     result: AgentJob
 
 
-class JobPromptContract(BaseModel):
+class JobPromptContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2101,7 +2103,7 @@ class JobPromptContract(BaseModel):
     result: AgentJob
 
 
-class JobStepContract(BaseModel):
+class JobStepContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2109,7 +2111,7 @@ class JobStepContract(BaseModel):
     result: Empty
 
 
-class JobSucceedContract(BaseModel):
+class JobSucceedContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2117,7 +2119,7 @@ class JobSucceedContract(BaseModel):
     result: AgentJob
 
 
-class JobSyncResult(BaseModel):
+class JobSyncResult(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2127,7 +2129,7 @@ class JobSyncResult(BaseModel):
     ]
 
 
-class JobUpdateContract(BaseModel):
+class JobUpdateContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2138,7 +2140,7 @@ class JobUpdateContract(BaseModel):
 Layers = TypeAliasType("Layers", Annotated[list[ScreenLayer], Field(max_length=48, title="Layers")])
 
 
-class ScreenFrame(BaseModel):
+class ScreenFrame(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2158,7 +2160,7 @@ class ScreenFrame(BaseModel):
     latency_ms: Annotated[LatencyMs | None, Field(alias="latencyMs", title="Latencyms")] = None
 
 
-class ScreenFrameContract(BaseModel):
+class ScreenFrameContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2166,7 +2168,7 @@ class ScreenFrameContract(BaseModel):
     result: Empty
 
 
-class ScreenInput(BaseModel):
+class ScreenInput(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2185,7 +2187,7 @@ class ScreenInput(BaseModel):
     sent_at_ms: Annotated[float | None, Field(alias="sentAtMs", title="Sentatms")] = None
 
 
-class ScreenInputContract(BaseModel):
+class ScreenInputContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2193,7 +2195,7 @@ class ScreenInputContract(BaseModel):
     result: Empty
 
 
-class TermListContract(BaseModel):
+class TermListContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2201,7 +2203,7 @@ class TermListContract(BaseModel):
     result: TerminalList
 
 
-class TermOpenContract(BaseModel):
+class TermOpenContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2209,7 +2211,7 @@ class TermOpenContract(BaseModel):
     result: TerminalOpened
 
 
-class JobSyncContract(BaseModel):
+class JobSyncContract(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
@@ -2217,7 +2219,7 @@ class JobSyncContract(BaseModel):
     result: JobSyncResult
 
 
-class SocketEvents(BaseModel):
+class SocketEvents(WireModel):
     model_config = ConfigDict(
         populate_by_name=True,
     )
