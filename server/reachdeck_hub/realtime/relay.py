@@ -39,7 +39,6 @@ class Relay:
         self._remote_replies: dict[str, asyncio.Future[Any]] = {}
         self._reply_tasks: set[asyncio.Task[None]] = set()
         cluster.subscribe("account-event", self._deliver_account_event)
-        cluster.subscribe("socket-event", self._deliver_socket_event)
         cluster.subscribe("stream-message", self._deliver_stream_message)
         cluster.subscribe("request", self._deliver_remote_request)
         cluster.subscribe("reply", self._deliver_remote_reply)
@@ -49,10 +48,6 @@ class Relay:
     async def emit_to_account(self, user_id: UUID, event: str, payload: WireModel) -> None:
         message = {"user_id": str(user_id), "event": event, "payload": payload.model_dump()}
         await self._cluster.publish("account-event", message)
-
-    async def emit_to_socket(self, socket_id: str, event: str, payload: WireModel) -> None:
-        message = {"socket_id": socket_id, "event": event, "payload": payload.model_dump()}
-        await self._cluster.publish("socket-event", message)
 
     async def disconnect_sessions(self, user_id: UUID, session_ids: Collection[UUID]) -> None:
         message = {"user_id": str(user_id), "session_ids": [str(value) for value in session_ids]}
@@ -221,10 +216,6 @@ class Relay:
 
     async def _deliver_account_event(self, message: ClusterMessage) -> None:
         for connection in self._connections.list_for_account(UUID(message["user_id"])):
-            await connection.send_event(message["event"], message["payload"])
-
-    async def _deliver_socket_event(self, message: ClusterMessage) -> None:
-        if connection := self._connections.get(message["socket_id"]):
             await connection.send_event(message["event"], message["payload"])
 
     async def _disconnect_sessions(self, message: ClusterMessage) -> None:
