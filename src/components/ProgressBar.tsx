@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../utils/math';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -11,7 +12,7 @@ export function ProgressBar({
   fraction,
   label,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

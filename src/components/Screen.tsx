@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 import type { ColorName } from '../theme';
-import { usePendingAction } from './usePendingAction';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Leaves room for the focused field's error and the button below it. */
 const KEYBOARD_CLEARANCE = 96;
@@ -45,9 +45,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const banners = useContext(BannersContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const [handleRefresh, isRefreshing] = usePendingAction(async () =>
-    onRefresh?.(),
-  );
+  const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   // Otherwise the scroll view moves the focused field above the keyboard.
   const isResizedByKeyboard = !scroll || Boolean(footer);
@@ -76,15 +74,7 @@ export function Screen({
             style={styles.fill}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
-            refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={handleRefresh}
-                  tintColor={colors.muted}
-                />
-              )
-            }
+            refreshControl={refreshControl}
           >
             {children}
           </KeyboardAwareScrollView>

@@ -70,7 +70,7 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
           <ThemeScope scheme={toast.scheme}>
             <View
               role="alert"
-              className="max-w-full flex-row items-center gap-2.5 self-center rounded-[22px] bg-background px-4 py-3"
+              className="max-w-full flex-row items-center gap-2.5 self-center rounded-[22px] border border-muted/40 bg-card px-4 py-3"
             >
               <Icon icon={ICONS[toast.tone]} color={toast.tone} size={18} />
               <Text className="shrink font-medium">{toast.message}</Text>

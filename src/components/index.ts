@@ -1,3 +1,4 @@
+export { AppIcon } from './AppIcon';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
@@ -37,4 +38,5 @@ export { useBackHandler } from './useBackHandler';
 export { useIsCompactHeight } from './useIsCompactHeight';
 export { useIsLargeText } from './useIsLargeText';
 export { usePendingAction } from './usePendingAction';
+export { useRefreshControl } from './useRefreshControl';
 export { useSubmission } from './useSubmission';

@@ -2,10 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Device } from '../api/types';
 import type { RootState } from '../store/types';
 
+// `localeCompare` constructs a collator on each call, which is slow on Hermes.
+const nameCollator = new Intl.Collator();
+
 function compareDevices(first: Device, second: Device): number {
   return (
     Number(second.online) - Number(first.online) ||
-    first.name.localeCompare(second.name)
+    nameCollator.compare(first.name, second.name)
   );
 }
 

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -72,9 +73,16 @@ function SignInNotice(): ReactElement | null {
 /** Speaks the banners once, although every mounted screen draws them. */
 export function BannerAnnouncements(): null {
   const { t } = useTranslation();
-  const isOffline = useConnectionStatus() === 'offline';
+  const status = useConnectionStatus();
   const notice = useAppSelector(state => state.devices.signInNotice);
-  useAnnouncement(isOffline ? t('offline.title') : undefined);
+  const [wasOffline, setWasOffline] = useState(false);
+  if (status === 'offline' && !wasOffline) {
+    setWasOffline(true);
+  }
+  useAnnouncement(status === 'offline' ? t('offline.title') : undefined);
+  useAnnouncement(
+    status === 'online' && wasOffline ? t('offline.ended') : undefined,
+  );
   useAnnouncement(notice === null ? undefined : getSignInTitle(notice));
   return null;
 }

@@ -5,7 +5,7 @@ import { getConnectionCommand } from './connection-transition';
 import type { ConnectionInputs } from './connection-transition';
 import type { HubSocket } from './hub-socket';
 
-const HEARTBEAT_INTERVAL_MS = 10_000;
+export const HEARTBEAT_INTERVAL_MS = 10_000;
 const UNANSWERED_CODES = ['hub_unreachable', 'device_offline'];
 
 /** `connecting` lasts until the first attempt succeeds or fails. */

@@ -117,12 +117,66 @@ test('devices', async ({ page, context }) => {
   await pressButton(page, 'Dismiss');
   await context.setOffline(true);
   await captureWhenVisible(page, 'You’re offline', 'devices/offline');
+  await openDevice(page, 'Build machine');
+  await captureWhenVisible(
+    page,
+    'Run Agent',
+    'device-detail/hub-offline',
+    ALL_SIZES,
+  );
+});
+
+test('continue', async ({ page }) => {
+  await openSignedIn(page);
+  const { id } = hub.addDevice({
+    name: 'Build machine in the basement, rack two',
+  });
+  await page.getByText('Build machine').waitFor();
+  hub.emit('handoff:update', {
+    userId: hub.account.id,
+    fromDeviceId: id,
+    deviceId: null,
+    kind: 'url',
+    ref: 'https://docs.example.com/deploy/production/release-checklist',
+    title: 'Release checklist',
+    updatedAt: new Date().toISOString(),
+  });
+  await captureWhenVisible(
+    page,
+    'Continue from',
+    'devices/continue',
+    ALL_SIZES,
+  );
+});
+
+test('signed out by the hub', async ({ page }) => {
+  await openSignedIn(page);
+  hub.revokeSessions(() => true);
+  await captureWhenVisible(page, 'You were signed out', 'sign-in/revoked');
+  hub.addRoute('POST /auth/login', () => new Promise(() => {}), {
+    isPublic: true,
+  });
+  await page.getByLabel('Email', { exact: true }).fill(hub.account.email);
+  await page.getByLabel('Password', { exact: true }).fill(hub.password);
+  await pressButton(page, 'Sign in');
+  await captureScreenshots(page, 'sign-in/busy');
+});
+
+test('a screen that fails to render', async ({ page }) => {
+  await openSignedIn(page);
+  hub.addDevice({ capabilities: null as never });
+  await captureWhenVisible(page, 'Start over', 'devices/crash');
 });
 
 test('no devices', async ({ page }) => {
   hub.devices.clear();
   await openSignedIn(page);
-  await captureWhenVisible(page, 'No computers yet', 'devices/empty');
+  await captureWhenVisible(
+    page,
+    'No computers yet',
+    'devices/empty',
+    ALL_SIZES,
+  );
 });
 
 test('devices that do not load', async ({ page }) => {
@@ -157,6 +211,8 @@ test('device detail', async ({ page }) => {
   await pressButton(page, 'More options');
   await pressButton(page, /^Remove device/);
   await captureWhenVisible(page, 'Remove Work laptop?', 'device-detail/remove');
+  await pressButton(page, 'Remove');
+  await captureWhenVisible(page, 'was removed', 'devices/toast');
 });
 
 test('device detail with disabled actions', async ({ page }) => {

@@ -30,6 +30,7 @@ export const commonStrings = {
   'error.restart': 'Start over',
 
   'offline.title': 'You’re offline',
+  'offline.ended': 'Back online',
   'offline.savedAt': 'Showing what was saved {{time}}',
   'offline.reconnecting': 'Reconnecting to your hub',
 

@@ -34,6 +34,11 @@ export const devicesStrings = {
   'devices.detail.wholeDisk': 'Whole disk',
   'devices.detail.sharedFolders': 'Shared folders',
   'devices.detail.agent': 'Give it a job and watch each step',
+  'devices.detail.offline': 'Bring it online',
+  'devices.detail.offline.computer':
+    'Wake it, check its connection, and make sure that “reachdeck serve” is running.',
+  'devices.detail.offline.phone':
+    'Open Reachdeck on it, with “Be reachable” on.',
   'devices.detail.title': 'Device',
   'devices.detail.removedMessage': 'It is no longer on your account.',
   'devices.detail.backToDevices': 'Back to Devices',

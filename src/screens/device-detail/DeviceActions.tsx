@@ -1,13 +1,17 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Card, IconTile, Row, Text } from '../../components';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Card, IconTile, Row, Text, useIsLargeText } from '../../components';
 import type { DeviceSlotProps } from '../../navigation/types';
 import type { Tone } from '../../theme';
 import { useDeviceActions } from '../devices/useDeviceActions';
 import type { DeviceAction } from '../devices/useDeviceActions';
 import { ModelSetupButton } from '../jobs/components/ModelSetupButton';
 import { ScreenCard } from './ScreenCard';
+
+/** From this width, the screen's picture is beside the other actions. */
+const MIN_WIDTH_FOR_COLUMNS = 640;
 
 interface ActionTileProps extends DeviceAction {
   tone: Tone;
@@ -47,34 +51,54 @@ function ActionTile({
 export function DeviceActions({ device }: DeviceSlotProps): ReactElement {
   const { t } = useTranslation();
   const { screen, terminal, files, agent } = useDeviceActions(device);
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const hasColumns =
+    width >= MIN_WIDTH_FOR_COLUMNS && !isLargeText && !screen.disabledReason;
+  const columnClass = hasColumns ? 'flex-1' : 'w-full';
+  const tiles: ActionTileProps[] = [
+    { ...terminal, tone: 'success', detail: t('devices.detail.terminal') },
+    {
+      ...files,
+      tone: 'link',
+      detail: t(
+        device.kind === 'phone'
+          ? 'devices.detail.sharedFolders'
+          : 'devices.detail.wholeDisk',
+      ),
+    },
+  ];
   return (
-    <>
-      <ScreenCard device={device} action={screen} />
-      <View className="flex-row gap-3">
-        <ActionTile
-          {...terminal}
-          tone="success"
-          detail={t('devices.detail.terminal')}
-        />
-        <ActionTile
-          {...files}
-          tone="link"
-          detail={t(
-            device.kind === 'phone'
-              ? 'devices.detail.sharedFolders'
-              : 'devices.detail.wholeDisk',
-          )}
-        />
+    <View className={clsx('gap-3', hasColumns && 'flex-row')}>
+      <View className={columnClass}>
+        <ScreenCard device={device} action={screen} />
       </View>
-      <Card>
-        <Row
-          {...agent}
-          title={t('devices.action.runAgent')}
-          tone="agent"
-          detail={t('devices.detail.agent')}
-          action={agent.disabledReason && <ModelSetupButton device={device} />}
-        />
-      </Card>
-    </>
+      <View className={clsx('gap-3', columnClass)}>
+        {isLargeText ? (
+          <Card dividers="tile">
+            {tiles.map(tile => (
+              <Row key={tile.title} {...tile} />
+            ))}
+          </Card>
+        ) : (
+          <View className="grow flex-row gap-3">
+            {tiles.map(tile => (
+              <ActionTile key={tile.title} {...tile} />
+            ))}
+          </View>
+        )}
+        <Card>
+          <Row
+            {...agent}
+            title={t('devices.action.runAgent')}
+            tone="agent"
+            detail={t('devices.detail.agent')}
+            action={
+              agent.disabledReason && <ModelSetupButton device={device} />
+            }
+          />
+        </Card>
+      </View>
+    </View>
   );
 }

@@ -45,6 +45,11 @@ test.each(['Screen', 'Terminal', 'Files', 'Run Agent'])(
   },
 );
 
+test('an offline computer says how to bring it online', async () => {
+  await renderDetail({ online: false });
+  expect(screen.getByText(/reachdeck serve/)).toBeOnTheScreen();
+});
+
 test("a phone's screen is described as view-only", async () => {
   await renderDetail({ kind: 'phone', capabilities: ['screenView'] });
   expect(getButton('Screen, Phone screens are view-only')).toBeEnabled();

@@ -1,10 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PowerOff from 'lucide-react-native/icons/power-off';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHeader, EmptyState, IconButton, Screen } from '../../components';
+import {
+  BackHeader,
+  Banner,
+  EmptyState,
+  IconButton,
+  Screen,
+  useAnnouncement,
+} from '../../components';
 import { describeDeviceStatus } from '../../devices/device-status';
 import { useDevice } from '../../devices/useDevice';
 import { useDeviceLatency } from '../../devices/useDeviceLatency';
@@ -30,6 +38,12 @@ export function DeviceDetailScreen({
     isFocused && isOnline && device?.online === true,
   );
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const isDeviceOffline = isOnline && device?.online === false;
+  useAnnouncement(
+    isFocused && isDeviceOffline
+      ? t('devices.reason.deviceOffline')
+      : undefined,
+  );
 
   if (device === undefined) {
     return (
@@ -70,6 +84,14 @@ export function DeviceDetailScreen({
         />
       }
     >
+      {isDeviceOffline && (
+        <Banner
+          icon={PowerOff}
+          tone="muted"
+          title={t('devices.detail.offline')}
+          detail={t(`devices.detail.offline.${device.kind}`)}
+        />
+      )}
       <DeviceActions device={device} />
       {FEATURE_UIS.map(
         (ui, index) =>

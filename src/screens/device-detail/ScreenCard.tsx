@@ -45,7 +45,7 @@ export function ScreenCard({ device, action }: ScreenCardProps): ReactElement {
       className="overflow-hidden rounded-card bg-card active:opacity-80"
     >
       {!isDisabled && (
-        <View className="h-[200px]">
+        <View className="aspect-[9/5] w-full">
           <ScreenIllustration kind={device.kind} />
           <View className="absolute inset-0">
             {FEATURE_UIS.map(

@@ -36,6 +36,16 @@ test('a computer shows how many terminals are open', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a long list asks only its first computers for their terminals', async () => {
+  Array.from({ length: 99 }, () => hub.addDevice());
+  await renderApp({ hub });
+  await waitFor(() => expect(hub.getReceived('term:list')).not.toEqual([]));
+  const deviceIds = hub
+    .getReceived('term:list')
+    .map(({ deviceId }) => deviceId);
+  expect(new Set(deviceIds).size).toBeLessThan(25);
+});
+
 test('a launch shows the cached devices while the hub has not answered', async () => {
   hub.addDevice({ name: 'Studio' });
   const { services, stop } = await startTestRuntime({ hub });
@@ -51,6 +61,17 @@ test('going offline is announced', async () => {
   act(() => services.networkType.set('none'));
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'You’re offline',
+  );
+});
+
+test('coming back online is announced', async () => {
+  const { services } = await renderApp({ hub });
+  act(() => services.networkType.set('none'));
+  act(() => services.networkType.set('wifi'));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Back online',
+    ),
   );
 });
 

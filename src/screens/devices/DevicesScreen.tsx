@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Device } from '../../api/types';
 import {
   EmptyState,
@@ -13,6 +13,7 @@ import {
   Screen,
   SectionLabel,
   SkeletonRows,
+  useRefreshControl,
   useToast,
 } from '../../components';
 import { selectOtherDevices } from '../../devices/device-selectors';
@@ -26,26 +27,15 @@ import { AddComputerSheet } from './AddComputerSheet';
 import { DeviceCard } from './DeviceCard';
 import { ThisPhoneSection } from './ThisPhoneSection';
 
-interface DeviceGroupProps {
-  title: string;
-  devices: Device[];
-}
+/** A small phone shows 4 cards, and a tablet 8. */
+const INITIAL_CARD_COUNT = 8;
+/** Each mounted card polls its computer's terminals, so only one screen above and below is kept. */
+const MOUNTED_SCREEN_COUNT = 3;
 
-function DeviceGroup({
-  title,
-  devices,
-}: DeviceGroupProps): ReactElement | null {
-  if (devices.length === 0) {
-    return null;
-  }
+function renderDevice(device: Device): ReactElement {
   return (
-    <View>
-      <SectionLabel title={title} />
-      <View className="gap-3">
-        {devices.map(device => (
-          <DeviceCard key={device.id} device={device} />
-        ))}
-      </View>
+    <View key={device.id} className="pb-3">
+      <DeviceCard device={device} />
     </View>
   );
 }
@@ -68,34 +58,26 @@ export function DevicesScreen(): ReactElement {
     }
   }
 
+  const refreshControl = useRefreshControl(handleRefresh);
+  const isLoading = !isLoaded && !hasLoadFailed && !isOffline;
+
   function renderPlaceholder(): ReactElement {
-    if (isLoaded) {
-      return (
-        <EmptyState
-          icon={Laptop}
-          title={t('devices.empty.title')}
-          message={t('devices.empty.message')}
-          action={{
-            label: t('devices.empty.action'),
-            onPress: () => setIsAdding(true),
-          }}
-        />
-      );
-    }
-    if (hasLoadFailed || isOffline) {
-      return (
-        <ErrorState
-          title={t('devices.loadFailed')}
-          message={t('devices.loadFailedDetail')}
-          onRetry={handleRefresh}
-        />
-      );
-    }
-    return (
-      <View>
-        <SectionLabel title={t('devices.computers')} />
-        <SkeletonRows rowCount={2} />
-      </View>
+    return isLoaded ? (
+      <EmptyState
+        icon={Laptop}
+        title={t('devices.empty.title')}
+        message={t('devices.empty.message')}
+        action={{
+          label: t('devices.empty.action'),
+          onPress: () => setIsAdding(true),
+        }}
+      />
+    ) : (
+      <ErrorState
+        title={t('devices.loadFailed')}
+        message={t('devices.loadFailedDetail')}
+        onRetry={handleRefresh}
+      />
     );
   }
 
@@ -114,13 +96,45 @@ export function DevicesScreen(): ReactElement {
           }
         />
       }
-      onRefresh={handleRefresh}
+      scroll={false}
     >
-      <DeviceGroup title={t('devices.computers')} devices={computers} />
-      <ThisPhoneSection />
-      <DeviceGroup title={t('devices.phones')} devices={phones} />
-      {computers.length === 0 && renderPlaceholder()}
+      <FlatList
+        data={computers}
+        renderItem={({ item }) => renderDevice(item)}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          computers.length > 0 || isLoading ? (
+            <SectionLabel title={t('devices.computers')} />
+          ) : null
+        }
+        ListEmptyComponent={
+          isLoading ? (
+            <View className="pb-3">
+              <SkeletonRows rowCount={2} />
+            </View>
+          ) : null
+        }
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          <>
+            <View className="pb-3">
+              <ThisPhoneSection />
+            </View>
+            {phones.length > 0 && <SectionLabel title={t('devices.phones')} />}
+            {phones.map(renderDevice)}
+            {computers.length === 0 && !isLoading && renderPlaceholder()}
+          </>
+        }
+      />
       <AddComputerSheet visible={isAdding} onClose={() => setIsAdding(false)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: 16, paddingBottom: 4 },
+  footer: { flexGrow: 1 },
+});

@@ -1,9 +1,15 @@
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetHealthQuery } from '../../api/generated/endpoints';
-import { BackHeader, Icon, Row, Screen, Section, Text } from '../../components';
+import {
+  AppIcon,
+  BackHeader,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { PROTOCOL_VERSION } from '../../realtime/hub-socket';
 import { useServices } from '../../services';
@@ -19,11 +25,13 @@ export function AboutScreen({
   return (
     <Screen header={<BackHeader title={t('settings.about')} />}>
       <View className="items-center gap-1 py-4">
-        <View className="mb-3 h-20 w-20 items-center justify-center rounded-[20px] bg-primary">
-          <Icon icon={MonitorSmartphone} color="white" size={40} />
-        </View>
-        <Text variant="heading">{t('auth.appName')}</Text>
-        <Text color="muted">{t('auth.tagline')}</Text>
+        <AppIcon />
+        <Text variant="heading" className="mt-3">
+          {t('auth.appName')}
+        </Text>
+        <Text color="muted" className="text-center">
+          {t('auth.tagline')}
+        </Text>
       </View>
       <Section title={t('about.versions')} dividers="text">
         <Row title={t('about.app')} value={deviceInfo.appVersion} />

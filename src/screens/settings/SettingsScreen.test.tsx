@@ -62,6 +62,16 @@ test('the chosen appearance is shown in its row', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the default hub can be filled in again', async () => {
+  const { services } = await renderSettings();
+  await press(/^Hub/);
+  await fillField('Hub URL', 'other.example.com');
+  await press('Use the default hub');
+  expect(screen.getByLabelText('Hub URL')).toHaveDisplayValue(
+    services.defaultHubUrl,
+  );
+});
+
 test('offline, what needs the hub is disabled and signing out is not', async () => {
   const { services } = await renderSettings();
   await act(async () => services.networkType.set('none'));

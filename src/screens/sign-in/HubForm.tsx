@@ -1,22 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseHubUrl } from '../../auth/hub-url';
 import { changeHub } from '../../auth/session-actions';
 import type { HubCheck } from '../../auth/useHubCheck';
-import {
-  Banner,
-  Button,
-  Text,
-  TextField,
-  useSubmission,
-} from '../../components';
+import { Button, Text, useSubmission } from '../../components';
 import { useServices } from '../../services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { describeHubCheck } from './hub-status';
+import { HubUrlField } from './HubUrlField';
 
 interface HubFormProps extends HubCheck {
   onDone: () => void;
@@ -58,26 +49,13 @@ export function HubForm({
       <Text color="muted" className="px-1">
         {t('auth.hub.explanation')}
       </Text>
-      <TextField
-        label={t('auth.hub.field')}
-        placeholder={t('auth.hub.placeholder')}
-        icon={Server}
+      <HubUrlField
         value={text}
         onChangeText={handleChangeText}
+        onSubmit={submission.submit}
         error={urlError ?? submission.error}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        returnKeyType="go"
-        onSubmitEditing={submission.submit}
+        result={isTested ? result : undefined}
       />
-      {isTested && (
-        <Banner
-          icon={isConnected ? CircleCheck : CircleAlert}
-          {...describeHubCheck(result)}
-        />
-      )}
       <Button
         label={t('auth.hub.test')}
         variant={isConnected ? 'secondary' : 'primary'}

@@ -3,6 +3,7 @@ import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { formatHubUrl } from '../../auth/hub-url';
 import type { HubCheck } from '../../auth/useHubCheck';
 import {
@@ -17,8 +18,12 @@ import { useAppSelector } from '../../store/hooks';
 import { describeHubCheck } from './hub-status';
 import { HubForm } from './HubForm';
 
+/** Below this width, in points at the default text size, the address needs the tile's room. */
+const MIN_WIDTH_FOR_TILE = 360;
+
 export function HubSection(hubCheck: HubCheck): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const host = useAppSelector(state => formatHubUrl(state.hub.url));
   const [isEditing, setIsEditing] = useState(false);
   const status = describeHubCheck(hubCheck.result);
@@ -27,7 +32,7 @@ export function HubSection(hubCheck: HubCheck): ReactElement {
     <>
       <Section title={t('auth.hub.section')} footer={status.detail}>
         <Row
-          icon={Server}
+          icon={width / fontScale >= MIN_WIDTH_FOR_TILE ? Server : undefined}
           title={host}
           status={status.tone}
           detail={status.title}

@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import LogOut from 'lucide-react-native/icons/log-out';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHubCheck } from '../../auth/useHubCheck';
-import { Banner, Icon, Screen, Text } from '../../components';
+import { AppIcon, Banner, Screen, Text } from '../../components';
 import type { AuthParams } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { HubSection } from './HubSection';
@@ -21,10 +20,13 @@ export function SignInScreen({
     <Screen>
       <View className="w-full max-w-[440px] grow self-center px-2">
         <View className="max-h-14 min-h-4 grow" />
-        <View className="h-16 w-16 items-center justify-center rounded-[18px] bg-primary">
-          <Icon icon={MonitorSmartphone} color="white" size={36} />
-        </View>
-        <Text variant="title" role="heading" className="mt-5">
+        <AppIcon />
+        <Text
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          className="mt-5"
+        >
           {t('auth.appName')}
         </Text>
         <Text color="muted" className="mb-7 mt-1">

@@ -1,23 +1,20 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkHub, type HubCheckResult } from '../../../auth/hub-check';
 import { formatHubUrl, parseHubUrl } from '../../../auth/hub-url';
 import { changeHub } from '../../../auth/session-actions';
 import {
-  Banner,
   Button,
   ConfirmDialog,
   Sheet,
   Text,
-  TextField,
+  useAnnouncement,
   useSubmission,
 } from '../../../components';
 import { useServices } from '../../../services';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { describeHubCheck } from '../../sign-in/hub-status';
+import { HubUrlField } from '../../sign-in/HubUrlField';
 
 interface ChangeHubSheetProps {
   onClose: () => void;
@@ -27,7 +24,7 @@ interface ChangeHubSheetProps {
 export function ChangeHubSheet({ onClose }: ChangeHubSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { network } = useServices();
+  const { network, defaultHubUrl } = useServices();
   const hubUrl = useAppSelector(state => state.hub.url);
   const [text, setText] = useState(hubUrl);
   const [lastTest, setLastTest] = useState<{
@@ -40,6 +37,7 @@ export function ChangeHubSheet({ onClose }: ChangeHubSheetProps): ReactElement {
   const isTested = lastTest?.text === text;
   const result = isTested ? lastTest.result : undefined;
   const isHealthy = result !== undefined && 'health' in result;
+  useAnnouncement(result && describeHubCheck(result).title);
 
   const test = useSubmission(async () =>
     setLastTest({
@@ -59,29 +57,17 @@ export function ChangeHubSheet({ onClose }: ChangeHubSheetProps): ReactElement {
         <Text color="muted" className="px-1">
           {t('settings.hub.explanation')}
         </Text>
-        <TextField
-          label={t('auth.hub.field')}
-          icon={Server}
+        <HubUrlField
           value={text}
           onChangeText={setText}
+          onSubmit={test.submit}
           error={
             isTested && 'problem' in parsed
               ? t(`auth.hub.${parsed.problem}`)
               : undefined
           }
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          selectTextOnFocus
-          returnKeyType="go"
-          onSubmitEditing={test.submit}
+          result={result}
         />
-        {result && (
-          <Banner
-            icon={isHealthy ? CircleCheck : CircleAlert}
-            {...describeHubCheck(result)}
-          />
-        )}
         {isHealthy && url !== hubUrl ? (
           <Button
             label={t('settings.hub.switch')}
@@ -92,6 +78,13 @@ export function ChangeHubSheet({ onClose }: ChangeHubSheetProps): ReactElement {
             label={t('auth.hub.test')}
             busy={test.isSubmitting}
             onPress={test.submit}
+          />
+        )}
+        {text !== defaultHubUrl && (
+          <Button
+            label={t('auth.hub.useDefault')}
+            variant="plain"
+            onPress={() => setText(defaultHubUrl)}
           />
         )}
       </Sheet>
