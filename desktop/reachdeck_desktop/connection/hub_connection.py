@@ -33,6 +33,7 @@ class _Route:
     model: type[BaseModel]
     handler: Callable[[Any], Any]
     is_request: bool
+    is_ordered: bool = True
 
 
 class HubConnection:
@@ -65,8 +66,11 @@ class HubConnection:
         event: str,
         model: type[PayloadT],
         handler: Callable[[PayloadT], Awaitable[None] | None],
+        *,
+        is_ordered: bool = True,
     ) -> None:
-        self._add_route(event, _Route(model, handler, is_request=False))
+        """Without `is_ordered`, `event` is handled on arrival, even during an earlier event."""
+        self._add_route(event, _Route(model, handler, is_request=False, is_ordered=is_ordered))
 
     def on_request(
         self,
@@ -176,6 +180,9 @@ class HubConnection:
         except ValidationError as error:
             raise RequestError("invalid_request", f"Invalid payload for {event}.") from error
 
+        if not route.is_ordered:
+            await call_handler(route.handler, payload)
+            return None
         # Each event arrives in its own task. Nothing above awaits, so the lock sees their order.
         default_key: Hashable = object() if route.is_request else event
         async with self._ordering.acquire(getattr(payload, "stream_id", None) or default_key):

@@ -1,8 +1,8 @@
 """What a platform provides for the screen. Diffing, encoding and pacing are shared.
 
 Methods block, and are called outside the event loop. All calls to one back end, from
-`create_screen_backend` to `close`, come from one thread. They raise `ScreenError` with a message
-for the user.
+`create_screen_backend` to `close`, come from one thread, except those to its `Clipboard`. They
+raise `ScreenError` with a message for the user.
 
 *Desktop coordinates* are the units that the platform's pointer API takes, across all displays.
 *Display pixels* are the pixels of one display's capture.
@@ -136,6 +136,8 @@ class WindowManager(Protocol):
 
 
 class Clipboard(Protocol):
+    """Called from any thread, so it shares no state with the rest of the back end."""
+
     def read_text(self) -> str:
         """Return "" when the clipboard holds no text."""
 

@@ -19,7 +19,6 @@ from reachdeck_desktop.settings import Settings
 StreamHandler = Callable[[ScreenStream, Any], Awaitable[BaseModel | None]]
 
 STREAM_EVENTS: dict[str, tuple[type[BaseModel], StreamHandler]] = {
-    "screen:ack": (models.ScreenAck, ScreenStream.acknowledge),
     "screen:refresh": (models.ScreenRefresh, ScreenStream.refresh),
     "screen:configure": (models.ScreenConfiguration, ScreenStream.configure),
     "screen:input": (models.ScreenInput, ScreenStream.handle_input),
@@ -45,12 +44,21 @@ class ScreenFeature(Feature):
     async def start(self, context: FeatureContext) -> None:
         host = self._host = ScreenHost(context, create_screen_backend)
         context.connection.on_request("screen:open", models.ScreenOpen, host.open_stream)
+        # Credit must not wait behind a slow request, or the picture would stop with it.
+        context.connection.on(
+            "screen:ack", models.ScreenAck, partial(_acknowledge, host), is_ordered=False
+        )
         for event, (model, handler) in STREAM_EVENTS.items():
             context.connection.on_request(event, model, partial(_dispatch, host, handler))
 
     async def close(self) -> None:
         if self._host:
             await self._host.close()
+
+
+def _acknowledge(host: ScreenHost, payload: models.ScreenAck) -> None:
+    if stream := host.get_stream(payload.stream_id):
+        stream.acknowledge(payload)
 
 
 async def _dispatch(host: ScreenHost, handler: StreamHandler, payload: Any) -> BaseModel | None:

@@ -109,4 +109,4 @@ class ScreenHost:
             session.announced_modes.add(request.mode)
             name = request.origin.name if request.origin else "Another device"
             activity = "viewing and controlling" if request.mode == "control" else "viewing"
-            self._context.notify_user("Reachdeck", f"{name} is {activity} this screen.")
+            self._context.notify_user("Screen opened", f"{name} is {activity} this screen.")

@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from reachdeck_desktop.screen.backend import (
+    Clipboard,
     Display,
     Pixels,
     PointerShape,
@@ -84,6 +85,10 @@ class ScreenSource:
         """Run `function` on the back end's thread."""
         loop = asyncio.get_running_loop()
         return await loop.run_in_executor(self._executor, function, self._backend)
+
+    async def call_clipboard(self, function: Callable[[Clipboard], T]) -> T:
+        """Run `function` on another thread, since the clipboard's owner can be slow to answer."""
+        return await asyncio.to_thread(function, self._backend.clipboard)
 
     def get_display(self, display_id: str | None) -> Display:
         """Return the display `display_id`, or the primary one if there is no such display."""

@@ -2,7 +2,8 @@
 
 import asyncio
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from typing import TypeVar
 
 from reachdeck_desktop.connection.input_age import get_host_time_ms, is_input_stale
@@ -10,7 +11,7 @@ from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.feature import FeatureContext
 from reachdeck_desktop.generated import models
 from reachdeck_desktop.screen import messages
-from reachdeck_desktop.screen.backend import Pixels, ScreenBackend, ScreenError
+from reachdeck_desktop.screen.backend import Clipboard, Pixels, ScreenBackend, ScreenError
 from reachdeck_desktop.screen.input_queue import InputQueue
 from reachdeck_desktop.screen.jpeg import encode_screenshot
 from reachdeck_desktop.screen.sender import FrameSender
@@ -23,6 +24,14 @@ T = TypeVar("T")
 
 MAX_CLIPBOARD_LENGTH = 262_144
 MAX_WINDOW_COUNT = 256
+
+
+@contextmanager
+def _translate_errors() -> Iterator[None]:
+    try:
+        yield
+    except ScreenError as error:
+        raise RequestError("unavailable", error.message) from error
 
 
 class ScreenStream:
@@ -65,7 +74,7 @@ class ScreenStream:
         if await self._input.close():
             self._session.was_input_interrupted = True
 
-    async def acknowledge(self, payload: models.ScreenAck) -> None:
+    def acknowledge(self, payload: models.ScreenAck) -> None:
         self._window.acknowledge(payload.sequence)
 
     async def refresh(self, _payload: models.ScreenRefresh) -> None:
@@ -111,7 +120,7 @@ class ScreenStream:
     ) -> models.ScreenClipboard:
         self._require_control()
         await self.wait_for_input()
-        text = await self._call(lambda backend: backend.clipboard.read_text())
+        text = await self._call_clipboard(lambda clipboard: clipboard.read_text())
         if len(text) > MAX_CLIPBOARD_LENGTH:
             raise RequestError("limit_exceeded", "The computer's clipboard holds too much text.")
         self._context.log_access(self._request.origin, "screen.read_clipboard")
@@ -120,7 +129,7 @@ class ScreenStream:
     async def write_clipboard(self, payload: models.ScreenClipboardWrite) -> None:
         self._require_control()
         await self.wait_for_input()
-        await self._call(lambda backend: backend.clipboard.write_text(payload.text))
+        await self._call_clipboard(lambda clipboard: clipboard.write_text(payload.text))
         self._context.log_access(self._request.origin, "screen.write_clipboard")
 
     def _require_control(self) -> None:
@@ -128,10 +137,12 @@ class ScreenStream:
             raise RequestError("view_only", "This session is view-only.")
 
     async def _call(self, function: Callable[[ScreenBackend], T]) -> T:
-        try:
+        with _translate_errors():
             return await self.source.call(function)
-        except ScreenError as error:
-            raise RequestError("unavailable", error.message) from error
+
+    async def _call_clipboard(self, function: Callable[[Clipboard], T]) -> T:
+        with _translate_errors():
+            return await self.source.call_clipboard(function)
 
     async def _describe_windows(self) -> list[models.ScreenWindow]:
         windows = await self._call(lambda backend: backend.windows.list_windows())

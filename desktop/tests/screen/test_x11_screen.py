@@ -1,5 +1,7 @@
 """Pictures, displays, windows and the clipboard of a real X server, through the hub."""
 
+import asyncio
+import threading
 from contextlib import closing
 
 import cv2
@@ -9,6 +11,7 @@ import pytest
 from reachdeck_desktop.errors import RequestError
 from reachdeck_desktop.generated import models
 from reachdeck_desktop.platforms.x11.backend import X11Backend
+from reachdeck_desktop.platforms.x11.clipboard import X11Clipboard
 from reachdeck_desktop.screen.backend import ScreenError
 from reachdeck_desktop.screen.feature import ScreenFeature
 from tests.screen.viewer import VIEWPORT, Viewers, create_button
@@ -158,6 +161,29 @@ async def test_reads_the_clipboard(x_server, viewer, tmp_path, text):
 
 async def test_reads_an_empty_clipboard(viewer):
     assert await read_clipboard(viewer) == ""
+
+
+async def test_keeps_streaming_while_the_clipboard_owner_is_slow(x_server, viewer, monkeypatch):
+    read_started, owner_answered = threading.Event(), threading.Event()
+
+    def read_text_slowly(_clipboard):
+        read_started.set()
+        owner_answered.wait()
+        return "late"
+
+    monkeypatch.setattr(X11Clipboard, "read_text", read_text_slowly)
+    # The hub's timeout may end the request first, which leaves the read itself running.
+    request = asyncio.gather(read_clipboard(viewer), return_exceptions=True)
+    await wait_until(read_started.is_set)
+
+    try:
+        # More frames than the credit window admits without acknowledgements.
+        for name, color in [("red", RED), ("blue", BLUE)] * 8:
+            await x_server.run("xsetroot", "-solid", name)
+            await viewer.wait_for_color(10, 10, color)
+    finally:
+        owner_answered.set()
+        await request
 
 
 async def test_fails_with_the_reason_when_the_display_goes_away(x_server, viewer):
