@@ -1,12 +1,20 @@
 """Input from a viewer, through the hub, into programs on a real X server."""
 
+import textwrap
+import time
+from contextlib import closing
+
 import pytest
 
 from reachdeck_desktop.generated.models import StreamClose
+from reachdeck_desktop.platforms.x11.backend import X11Backend
+from reachdeck_desktop.platforms.x11.keymap import MIN_BORROW_SECONDS
 from tests.screen.viewer import create_button, create_key, create_text
 from tests.support.wait import wait_until
 
 CONTROL_MASK, LEFT_BUTTON_MASK = 0x4, 0x100
+# More distinct characters than the US layout has spare keycodes.
+CJK_TEXT = "".join(map(chr, range(0x4E00, 0x4E40)))
 
 
 @pytest.mark.parametrize(
@@ -16,9 +24,8 @@ CONTROL_MASK, LEFT_BUTTON_MASK = 0x4, 0x100
         ("fr", "1@AZ~^"),
         ("ru", "ls -l Привет"),
         ("us", "âêË 日本語 🙂"),
-        ("us", "".join(map(chr, range(0x4E00, 0x4E40)))),
     ],
-    ids=["azerty", "azerty symbols", "cyrillic", "outside the layout", "more than the spare keys"],
+    ids=["azerty", "azerty symbols", "cyrillic", "outside the layout"],
 )
 async def test_types_text_whatever_the_layout(x_server, viewer, layout, text):
     await x_server.run("setxkbmap", layout)
@@ -27,6 +34,28 @@ async def test_types_text_whatever_the_layout(x_server, viewer, layout, text):
     await viewer.send_input(create_text(text + "\n"))
 
     assert await read_line() == text
+
+
+async def test_types_more_characters_than_there_are_spare_keycodes(x_server, viewer):
+    read_line = await x_server.open_terminal()
+    lines = textwrap.wrap(CJK_TEXT, 8)
+
+    # The terminal reads each line before its keycodes are reused, however slow the machine is.
+    typed_lines = []
+    for line_index, line in enumerate(lines):
+        await viewer.send_input(create_text(line + "\n"))
+        typed_lines.append(await read_line(line_index))
+
+    assert typed_lines == lines
+
+
+async def test_waits_before_reusing_a_spare_keycode(x_server):
+    with closing(X11Backend(x_server.name)) as backend:
+        started_at = time.monotonic()
+
+        backend.input.type_text(CJK_TEXT)
+
+        assert time.monotonic() - started_at >= MIN_BORROW_SECONDS
 
 
 async def test_types_text_while_caps_lock_is_on(x_server, viewer):

@@ -50,7 +50,7 @@ class XServer:
         await wait_until(is_active)
 
     async def open_terminal(self, title="Terminal", geometry="60x15+50+60"):
-        """Return a function that waits for the first line typed into a new terminal."""
+        """Return a function that waits for a line typed into a new terminal, by its index."""
         path = self._directory / f"{title}.txt"
         script = 'stty iutf8; exec cat > "$0"'
         await self.start_program(
@@ -59,9 +59,9 @@ class XServer:
         await wait_until(path.exists)
         await self.wait_until_active(title)
 
-        async def read_line():
-            await wait_until(lambda: path.read_bytes().endswith(b"\n"))
-            return path.read_text().removesuffix("\n")
+        async def read_line(line_index=0):
+            await wait_until(lambda: path.read_bytes().count(b"\n") > line_index)
+            return path.read_bytes().split(b"\n")[line_index].decode()
 
         return read_line
 
