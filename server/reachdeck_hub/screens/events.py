@@ -3,7 +3,7 @@
 from reachdeck_hub.devices.schemas import Capability
 from reachdeck_hub.realtime.connection import Role
 from reachdeck_hub.realtime.router import EventRouter
-from reachdeck_hub.screens import schemas
+from reachdeck_hub.screens import input_schemas, schemas
 
 KIND = "screen"
 CONTROL = Capability.SCREEN_CONTROL
@@ -27,7 +27,7 @@ for event, model in (
     ("screen:displays", schemas.ScreenDisplayList),
     ("screen:pointerPosition", schemas.ScreenPointerPosition),
     ("screen:pointerShape", schemas.ScreenPointerShape),
-    ("screen:inputAck", schemas.ScreenInputAck),
+    ("screen:inputAck", input_schemas.ScreenInputAck),
     ("screen:failure", schemas.ScreenFailure),
 ):
     events.add_stream_message(event, model, kind=KIND, sender=Role.HOST)
@@ -38,7 +38,7 @@ events.add_stream_message(
     "screen:configure", schemas.ScreenConfiguration, kind=KIND, sender=Role.VIEWER
 )
 events.add_stream_message(
-    "screen:input", schemas.ScreenInput, kind=KIND, sender=Role.VIEWER, capability=CONTROL
+    "screen:input", input_schemas.ScreenInput, kind=KIND, sender=Role.VIEWER, capability=CONTROL
 )
 events.add_stream_request(
     "screen:capture",
