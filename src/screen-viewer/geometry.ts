@@ -27,6 +27,14 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+/** Returns 0 for a point inside `rect`. */
+export function getDistanceToRect(point: Point, rect: Rect): number {
+  return getDistance(point, {
+    x: clamp(point.x, rect.x, rect.x + rect.width),
+    y: clamp(point.y, rect.y, rect.y + rect.height),
+  });
+}
+
 export function getMidpoint(first: Point, second: Point): Point {
   'worklet';
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { createFrame } from '../../test/screen-viewer/frames';
 import { applyFrame, MAX_IMAGE_COUNT, type Scene } from './scene';
-import { cropLayers, mountScene, ScenePresenter } from './scene-presenter';
+import {
+  mountScene,
+  ScenePresenter,
+  selectMagnifiedLayers,
+} from './scene-presenter';
 
 function createPresenter() {
   const onDecodeError = jest.fn();
@@ -101,20 +105,32 @@ test('an image that cannot be decoded keeps the last picture and is reported', (
   );
 });
 
-test('cropping keeps the images that a scrolled layer shows in the region', () => {
+test('the magnifier copies the images that a scrolled layer shows in its region', () => {
   const scene = applyFrame(
     null,
     createFrame(1, [1, 2, 3], {
       layers: [{ id: 0, offsetX: -100, imageIds: [1, 2, 3] }],
     }),
   );
-  const [layer] = cropLayers(mountScene(scene, true), {
+  const [layer] = selectMagnifiedLayers(mountScene(scene, true), {
     x: 10,
     y: 10,
     width: 50,
     height: 50,
   });
   expect(layer.images.map(({ image }) => image.id)).toEqual([2]);
+});
+
+test('in a crowded scene, the magnifier copies only the nearest images that fit in the limit', () => {
+  const imageIds = Array.from({ length: MAX_IMAGE_COUNT - 3 }, (_, id) => id);
+  const scene = applyFrame(null, createFrame(1, imageIds));
+  const [layer] = selectMagnifiedLayers(mountScene(scene, true), {
+    x: 100,
+    y: 0,
+    width: 900,
+    height: 100,
+  });
+  expect(layer.images.map(({ image }) => image.id)).toEqual([4, 5, 6]);
 });
 
 test("the magnifier's copies leave less room for decoding ahead", () => {

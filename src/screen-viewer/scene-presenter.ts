@@ -1,4 +1,9 @@
-import { intersectRects, type Point, type Rect } from './geometry';
+import {
+  getDistanceToRect,
+  intersectRects,
+  type Point,
+  type Rect,
+} from './geometry';
 import { ObservableValue } from '../utils/emitter';
 import {
   countImages,
@@ -47,10 +52,7 @@ export function mountScene(scene: Scene, isVisible: boolean): MountedLayer[] {
 }
 
 /** Keeps the images that show inside `region` of the display. */
-export function cropLayers(
-  layers: MountedLayer[],
-  region: Rect,
-): MountedLayer[] {
+function cropLayers(layers: MountedLayer[], region: Rect): MountedLayer[] {
   return layers.flatMap(layer => {
     const area = intersectRects(layer.clip, region);
     if (area === null) {
@@ -68,6 +70,42 @@ export function cropLayers(
       ),
     };
   });
+}
+
+/**
+ * Returns the magnifier's copies of the images in `region`, as many as the limit admits beside
+ * `layers`. Visible images come first, and among them those nearest to the centre of `region`.
+ */
+export function selectMagnifiedLayers(
+  layers: MountedLayer[],
+  region: Rect,
+): MountedLayer[] {
+  const cropped = cropLayers(layers, region);
+  const candidates = cropped.flatMap(({ offset, images }) => {
+    const center = {
+      x: region.x + region.width / 2 - offset.x,
+      y: region.y + region.height / 2 - offset.y,
+    };
+    return images.map(({ key, image, isVisible }) => ({
+      key,
+      isVisible,
+      distance: getDistanceToRect(center, image),
+    }));
+  });
+  const selectedKeys = new Set(
+    candidates
+      .sort(
+        (first, second) =>
+          Number(second.isVisible) - Number(first.isVisible) ||
+          first.distance - second.distance,
+      )
+      .slice(0, Math.max(MAX_IMAGE_COUNT - countImages(layers), 0))
+      .map(({ key }) => key),
+  );
+  return cropped.map(layer => ({
+    ...layer,
+    images: layer.images.filter(({ key }) => selectedKeys.has(key)),
+  }));
 }
 
 /** Inserts the missing items of `additions` where they will finally be, so that no view has to move. */
@@ -114,7 +152,7 @@ export class ScenePresenter {
     scene: null,
     layers: [],
   });
-  /** The magnifier mounts a second copy of the images in this region. They count towards the limit. */
+  /** The magnifier mounts a second copy of the images in this region, so fewer scenes decode ahead. */
   magnifiedRegion: Rect | null = null;
   private shown: Scene | null = null;
   private loading: { scene: Scene; layers: MountedLayer[] }[] = [];

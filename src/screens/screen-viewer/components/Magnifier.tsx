@@ -14,7 +14,7 @@ import {
 import { clamp } from '../../../utils/math';
 import type { CanvasState } from '../../../screen-viewer/gestures/canvas-state';
 import {
-  cropLayers,
+  selectMagnifiedLayers,
   type ScenePresenter,
 } from '../../../screen-viewer/scene-presenter';
 import { toViewPoint } from '../../../screen-viewer/viewport';
@@ -101,7 +101,7 @@ function Lens({
         <Animated.View
           style={[styles.content, { width, height }, contentStyle]}
         >
-          <SceneLayers layers={cropLayers(layers, region)} />
+          <SceneLayers layers={selectMagnifiedLayers(layers, region)} />
         </Animated.View>
         <View className="absolute inset-0 rounded-full border-[3px] border-white" />
         <View className="absolute inset-0 rounded-full border border-black/40" />
