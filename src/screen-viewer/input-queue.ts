@@ -42,6 +42,8 @@ function mergeMotion(
 export class InputQueue {
   private sequence = 0;
   private unacknowledged: NumberedInput[] = [];
+  /** The last input with text, until the host has finished typing it. */
+  private unfinishedTextSequence: number | null = null;
   private heldMotion: ScreenAction | null = null;
   private motionTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -62,10 +64,18 @@ export class InputQueue {
     }
   }
 
-  acknowledge(sequence: number): void {
+  /** With `isPending`, the host has accepted the input and is still applying it. */
+  acknowledge(sequence: number, isPending = false): void {
+    if (!isPending && sequence >= (this.unfinishedTextSequence ?? 0)) {
+      this.unfinishedTextSequence = null;
+    }
     this.unacknowledged = this.unacknowledged.filter(
       input => input.sequence > sequence,
     );
+  }
+
+  hasUnfinishedText(): boolean {
+    return this.unfinishedTextSequence !== null;
   }
 
   /** Returns whether the host, having handled `sequence`, has seen all input so far. */
@@ -88,6 +98,7 @@ export class InputQueue {
   clear(): boolean {
     const actions = this.unacknowledged.flatMap(input => input.actions);
     this.unacknowledged = [];
+    this.unfinishedTextSequence = null;
     this.heldMotion = null;
     return actions.some(action => !isMotion(action));
   }
@@ -113,6 +124,9 @@ export class InputQueue {
     this.sequence += 1;
     const input = { sequence: this.sequence, actions, queuedAtMs: Date.now() };
     this.unacknowledged.push(input);
+    if (actions.some(action => action.type === 'text')) {
+      this.unfinishedTextSequence = this.sequence;
+    }
     this.transmit(input);
   }
 }

@@ -164,6 +164,11 @@ export class ScreenSession {
     }
   }
 
+  /** Returns whether closing the stream now would cut off text that the host has yet to type. */
+  hasUnfinishedText(): boolean {
+    return !this.connection.isFinished() && this.inputQueue.hasUnfinishedText();
+  }
+
   /** Returns the stream for a request such as `screen:windows`. @throws HubError without one. */
   getStream(): HubStream {
     const { stream, isOpen } = this.connection;
@@ -184,14 +189,14 @@ export class ScreenSession {
         this.pointerMoves.emit({ x, y });
       }
     });
-    stream.on('screen:inputAck', ({ sequence, errorCode }) => {
+    stream.on('screen:inputAck', ({ sequence, errorCode, isPending }) => {
       if (errorCode === 'input_expired') {
         // This stream takes no more input. A new one also reads the host's clock again.
         this.dropExpiredInput();
         this.connection.reopen();
         return;
       }
-      this.inputQueue.acknowledge(sequence);
+      this.inputQueue.acknowledge(sequence, isPending);
       if (errorCode) {
         this.inputErrors.emit(
           new HubError(

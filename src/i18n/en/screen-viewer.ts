@@ -4,6 +4,11 @@ export const screenViewerStrings = {
 
   'screen.picture': 'Screen of {{name}}',
   'screen.stop': 'Stop',
+  'screen.stop.title': 'Stop before your text is typed?',
+  'screen.stop.message':
+    '{{name}} is still typing what you sent. If you stop now, the rest of it is lost.',
+  'screen.stop.confirm': 'Stop anyway',
+  'screen.stop.cancel': 'Let it finish',
   'screen.status.requested': 'Connecting',
   'screen.status.live': 'Live',
   'screen.status.reconnecting': 'Reconnecting',
@@ -12,7 +17,7 @@ export const screenViewerStrings = {
   'screen.status.slow': 'Slow connection',
   'screen.status.still': 'Still picture',
   'screen.status.frameRate': '{{value}} fps',
-  'screen.status.latency': '{{value}} ms',
+  'screen.status.latency': '{{value, number}} ms',
   'screen.status.slow.short': 'Slow',
   'screen.status.still.short': 'Still',
   'screen.connecting': 'Connecting to {{name}}',
@@ -40,9 +45,12 @@ export const screenViewerStrings = {
   'screen.windows.primary': '{{size}} · Main display',
   'screen.windows.minimized': 'Minimized',
   'screen.windows.untitled': 'Untitled window',
-  'screen.windows.empty': 'No open windows',
+  'screen.windows.failed': 'Can’t list the windows',
+  'screen.windows.empty': 'No windows to show',
   'screen.windows.empty.detail':
     'Apps that are open on the computer show up here.',
+  'screen.windows.empty.detail.linux':
+    'Apps that are open on the computer show up here, unless its desktop uses Wayland.',
 
   'screen.clipboard': 'Clipboard',
   'screen.clipboard.footer':

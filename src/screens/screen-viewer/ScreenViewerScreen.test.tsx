@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createFakeHub } from '../../../test/fake-hub';
 import { renderApp } from '../../../test/render-app';
 import { HubError } from '../../api/hub-error';
@@ -225,6 +226,52 @@ test('Stop closes the stream and shows the last picture on Device Detail', async
   await press('Stop');
   expect(host.streams.size).toBe(0);
   expect(screen.getByLabelText('Last picture of the screen')).toBeOnTheScreen();
+});
+
+describe('Stop while the computer is typing', () => {
+  async function startLongText() {
+    const runtime = await openLiveViewer();
+    const { hub, host } = runtime;
+    const [streamId] = host.streams.keys();
+    hub.on('screen:input', ({ sequence }) =>
+      hub.emit('screen:inputAck', { streamId, sequence, isPending: true }),
+    );
+    await press('Show keyboard');
+    const field = screen.getByLabelText('Type on the computer');
+    fireEvent.changeText(field, `${field.props.value}a long text`);
+    await advance();
+    return { ...runtime, streamId };
+  }
+
+  test('keeps the stream open until it is confirmed', async () => {
+    const { host } = await startLongText();
+    await press('Stop');
+    expect(host.streams.size).toBe(1);
+    await press('Stop anyway');
+    expect(host.streams.size).toBe(0);
+  });
+
+  test('needs no confirmation once the text is typed', async () => {
+    const { hub, host, streamId } = await startLongText();
+    hub.emit('screen:inputAck', { streamId, sequence: 1 });
+    await advance();
+    await press('Stop');
+    expect(host.streams.size).toBe(0);
+  });
+});
+
+test("on a short phone, the key bar takes the toolbar's space while typing", async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 320, height: 568 } });
+  try {
+    await openLiveViewer();
+    await press('Show keyboard');
+    expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
+    await press('Hide keyboard');
+    expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+  } finally {
+    act(() => Dimensions.set({ window }));
+  }
 });
 
 test('Device Detail counts the displays after a session', async () => {

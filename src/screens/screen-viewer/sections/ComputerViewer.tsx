@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Device } from '../../../api/types';
 import { useBackHandler, useToast } from '../../../components';
 import { getUnavailableReason } from '../../../devices/device-availability';
@@ -21,6 +22,9 @@ import { KeyPanel } from './KeyPanel';
 import { Toolbar, type SheetName } from './Toolbar';
 import { ViewerLayout } from './ViewerLayout';
 
+/** In a lower window, the keyboard, two rows of keys and the toolbar would cover the picture. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 /** What is open at the bottom of the screen. Opening one closes the other. */
 type Overlay = SheetName | 'keyboard' | 'keyPanel' | null;
 
@@ -32,6 +36,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const isLandscape = useIsLandscape();
+  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const [preferences, changePreferences] = useScreenPreferences();
   const [hasChosenViewOnly, setHasChosenViewOnly] = useState(false);
   const canControl = device.capabilities.includes('screenControl');
@@ -72,6 +77,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
     platform: device.platform,
     disabled: !hasInput,
   };
+  const hasToolbar = isLandscape || !isShort || !(isTyping || isPanelOpen);
   const hasKeyBar =
     !isViewOnly &&
     (!isLandscape || isTyping || isPanelOpen || hasActiveModifier);
@@ -85,9 +91,12 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
             {hasKeyBar && (
               <KeyBar
                 {...keyboard}
-                isTyping={isTyping}
+                hasOneRow={isLandscape && isShort}
                 isPanelOpen={isPanelOpen}
                 onTogglePanel={() => toggleOverlay('keyPanel')}
+                onHideKeyboard={
+                  isTyping && !hasToolbar ? closeKeyboard : undefined
+                }
               />
             )}
             {isPanelOpen && <KeyPanel {...keyboard} />}
@@ -101,18 +110,20 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
           </>
         }
         toolbar={
-          <Toolbar
-            isVertical={isLandscape}
-            isLive={isLive}
-            canControl={canControl}
-            isViewOnly={isViewOnly}
-            isTyping={isTyping}
-            isTrackpad={preferences.inputMode === 'trackpad'}
-            onToggleKeyboard={() => toggleOverlay('keyboard')}
-            onToggleTrackpad={handleToggleTrackpad}
-            onTakeControl={() => setHasChosenViewOnly(false)}
-            onOpenSheet={setOverlay}
-          />
+          hasToolbar && (
+            <Toolbar
+              isVertical={isLandscape}
+              isLive={isLive}
+              canControl={canControl}
+              isViewOnly={isViewOnly}
+              isTyping={isTyping}
+              isTrackpad={preferences.inputMode === 'trackpad'}
+              onToggleKeyboard={() => toggleOverlay('keyboard')}
+              onToggleTrackpad={handleToggleTrackpad}
+              onTakeControl={() => setHasChosenViewOnly(false)}
+              onOpenSheet={setOverlay}
+            />
+          )
         }
       >
         <Canvas
@@ -127,6 +138,7 @@ export function ComputerViewer({ device }: ComputerViewerProps): ReactElement {
         <WindowsSheet
           viewer={viewer}
           canvas={canvas}
+          platform={device.platform}
           isViewOnly={isViewOnly}
           onClose={closeOverlay}
         />

@@ -1,54 +1,54 @@
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyCap } from '../../../components';
 import { describeKey } from '../../../screen-viewer/key-names';
 import { MODIFIERS } from '../../../screen-viewer/sticky-modifiers';
 import { RemoteKey, type KeyboardProps } from '../components/RemoteKey';
 import { useObservable } from '../../../store/hooks';
 
-const KEY_CLASS = 'min-w-11 grow basis-0';
-/** The arrows form an inverted T. The panel's toggle ends the first row. */
-const KEY_ROWS = [
-  ['Escape', 'Tab', 'Shift', 'Enter', 'ArrowUp'],
-  ['Control', 'Alt', 'Meta', 'ArrowLeft', 'ArrowDown', 'ArrowRight'],
+/** With the up arrow above it, the arrows form an inverted T. */
+const BOTTOM_ROW = [
+  'Control',
+  'Alt',
+  'Meta',
+  'ArrowLeft',
+  'ArrowDown',
+  'ArrowRight',
 ];
 const SINGLE_ROW = [
   ...['Escape', 'Tab', ...MODIFIERS],
   ...['ArrowLeft', 'ArrowDown', 'ArrowUp', 'ArrowRight'],
 ];
-/** In a lower window, two rows and the keyboard would leave no room for the picture. */
-const MIN_TWO_ROW_HEIGHT = 640;
 
 interface KeyBarProps extends KeyboardProps {
-  isTyping: boolean;
+  hasOneRow: boolean;
   isPanelOpen: boolean;
   onTogglePanel: () => void;
+  /** Given while the toolbar is hidden. Its key replaces Enter, which the keyboard has too. */
+  onHideKeyboard?: () => void;
 }
 
 /** The keys that a phone's keyboard lacks. */
 export function KeyBar({
-  isTyping,
+  hasOneRow,
   isPanelOpen,
   onTogglePanel,
+  onHideKeyboard,
   ...keyboard
 }: KeyBarProps): ReactElement {
   const { t } = useTranslation();
   const { input, platform, disabled } = keyboard;
   const modifiers = useObservable(input.modifiers);
-  const { width, height } = useWindowDimensions();
-  const isCrowded = isTyping || isPanelOpen || width > height;
-  const hasTwoRows = height >= MIN_TWO_ROW_HEIGHT || !isCrowded;
 
   function renderKey(name: string): ReactElement {
     const modifier = MODIFIERS.find(item => item === name);
     if (modifier === undefined) {
-      return (
-        <RemoteKey key={name} name={name} className={KEY_CLASS} {...keyboard} />
-      );
+      return <RemoteKey key={name} name={name} {...keyboard} />;
     }
     const { label, legend } = describeKey(modifier, platform);
     return (
@@ -59,7 +59,6 @@ export function KeyBar({
         icon={modifier === 'Shift' ? ArrowBigUp : undefined}
         sticky={modifiers[modifier]}
         disabled={disabled}
-        className={KEY_CLASS}
         onPress={() => input.toggleModifier(modifier)}
       />
     );
@@ -70,31 +69,34 @@ export function KeyBar({
       label={t(isPanelOpen ? 'screen.keys.fewer' : 'screen.keys.more')}
       icon={isPanelOpen ? ChevronDown : Ellipsis}
       disabled={disabled}
-      className={hasTwoRows ? KEY_CLASS : 'w-11'}
       onPress={onTogglePanel}
     />
   );
-  return hasTwoRows ? (
-    <View className="w-full max-w-[560px] self-center px-2 pt-1">
-      {KEY_ROWS.map((row, index) => (
-        <View key={row[0]} className="flex-row gap-1.5">
-          {row.map(renderKey)}
-          {index === 0 && panelToggle}
-        </View>
-      ))}
-    </View>
-  ) : (
-    <View className="flex-row pt-1">
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        className="flex-1"
-        contentContainerClassName="grow"
-      >
+  if (hasOneRow) {
+    return (
+      <View className="flex-row pt-1">
         {SINGLE_ROW.map(renderKey)}
-      </ScrollView>
-      {panelToggle}
+        {panelToggle}
+      </View>
+    );
+  }
+  return (
+    <View className="w-full max-w-[560px] self-center px-2 pt-1">
+      <View className="flex-row gap-1.5">
+        {['Escape', 'Tab', 'Shift'].map(renderKey)}
+        {onHideKeyboard ? (
+          <KeyCap
+            label={t('screen.toolbar.hideKeyboard')}
+            icon={KeyboardOff}
+            onPress={onHideKeyboard}
+          />
+        ) : (
+          renderKey('Enter')
+        )}
+        {renderKey('ArrowUp')}
+        {panelToggle}
+      </View>
+      <View className="flex-row gap-1.5">{BOTTOM_ROW.map(renderKey)}</View>
     </View>
   );
 }

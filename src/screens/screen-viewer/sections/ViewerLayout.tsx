@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Device } from '../../../api/types';
-import { Screen } from '../../../components';
+import { ConfirmDialog, Screen } from '../../../components';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { useObservable } from '../../../store/hooks';
 import { StatusChip } from '../components/StatusChip';
@@ -24,7 +25,7 @@ interface ViewerLayoutProps {
 
 /**
  * In portrait the controls are above and below the picture. In landscape they form a rail, and the
- * picture gets the full height. The canvas keeps its place in the tree, so a rotation remounts no image.
+ * picture gets the full height. The canvas keeps its position in the tree, so a rotation remounts no image.
  */
 export function ViewerLayout({
   viewer,
@@ -34,7 +35,11 @@ export function ViewerLayout({
   toolbar,
   children,
 }: ViewerLayoutProps): ReactElement {
-  const handleStop = useStopViewing(device.id);
+  const { t } = useTranslation();
+  const { requestStop, isConfirming, confirmStop, cancelStop } = useStopViewing(
+    viewer.session,
+    device.id,
+  );
   const isLandscape = useIsLandscape();
   const { state } = useObservable(viewer.session.status);
   const isFinished = state === 'ended' || state === 'failed';
@@ -42,7 +47,7 @@ export function ViewerLayout({
     <StatusChip session={viewer.session} isCompact={isLandscape} />
   );
   const stopButton = (
-    <StopButton isFinished={isFinished} onPress={handleStop} />
+    <StopButton isFinished={isFinished} onPress={requestStop} />
   );
   return (
     <Screen scroll={false} background="black">
@@ -81,6 +86,16 @@ export function ViewerLayout({
           !isFinished && <View className="pb-2 pt-1.5">{toolbar}</View>
         )}
       </View>
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        title={t('screen.stop.title')}
+        message={t('screen.stop.message', { name: device.name })}
+        confirmLabel={t('screen.stop.confirm')}
+        cancelLabel={t('screen.stop.cancel')}
+        onConfirm={confirmStop}
+        onCancel={cancelStop}
+      />
     </Screen>
   );
 }

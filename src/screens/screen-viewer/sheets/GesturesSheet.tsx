@@ -10,6 +10,9 @@ import {
 import { GestureGlyph } from '../components/GestureGlyph';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 
+/** Larger text would break words across the lines of a card. */
+const MAX_TEXT_SCALE = 1.5;
+
 const LESSONS = {
   touch: [
     { result: 'click', gesture: 'tap', glyph: 'tap' },
@@ -67,10 +70,17 @@ export function GesturesSheet({
             )}
           >
             <GestureGlyph name={glyph} />
-            <Text className="mt-1.5 text-center font-semibold">
+            <Text
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              className="mt-1.5 text-center font-semibold"
+            >
               {t(`screen.gestures.${result}`)}
             </Text>
-            <Text variant="detail" className="text-center">
+            <Text
+              variant="detail"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              className="text-center"
+            >
               {t(`screen.gestures.${gesture}`)}
             </Text>
           </View>

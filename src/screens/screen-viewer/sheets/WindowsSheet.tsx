@@ -14,7 +14,10 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n/error-message';
-import type { ScreenWindow } from '../../../screen-viewer/screen-types';
+import type {
+  DevicePlatform,
+  ScreenWindow,
+} from '../../../screen-viewer/screen-types';
 import type { ScreenViewer } from '../../../screen-viewer/screen-viewer';
 import { ActionRow } from '../components/ActionRow';
 import type { CanvasController } from '../hooks/useCanvas';
@@ -23,6 +26,7 @@ import { useObservable } from '../../../store/hooks';
 interface WindowsSheetProps {
   viewer: ScreenViewer;
   canvas: CanvasController;
+  platform: DevicePlatform;
   isViewOnly: boolean;
   onClose: () => void;
 }
@@ -30,6 +34,7 @@ interface WindowsSheetProps {
 function WindowList({
   viewer: { session },
   canvas,
+  platform,
   isViewOnly,
   onClose,
 }: WindowsSheetProps): ReactElement {
@@ -63,6 +68,7 @@ function WindowList({
   if ('error' in result) {
     return (
       <ErrorState
+        title={t('screen.windows.failed')}
         message={getErrorMessage(result.error)}
         onRetry={loadWindows}
       />
@@ -73,7 +79,11 @@ function WindowList({
       <EmptyState
         icon={AppWindow}
         title={t('screen.windows.empty')}
-        message={t('screen.windows.empty.detail')}
+        message={t(
+          platform === 'linux'
+            ? 'screen.windows.empty.detail.linux'
+            : 'screen.windows.empty.detail',
+        )}
       />
     );
   }
