@@ -59,6 +59,18 @@ export async function openEventLog(computer: Computer) {
   return { center, getEvents };
 }
 
+/** Divides the 1920×1080 screen into two monitors, and returns the second one's rectangle. */
+export async function splitDisplay({ display }: Computer): Promise<Rect> {
+  // A leading asterisk marks the primary monitor.
+  for (const monitor of [
+    ['*eDP-1', '1280/340x1080/290+0+0', 'screen'],
+    ['HDMI-1', '640/170x640/170+1280+0', 'none'],
+  ]) {
+    await display.runProgram('xrandr', ['--setmonitor', ...monitor]);
+  }
+  return { x: 1280, y: 0, width: 640, height: 640 };
+}
+
 export function readHomeFile(
   computer: Computer,
   name: string,

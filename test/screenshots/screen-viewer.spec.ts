@@ -6,10 +6,12 @@ import {
   captureScreenshots,
   expect,
   openDevice,
+  setForeground,
   test as base,
 } from '../e2e/support';
 import type { ScreenshotOptions } from '../e2e/support/screenshot';
 import { ViewerPage } from '../screen-viewer/viewer-page';
+import { splitDisplay } from '../screen-viewer/x-windows';
 
 const ALL_SIZES: ScreenshotOptions['sizes'] = [
   'standard',
@@ -58,7 +60,7 @@ test('a real desktop', async ({ phone, computer }) => {
     await viewer.toPagePoint({ x: 700, y: 500 }, computer.display),
   );
   await viewer.typeLine('clear; ls -l /usr /etc/X11');
-  await capture(viewer, 'typing');
+  await capture(viewer, 'typing', ALL_SIZES);
   await viewer.press('Hide keyboard');
   await capture(viewer, 'live', ALL_SIZES);
   await viewer.pinch(
@@ -73,6 +75,51 @@ test('a real desktop', async ({ phone, computer }) => {
   await viewer.press('Stop');
   await expect(phone.getByLabel('Last picture of the screen')).toBeVisible();
   await captureScreenshots(phone, 'screen-viewer/thumbnail');
+});
+
+test('two real displays', async ({ phone, computer }) => {
+  await splitDisplay(computer);
+  openSampleWindows(computer.display, {
+    cwd: computer.homeDirectory,
+    env: computer.env,
+  });
+  const viewer = await ViewerPage.open(phone, computer.name);
+  await viewer.press('Displays and windows');
+  await expect(phone.getByRole('button', { name: /XTerm/ })).toBeVisible();
+  await capture(viewer, 'displays');
+  await phone.getByRole('radio', { name: /^HDMI-1/ }).click();
+  await expect
+    .poll(async () => (await viewer.getPictureRect()).height)
+    .toBeCloseTo(390, 0);
+  await capture(viewer, 'second-display');
+});
+
+test('a long text', async ({ phone, computer }) => {
+  // X11 types characters outside the layout slowly, so these take about a minute.
+  const text = String.fromCodePoint(
+    ...Array.from({ length: 4000 }, (_, index) => 0x4e00 + index),
+  );
+  const viewer = await ViewerPage.open(phone, computer.name);
+  await viewer.press('Show keyboard');
+  await phone.getByLabel('Type on the computer').focus();
+  await phone.keyboard.insertText(text);
+  await viewer.press('Stop');
+  await capture(viewer, 'stop-while-typing', ALL_SIZES);
+  await viewer.press('Let it finish');
+
+  await setForeground(phone, false);
+  await expect(viewer.status).toHaveText('Reconnecting');
+  await setForeground(phone, true);
+  await expect(phone.getByText(/^The computer stopped before/)).toBeVisible();
+  await capture(viewer, 'input-interrupted');
+});
+
+test('offline', async ({ phone, computer, hub }) => {
+  const viewer = await ViewerPage.open(phone, computer.name);
+  await hub.stop();
+  await expect(phone.getByText(/^Reconnecting to/)).toBeVisible();
+  await capture(viewer, 'offline', ALL_SIZES);
+  await hub.start();
 });
 
 test('sheets and keys', async ({ page, fakeHub }) => {
@@ -99,7 +146,11 @@ test('sheets and keys', async ({ page, fakeHub }) => {
     await viewer.press('Close');
   }
 
+  const [firstWindow] = fakeHub.screenViewer.windows;
+  const longTitle =
+    'Quarterly report for the northern, southern and overseas regions, final version with comments.numbers';
   const windowLists = {
+    long: () => ({ windows: [{ ...firstWindow, title: longTitle }] }),
     empty: () => ({ windows: [] }),
     failed: () => Promise.reject(new HubError('device_offline', 'No answer')),
     loading: waitForever,
