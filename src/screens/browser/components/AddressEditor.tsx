@@ -77,6 +77,7 @@ export function AddressEditor({
                   : undefined
               }
               keyboardType={platform === 'ios' ? 'web-search' : 'url'}
+              role="searchbox"
               returnKeyType="go"
               autoFocus
               selectTextOnFocus
