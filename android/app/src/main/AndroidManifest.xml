@@ -22,6 +22,7 @@
     </queries>
 
     <!-- Cleartext is for http pages in the browser. parseHubUrl requires https for the hub. -->
+    <!-- A right-to-left layout swaps left and right, which would mirror the terminal's columns. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -31,11 +32,13 @@
       android:hasFragileUserData="true"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="true"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:allowBackup,android:supportsRtl">
+      <!-- Connecting a hardware keyboard changes `navigation`, and must not restart the app. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:theme="@style/LaunchTheme"
         android:launchMode="singleTask"
         android:windowSoftInputMode="adjustResize"
