@@ -19,9 +19,12 @@ const APP_DIRECTORY =
     ? fs.DocumentDirectoryPath
     : `${fs.DocumentDirectoryPath}/Reachdeck`;
 
-/** The library's types omit `stateChange`, which reports the response's head. */
+/** The library's types omit `stateChange`, which reports the response head of every request. */
 interface ObservableRequest extends StatefulPromise<FetchBlobResponse> {
-  stateChange(listener: (head: { status: number }) => void): void;
+  taskId: string;
+  stateChange(
+    listener: (head: { taskId: string; status: number }) => void,
+  ): void;
 }
 
 async function awaitRequest<Result>(
@@ -54,7 +57,11 @@ async function download(options: DownloadOptions): Promise<void> {
     url,
     headers,
   ) as ObservableRequest;
-  request.stateChange(({ status }) => onStatus(status));
+  request.stateChange(({ taskId, status }) => {
+    if (taskId === request.taskId) {
+      onStatus(status);
+    }
+  });
   const response = await awaitRequest(request, signal);
   // The state event may arrive after a small response, and is then dropped.
   onStatus(response.info().status);
