@@ -35,16 +35,12 @@ const ALL_ICONS = {
   name: 'lucide-react-native',
   message: 'Import each icon from lucide-react-native/icons/NAME.',
 };
-const SEPARATE_WINDOWS = {
+// One entry for both reasons, because ESLint keeps only the last entry for a package.
+const UNSUITABLE_COMPONENTS = {
   name: 'react-native',
-  importNames: ['Alert', 'Modal'],
-  message: 'Window capture omits these. Use Sheet or ConfirmDialog.',
-};
-
-const UNMANAGED_INSETS = {
-  name: 'react-native',
-  importNames: ['KeyboardAvoidingView', 'SafeAreaView'],
-  message: 'These fail edge to edge on Android. Use Screen or Sheet.',
+  importNames: ['Alert', 'Modal', 'KeyboardAvoidingView', 'SafeAreaView'],
+  message:
+    'Use Screen, Sheet or ConfirmDialog. Window capture omits Alert and Modal, and the others fail edge to edge on Android.',
 };
 
 function restrictImports(...patterns) {
@@ -54,8 +50,7 @@ function restrictImports(...patterns) {
       {
         paths: [
           { ...ALL_ICONS, allowTypeImports: true },
-          SEPARATE_WINDOWS,
-          UNMANAGED_INSETS,
+          UNSUITABLE_COMPONENTS,
         ],
         patterns: patterns.map(item => ({ ...item, allowTypeImports: true })),
       },
@@ -95,10 +90,14 @@ const PHONE_RULES = {
       property,
       message: MISSING_IN_HERMES,
     })),
-    ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
-      property => ({ object: 'Intl', property, message: MISSING_IN_HERMES }),
-    ),
     { object: 'AbortSignal', property: 'timeout', message: MISSING_IN_HERMES },
+    ...[
+      { object: 'signal', property: 'reason' },
+      { property: 'throwIfAborted' },
+    ].map(member => ({
+      ...member,
+      message: "React Native's AbortSignal lacks this. Read `aborted`.",
+    })),
   ],
   'no-restricted-syntax': [
     'error',
@@ -106,6 +105,11 @@ const PHONE_RULES = {
       selector:
         "BinaryExpression[left.object.name='Platform'][right.value='web']",
       message: 'The app has no web branch. Pass a service from dev/preview.',
+    },
+    {
+      selector:
+        "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+      message: MISSING_IN_HERMES,
     },
     requireAttribute('Pressable', 'role'),
     {

@@ -1,10 +1,11 @@
 /** CI compiles neither native project, so these tests check the names that tie their files together. */
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { codegenConfig } from '../package.json';
+import { codegenConfig, dependencies } from '../package.json';
 
 const ROOT = join(__dirname, '..');
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/reachdeck';
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 const readText = path => readFileSync(join(ROOT, path), 'utf8');
 const listFileNames = (directory, pattern) =>
@@ -49,4 +50,32 @@ describe.each(MODULE_NAMES)('%s', name => {
       `${name}Spec.NAME ->`,
     );
   });
+});
+
+function listPermissions(manifestPath, tagPattern = /<uses-permission[^>]*>/g) {
+  return (readText(manifestPath).match(tagPattern) ?? []).map(
+    tag => /android:name="[\w.]*?(\w+)"/.exec(tag)[1],
+  );
+}
+
+test('the Android app has only the permissions that it uses', () => {
+  const libraryManifestPaths = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(path => existsSync(join(ROOT, path)));
+  const removedPermissions = listPermissions(
+    MANIFEST_PATH,
+    /<uses-permission[^>]*tools:node="remove"/g,
+  );
+
+  const permissions = [MANIFEST_PATH, ...libraryManifestPaths]
+    .flatMap(path => listPermissions(path))
+    .filter(name => !removedPermissions.includes(name));
+
+  expect([...new Set(permissions)].sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PROJECTION',
+    'INTERNET',
+    'VIBRATE',
+  ]);
 });
