@@ -17,6 +17,7 @@ import {
   Screen,
   Text,
   useAnnouncement,
+  useIsCompactHeight,
 } from '../../components';
 import { endShare, startShare } from '../../phone-share/share-actions';
 import { useServices } from '../../services';
@@ -79,11 +80,13 @@ export function SharePhoneScreen(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const { platform } = useServices().deviceInfo;
+  // The banner has Stop too, and in landscape the viewers need the room.
+  const isButtonHidden = useIsCompactHeight() && status === 'live';
   useAnnouncement(title);
   return (
     <Screen
       header={<BackHeader title={t('share.title')} />}
-      footer={<ShareButton />}
+      footer={isButtonHidden ? undefined : <ShareButton />}
     >
       <View className="items-center px-3 pb-3">
         {hasIcon && (

@@ -20,6 +20,8 @@ export function Breadcrumbs({
 }: BreadcrumbsProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const handleResize = (): void =>
+    scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <View role="navigation" className="flex-row items-center pl-1">
       <IconButton
@@ -40,9 +42,8 @@ export function Breadcrumbs({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="items-center pr-2.5"
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({ animated: false })
-        }
+        onContentSizeChange={handleResize}
+        onLayout={handleResize}
       >
         {breadcrumbs.map((breadcrumb, index) => {
           const isCurrent = index === breadcrumbs.length - 1;

@@ -45,7 +45,7 @@ export function FileErrorState({
   const reason = (error as Error).message;
   useAnnouncement(getErrorMessage(error));
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow px-2">
       <EmptyState
         icon={hasHint(code) ? ERROR_ICONS[code] : TriangleAlert}
         tone={hasHint(code) ? 'warning' : 'danger'}
@@ -71,7 +71,7 @@ export function LostGrantState({
   const title = t('error.permission_lost');
   useAnnouncement(title);
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow px-2">
       <EmptyState
         icon={Lock}
         tone="warning"

@@ -32,7 +32,7 @@ export function NoPreview({
   const { save, share, disabledReason } = actions;
   const disabled = disabledReason !== undefined;
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow px-2">
       <EmptyState
         {...getFileAppearance(entry.name)}
         title={t(`files.preview.${reason}`)}
