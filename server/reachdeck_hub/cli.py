@@ -1,5 +1,6 @@
 """The `reachdeck-hub` command."""
 
+import gc
 import json
 from typing import Annotated, NoReturn, TypeVar
 
@@ -15,6 +16,10 @@ app = typer.Typer(
     no_args_is_help=True,
     pretty_exceptions_enable=False,
 )
+
+# A full garbage collection stops the process for 0.8 s at 5,000 sockets. This threshold, in place
+# of Python's default of 700, allows one per million net allocations at most.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -60,6 +65,7 @@ def run_server(
     from reachdeck_hub.server import HubServer
 
     configure_logging(settings.log_level)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     HubServer(Hub(settings), host, port).run()
 
 
