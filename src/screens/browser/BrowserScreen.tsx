@@ -91,7 +91,7 @@ export function BrowserScreen({
                   onOpenSwitcher={() => navigation.navigate('TabSwitcher')}
                 />
               </View>
-              <View className={isSingleRow ? 'flex-1' : 'flex-none'}>
+              <View className={isSingleRow ? 'flex-1' : 'grow-0'}>
                 <Toolbar
                   url={url}
                   page={page}

@@ -112,7 +112,6 @@ export function NewJobScreen({
               isTargetReady ? undefined : t('jobs.form.chooseComputer')
             }
             onPress={handleStart}
-            className="w-full max-w-[688px] self-center"
           />
         </>
       }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HubError } from '../../../src/api/hub-error';
 import type { Schemas } from '../../../src/api/types';
+import { splitQuote } from '../../../src/jobs/instruction';
 import type { AgentJob, AgentStep, JobState } from '../../../src/jobs/types';
 import { toArrayBuffer } from '../../../src/utils/bytes';
 import type { FakeHub } from '../fake-hub';
@@ -42,7 +43,7 @@ export class FakeJobs {
       userId: this.hub.account.id,
       deviceId,
       deviceName: this.hub.getDevice(deviceId).name,
-      title: instruction.split('\n')[0].slice(0, 80),
+      title: splitQuote(instruction).prose.split('\n')[0].slice(0, 80),
       instruction,
       workDir: null,
       modelName: 'scripted-model',

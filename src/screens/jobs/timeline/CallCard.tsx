@@ -94,7 +94,7 @@ export function CallCard({
         <ExactText
           text={title}
           numberOfLines={isExpanded ? undefined : 2}
-          className="flex-1"
+          className="min-w-0 flex-1"
         />
         {hasMore && previewLines.length === 0 && (
           <Icon
