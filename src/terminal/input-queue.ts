@@ -5,17 +5,24 @@ export interface InputChunk {
   data: Uint8Array;
   /** When the chunk was queued, or when the queue last advanced if that is later. */
   waitingSinceMs: number;
+  /** When the chunk was last sent. */
+  sentAtMs?: number;
 }
 
 const MAX_CHUNK_SIZE = 8 * 1024;
 /** Small enough that a paste cannot make its own tail stale on a slow uplink. */
-const MAX_UNACKNOWLEDGED_SIZE = 32 * 1024;
+const INITIAL_WINDOW_SIZE = 32 * 1024;
+const MAX_WINDOW_SIZE = 256 * 1024;
+/** An acknowledgement within this time grows the window, and a later one resets it. */
+const MAX_GROWTH_DELAY_MS = 500;
 
 /** Numbers input by byte offset, and keeps it until the host has acknowledged it. */
 export class InputQueue {
   endOffset = 0;
   private chunks: InputChunk[] = [];
   private sentOffset = 0;
+  /** The limit on unacknowledged bytes. */
+  private windowSize = INITIAL_WINDOW_SIZE;
 
   get isEmpty(): boolean {
     return this.chunks.length === 0;
@@ -40,19 +47,25 @@ export class InputQueue {
 
   /** Returns the unsent chunks that fit the window, and counts them as sent. */
   takeSendable(): InputChunk[] {
-    const limit = (this.chunks[0]?.offset ?? 0) + MAX_UNACKNOWLEDGED_SIZE;
+    const limit = (this.chunks[0]?.offset ?? 0) + this.windowSize;
     const sendable = this.chunks.filter(
       ({ offset }) => offset >= this.sentOffset && offset < limit,
     );
-    for (const { offset, data } of sendable) {
-      this.sentOffset = offset + data.length;
+    for (const chunk of sendable) {
+      chunk.sentAtMs = Date.now();
+      this.sentOffset = chunk.offset + chunk.data.length;
     }
     return sendable;
   }
 
   /** Handles a timely acknowledgement, which shows that the link is moving the queue. */
   acknowledge(offset: number): void {
+    const { offset: startOffset = offset, sentAtMs = 0 } = this.chunks[0] ?? {};
     this.removeBefore(offset);
+    this.windowSize =
+      !this.isEmpty && Date.now() - sentAtMs <= MAX_GROWTH_DELAY_MS
+        ? Math.min(this.windowSize + offset - startOffset, MAX_WINDOW_SIZE)
+        : INITIAL_WINDOW_SIZE;
     for (const chunk of this.chunks) {
       chunk.waitingSinceMs = Date.now();
     }
@@ -65,6 +78,7 @@ export class InputQueue {
   resumeAt(offset: number): boolean {
     this.removeBefore(offset);
     this.sentOffset = offset;
+    this.windowSize = INITIAL_WINDOW_SIZE;
     const isStale = this.chunks.some(
       chunk => Date.now() - chunk.waitingSinceMs >= MAX_INPUT_AGE_MS,
     );
