@@ -114,7 +114,7 @@ class _Attachment:
         self._stream_closed = asyncio.Event()
         self._end_message: asyncio.Future[str] = asyncio.get_running_loop().create_future()
         connection.on("term:data", TerminalData, self._receive_data)
-        connection.on("term:gap", TerminalGap, lambda gap: self._write(gap.modes.encode()))
+        connection.on("term:gap", TerminalGap, self._receive_gap)
         connection.on("term:status", TerminalStatus, self._receive_status)
         connection.on(
             "term:inputAck", TerminalInputAck, lambda ack: self._input.acknowledge(ack.offset)
@@ -213,6 +213,10 @@ class _Attachment:
         self._request.output_offset = message.offset + len(output)
         ack = TerminalAck(stream_id=message.stream_id, offset=self._request.output_offset)
         self._connection.emit("term:ack", ack)
+
+    def _receive_gap(self, gap: TerminalGap) -> None:
+        _write_notice("Some output was not kept.")
+        self._write(gap.modes.encode())
 
     def _receive_status(self, status: TerminalStatus) -> None:
         if status.session.exit_code is not None:

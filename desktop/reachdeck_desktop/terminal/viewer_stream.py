@@ -21,7 +21,7 @@ from reachdeck_desktop.terminal.session import ShellSession
 
 # Output read ahead of the window. An interrupt has to wait until it has been sent.
 MAX_BACKLOG_SIZE = 8 * 1024
-# The app parses a message without yielding, so this bounds its longest frame.
+# The app inflates a message without yielding, so this bounds its longest frame.
 MAX_MESSAGE_SIZE = 16 * 1024
 MIN_COMPRESSED_SIZE = 256
 # A program that prints line by line gets one message per interval, not one per line.

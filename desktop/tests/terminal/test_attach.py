@@ -7,6 +7,7 @@ import time
 import pytest
 
 from reachdeck_desktop.connection.input_age import MAX_INPUT_AGE_SECONDS
+from reachdeck_desktop.terminal import viewer_stream
 from reachdeck_desktop.terminal.input_queue import InputQueue
 from tests.support.wait import wait_until
 
@@ -78,6 +79,16 @@ async def test_continues_after_a_hub_restart(command, local_terminal, hub):
     local_terminal.type_text(b"echo is $((6 * 7))\r")
 
     await local_terminal.wait_for_output(b"is 42")
+
+
+async def test_marks_output_that_was_not_kept(command, local_terminal, home, monkeypatch):
+    monkeypatch.setattr(viewer_stream, "STALL_SECONDS", 0.1)
+
+    # Nothing reads the local terminal meanwhile, so the command stops acknowledging output.
+    local_terminal.type_text(b"seq 600000; touch ~/end\r")
+    await wait_until((home / "end").exists)
+
+    await local_terminal.wait_for_output(b"[Some output was not kept.]")
 
 
 def test_resends_only_the_input_that_the_host_lacks():
