@@ -38,13 +38,16 @@ export class TerminalPage {
     await expect(this.getRow(text).first()).toBeInViewport();
   }
 
+  /** Appends to the field. `fill` and `pressSequentially` move its caret, which sends Backspaces. */
   async type(text: string): Promise<void> {
-    await this.input.pressSequentially(text);
+    await this.input.focus();
+    await this.page.keyboard.type(text);
   }
 
   async run(command: string): Promise<void> {
-    await this.input.fill(command);
-    await this.input.press('Enter');
+    await this.input.focus();
+    await this.page.keyboard.insertText(command);
+    await this.page.keyboard.press('Enter');
   }
 
   async tap(buttonName: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { MAX_INPUT_AGE_MS } from '../../src/realtime/input-age';
 import { captureScreenshots, expect, test as base } from '../e2e/support';
 import type { ScreenshotOptions } from '../e2e/support/screenshot';
 import { TerminalPage } from '../e2e/terminal-page';
@@ -22,9 +23,18 @@ styles() {
 cd site
 `;
 
+const ALL_SIZES: ScreenshotOptions['sizes'] = [
+  'standard',
+  'small',
+  'landscape',
+];
+
 const test = base.extend<{ terminal: TerminalPage }>({
   computer: async ({ startComputer }, use) => {
-    const computer = await startComputer({ name: 'Home server' });
+    const computer = await startComputer({
+      name: 'Home server',
+      displaySize: { width: 1280, height: 720 },
+    });
     await computer.writeHomeFile('.profile', PROFILE);
     for (const name of ['src/index.ts', 'public/index.html', 'package.json']) {
       await computer.writeHomeFile(
@@ -62,13 +72,13 @@ test('shell and its tools', async ({ terminal }) => {
   await terminal.expectRow(/^└/);
   await terminal.type('git com');
   await terminal.tap('Control');
-  await capture(terminal, 'shell', ['standard', 'small', 'landscape']);
+  await capture(terminal, 'shell', ALL_SIZES);
   await terminal.type('u');
 
   await terminal.tap('More keys');
   await terminal.tap('Switch to compose mode');
   await terminal.input.fill('git commit -m "Fix pricing"');
-  await capture(terminal, 'more-keys');
+  await capture(terminal, 'more-keys', ALL_SIZES);
   await terminal.tap('More keys');
 
   await terminal.longPressRow(/^Tests:/);
@@ -78,7 +88,7 @@ test('shell and its tools', async ({ terminal }) => {
   await terminal.tap('Search');
   await page.getByRole('textbox', { name: 'Search' }).fill('pass');
   await expect(page.getByText('1/4')).toBeVisible();
-  await capture(terminal, 'search');
+  await capture(terminal, 'search', ALL_SIZES);
   await terminal.tap('Done');
 
   await terminal.tap('More options');
@@ -93,6 +103,9 @@ test('shell and its tools', async ({ terminal }) => {
   await capture(terminal, 'snippet-editor');
   await terminal.tap('Save');
   await capture(terminal, 'snippets');
+  await terminal.tap('Edit Deploy');
+  await terminal.tap('Delete');
+  await capture(terminal, 'snippet-delete');
 });
 
 test('full-screen programs and sessions', async ({ terminal, computer }) => {
@@ -135,7 +148,7 @@ test('notices and exit', async ({ terminal, context }) => {
   await terminal.tap('Dismiss');
   await terminal.run('exit 3');
   await expect(page.getByText('Shell exited with status 3')).toBeVisible();
-  await capture(terminal, 'exited');
+  await capture(terminal, 'exited', ALL_SIZES);
 });
 
 test('password, paste and opening', async ({ terminal, computer, context }) => {
@@ -165,4 +178,47 @@ test('password, paste and opening', async ({ terminal, computer, context }) => {
   await computer.stopServing('SIGKILL');
   await expect(page.getByText('Device went offline')).toBeVisible();
   await capture(terminal, 'unreachable');
+});
+
+test('interrupted input', async ({ terminal, context }) => {
+  const { page } = terminal;
+  async function typeOffline(): Promise<void> {
+    await context.setOffline(true);
+    await expect(page.getByText('Reconnecting…')).toBeVisible();
+    await terminal.type('make');
+  }
+
+  await typeOffline();
+  await terminal.tap('More options');
+  await capture(terminal, 'menu-offline');
+  await terminal.tap('Close');
+  await page.waitForTimeout(MAX_INPUT_AGE_MS);
+  await context.setOffline(false);
+  await expect(page.getByText('Some typing wasn’t sent')).toBeVisible();
+  await capture(terminal, 'input-dropped');
+
+  await typeOffline();
+  await terminal.tap('Back');
+  await terminal.tap('Keep running');
+  await expect(page.getByText(/may not have reached/)).toBeVisible();
+  await capture(terminal, 'input-abandoned');
+});
+
+test('long names and a refused shell', async ({ startComputer, phone }) => {
+  const computer = await startComputer({
+    name: 'Build server in the third-floor cupboard',
+  });
+  const directory = 'quarterly-infrastructure-migration-scripts';
+  const terminal = await TerminalPage.open(phone, computer.name);
+  await terminal.run(`mkdir ${directory}; cd ${directory}`);
+  await expect(phone.getByRole('tab', { name: directory })).toBeVisible();
+  await terminal.tap('New terminal');
+  await expect(phone.getByRole('tab', { name: directory })).toHaveCount(2);
+  await terminal.run('rmdir $PWD; echo removed');
+  await terminal.expectRow('removed');
+  await capture(terminal, 'long-names', ALL_SIZES);
+
+  await terminal.tap('New terminal');
+  await expect(phone.getByText('Couldn’t open the terminal')).toBeVisible();
+  await capture(terminal, 'failed');
 });

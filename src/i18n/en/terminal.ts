@@ -5,6 +5,8 @@ export const terminalStrings = {
   'terminal.latency': '{{latencyMs}} ms',
   'terminal.gap': 'Some output was not kept',
   'terminal.jumpToBottom': 'Jump to bottom',
+  'terminal.scrollback': 'Scrollback',
+  'terminal.scrollback.position': 'Line {{lineNumber}} of {{lineCount}}',
   'terminal.copyText': 'Copy text',
 
   'terminal.phase.connecting': 'Connecting…',
@@ -17,8 +19,7 @@ export const terminalStrings = {
 
   'terminal.exited.title': 'Shell exited with status {{exitCode}}',
   'terminal.exited.message': 'Its text stays here until you leave.',
-  'terminal.offline.message':
-    'If the shell is still running when the computer returns, it continues here.',
+  'terminal.offline.message': 'A running shell resumes when it’s back.',
   'terminal.offline.unopened':
     'The terminal opens as soon as the computer is back.',
   'terminal.ended.title': 'This terminal has ended',
@@ -93,6 +94,8 @@ export const terminalStrings = {
   'terminal.search.label': 'Search',
   'terminal.search.none': 'None',
   'terminal.search.position': '{{position}}/{{total}}',
+  'terminal.search.noneAnnouncement': 'No matches',
+  'terminal.search.positionAnnouncement': 'Match {{position}} of {{total}}',
   'terminal.search.older': 'Previous match',
   'terminal.search.newer': 'Next match',
 
@@ -105,6 +108,7 @@ export const terminalStrings = {
   'terminal.notice.clipboard': 'A program wants to copy',
 
   'terminal.menu.files': 'Show in Files',
+  'terminal.menu.screen': 'Show screen',
   'terminal.menu.copyAll': 'Copy all text',
   'terminal.menu.compose': 'Compose mode',
   'terminal.menu.composeDetail': 'Edit a line here, then send it',

@@ -1,208 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeHub } from '../../../test/fake-hub';
-import { renderApp } from '../../../test/render-app';
+import { createSequence } from '../../../test/terminal-helpers';
+import {
+  advanceTime,
+  changeInput,
+  layOutTerminal,
+  press,
+  renderTerminal,
+} from '../../../test/terminal-screen';
 import { HubError } from '../../api/hub-error';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-function advanceTime(durationMs = 100) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function layOutTerminal() {
-  fireEvent(screen.getByLabelText('Terminal output'), 'layout', {
-    nativeEvent: { layout: { x: 0, y: 0, width: 366, height: 400 } },
-  });
-  await advanceTime();
-}
-
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function changeInput(...values: string[]) {
-  values.forEach(value =>
-    fireEvent.changeText(screen.getByLabelText('Type a command'), value),
-  );
-  await advanceTime();
-}
-
-async function pressBackspace() {
-  fireEvent(screen.getByLabelText('Type a command'), 'keyPress', {
-    nativeEvent: { key: 'Backspace' },
-  });
-  await advanceTime();
-}
-
-async function renderTerminal({ hub = createFakeHub(), params = {} } = {}) {
-  const device = hub.addDevice();
-  const app = await renderApp({
-    hub,
-    route: { name: 'Terminal', params: { deviceId: device.id, ...params } },
-  });
-  await layOutTerminal();
-  const [shell] = hub.terminal.shells.values();
-  async function print(output: string) {
-    shell.print(output);
-    await advanceTime();
-  }
-  return { ...app, device, shell, print };
-}
-
-describe('input', () => {
-  test('sends two hyphens and straight quotes for what iOS substitutes', async () => {
-    const { shell } = await renderTerminal();
-
-    await changeInput('node -', 'node —', 'node —version ‘a’');
-
-    expect(shell.input).toBe("node --version 'a'");
-  });
-
-  test('sends a composed line only on Return', async () => {
-    const { shell } = await renderTerminal();
-    await press('Switch to compose mode');
-
-    await changeInput('ls —all');
-    expect(shell.input).toBe('');
-    await press('Return');
-
-    expect(shell.input).toBe('ls --all\r');
-  });
-
-  test('applies a tapped Ctrl to one key', async () => {
-    const { shell } = await renderTerminal();
-
-    await press('Control');
-    await changeInput('c', 'cc');
-
-    expect(shell.input).toBe('\x03c');
-  });
-
-  test('applies a locked Ctrl to every key', async () => {
-    const { shell } = await renderTerminal();
-
-    fireEvent(screen.getByRole('button', { name: 'Control' }), 'longPress');
-    await changeInput('a', 'ak');
-
-    expect(shell.input).toBe('\x01\x0b');
-  });
-
-  test('sends Backspace from an empty field', async () => {
-    const { shell } = await renderTerminal();
-
-    await pressBackspace();
-
-    expect(shell.input).toBe('\x7f');
-  });
-
-  test('sends one Backspace when Android reports the key after the change', async () => {
-    const { shell } = await renderTerminal();
-
-    await changeInput('a', '');
-    await pressBackspace();
-
-    expect(shell.input).toBe('a\x7f');
-  });
-
-  test('sends every Backspace when iOS reports the key before the change', async () => {
-    const { shell } = await renderTerminal();
-    await changeInput('a');
-
-    await pressBackspace();
-    await changeInput('');
-    await pressBackspace();
-
-    expect(shell.input).toBe('a\x7f\x7f');
-  });
-
-  test.each(['live', 'compose'])(
-    'neither draws nor stores a password in %s mode',
-    async mode => {
-      const { shell, services } = await renderTerminal();
-      if (mode === 'compose') {
-        await press('Switch to compose mode');
-      }
-      shell.isInteractive = false;
-      shell.setStatus({}, true);
-      await advanceTime();
-
-      await changeInput('hunter2');
-      expect(screen.getByLabelText('Type a command')).toHaveProp(
-        'secureTextEntry',
-        true,
-      );
-      shell.setStatus({}, false);
-      await advanceTime(1000);
-
-      expect(screen.getByLabelText('Type a command')).toHaveDisplayValue('');
-      expect(
-        screen.queryByText(/hunter2/, { includeHiddenElements: true }),
-      ).toBeNull();
-      expect([...services.storage.items.values()].join()).not.toContain(
-        'hunter2',
-      );
-    },
-  );
-});
-
-describe('clipboard', () => {
-  test('asks before pasting several lines into a program without bracketed paste', async () => {
-    const { shell, services } = await renderTerminal();
-    services.clipboard.setText('one\ntwo');
-
-    await press('Paste');
-
-    expect(screen.getByText('Paste 2 lines?')).toBeOnTheScreen();
-    expect(shell.input).toBe('');
-  });
-
-  test('asks before sending several lines from the keyboard’s clipboard', async () => {
-    const { shell } = await renderTerminal();
-
-    await changeInput('one\ntwo');
-
-    expect(screen.getByText('Paste 2 lines?')).toBeOnTheScreen();
-    expect(shell.input).toBe('');
-  });
-
-  test('pastes several lines at once into a program with bracketed paste', async () => {
-    const { shell, services, print } = await renderTerminal();
-    services.clipboard.setText('one\ntwo');
-    await print('\x1b[?2004h');
-
-    await press('Paste');
-
-    expect(shell.input).toBe('\x1b[200~one\rtwo\x1b[201~');
-  });
-
-  test('lets a program set the clipboard only after a tap', async () => {
-    const { services, print } = await renderTerminal();
-
-    await print('\x1b]52;c;aGVsbG8=\x07');
-    expect(await services.clipboard.getText()).toBe('');
-    await press('Copy');
-
-    expect(await services.clipboard.getText()).toBe('hello');
-  });
-});
-
-test('inserts a saved snippet without running it', async () => {
-  const { shell } = await renderTerminal();
-  await press('More options');
-  await press('Snippets');
-  await press('New snippet');
-  fireEvent.changeText(screen.getByLabelText('Command'), 'git status');
-  await press('Save');
-
-  await press('git status');
-
-  expect(shell.input).toBe('git status');
-});
 
 describe('sessions', () => {
   test('ends the shell after a confirmation', async () => {
@@ -306,6 +119,21 @@ describe('sessions', () => {
 
     expect(screen.getByText('That folder no longer exists.')).toBeOnTheScreen();
   });
+
+  test('offers a terminal in the home directory when its directory is missing', async () => {
+    const hub = createFakeHub();
+    hub.on('term:open', () => {
+      throw new HubError('directory_missing', 'That folder no longer exists.');
+    });
+    await renderTerminal({ hub, params: { workingDirectory: '/removed' } });
+
+    fireEvent.press(screen.getByText('New terminal'));
+    await layOutTerminal();
+
+    expect(
+      hub.getReceived('term:open').map(request => request.workingDirectory),
+    ).toEqual(['/removed', undefined]);
+  });
 });
 
 describe('when the computer goes offline', () => {
@@ -339,5 +167,84 @@ describe('when the computer goes offline', () => {
     await changeInput('x');
 
     expect(shell.input).toBe('x');
+  });
+});
+
+describe('menu', () => {
+  test('shows the screen, and Stop returns to the shell', async () => {
+    const { print } = await renderTerminal();
+    await print('make');
+    await press('More options');
+
+    await press('Show screen');
+    await press('Stop');
+
+    expect(screen.getByLabelText('~ $ make')).toBeOnTheScreen();
+  });
+
+  test('offers neither files nor a screen that the computer lacks', async () => {
+    const { hub, device } = await renderTerminal();
+    act(() => void hub.updateDevice(device.id, { capabilities: ['terminal'] }));
+
+    await press('More options');
+
+    expect(
+      screen.queryByRole('button', { name: /^Show (in Files|screen)/ }),
+    ).toBeNull();
+  });
+
+  test('disables the remote actions while offline', async () => {
+    const { services } = await renderTerminal();
+    act(() => services.networkType.set('none'));
+
+    await press('More options');
+
+    expect(
+      screen.getByRole('button', { name: /^Show in Files/ }),
+    ).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Show screen/ })).toBeDisabled();
+  });
+});
+
+describe('with a screen reader', () => {
+  test('scrolls up a page', async () => {
+    const { print } = await renderTerminal();
+    await print(`\r\n${createSequence(1, 200)}`);
+    expect(screen.queryByLabelText('160')).toBeNull();
+
+    fireEvent(
+      screen.getByRole('adjustable', { name: 'Scrollback' }),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'decrement' },
+      },
+    );
+    await advanceTime();
+
+    expect(screen.getByLabelText('160')).toBeOnTheScreen();
+  });
+
+  test('announces a lost connection', async () => {
+    const { services } = await renderTerminal();
+
+    act(() => services.networkType.set('none'));
+    await advanceTime();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Reconnecting…',
+    );
+  });
+
+  test('announces the position of a search match', async () => {
+    const { print } = await renderTerminal();
+    await print('error error');
+    await press('Search');
+
+    fireEvent.changeText(screen.getByPlaceholderText('Search'), 'error');
+    await advanceTime(200);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Match 1 of 2',
+    );
   });
 });

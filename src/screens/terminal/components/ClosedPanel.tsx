@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HubError } from '../../../api/hub-error';
 import {
   Button,
   Card,
@@ -61,6 +62,17 @@ function describeState(state: ClosedState, t: TFunction): Description {
   }
 }
 
+/** A retry would ask for a missing directory again. A new terminal starts in the home directory. */
+function canRetry(state: ClosedState): boolean {
+  if (state.phase === 'failed') {
+    return !(
+      state.error instanceof HubError &&
+      state.error.code === 'directory_missing'
+    );
+  }
+  return state.phase === 'offline';
+}
+
 interface ClosedPanelProps {
   viewer: TerminalViewer;
   state: ClosedState;
@@ -77,14 +89,13 @@ export function ClosedPanel({
   const { copyAll } = useOutputActions(viewer);
   const { message, ...description } = describeState(state, t);
   useAnnouncement(description.title);
-  const action =
-    state.phase === 'offline' || state.phase === 'failed'
-      ? { label: t('common.retry'), onPress: () => viewer.channel.attach() }
-      : { label: t('terminal.new'), onPress: onReplace };
+  const action = canRetry(state)
+    ? { label: t('common.retry'), onPress: () => viewer.channel.attach() }
+    : { label: t('terminal.new'), onPress: onReplace };
 
   if (viewer.session.get() === null) {
     return (
-      <View role="alert" className="absolute inset-0 bg-terminal">
+      <View role="alert" className="absolute inset-0 bg-terminal px-4">
         <EmptyState
           {...description}
           message={
@@ -99,14 +110,14 @@ export function ClosedPanel({
     <View role="alert" className="w-full max-w-[560px] self-center p-3">
       <Card className="pb-3 pt-1">
         <Row {...description} detail={message} />
-        <View className="flex-row gap-2 px-3 pt-1">
+        <View className="flex-row flex-wrap gap-2 px-3 pt-1">
           <Button
-            className="flex-1"
+            className="min-w-[40%] grow"
             variant="secondary"
             label={t('terminal.copyText')}
             onPress={copyAll}
           />
-          <Button className="flex-1" {...action} />
+          <Button className="min-w-[40%] grow" {...action} />
         </View>
       </Card>
     </View>

@@ -98,7 +98,22 @@ export function ExtraKeys({
       onLongPress={() => keys.lockModifier(name)}
     />
   );
-  const rowClass = isCompact ? 'flex-1 flex-row' : 'flex-row';
+  const symbolKeys = [...'/|-~'].map(symbol => renderSymbol(symbol));
+  const pasteKey = (
+    <KeyCap
+      label={t('terminal.paste')}
+      icon={ClipboardPaste}
+      onPress={onPaste}
+    />
+  );
+  const panelKey = (
+    <KeyCap
+      label={t('terminal.key.more')}
+      icon={Braces}
+      sticky={isPanelOpen ? 'once' : 'off'}
+      onPress={() => setIsPanelOpen(!isPanelOpen)}
+    />
+  );
 
   return (
     <View className="px-1.5">
@@ -137,32 +152,39 @@ export function ExtraKeys({
           </ScrollView>
         </View>
       )}
-      <View className={isCompact ? 'flex-row' : undefined}>
-        <View className={rowClass}>
+      {isCompact ? (
+        <View className="flex-row">
           {renderKey('escape')}
-          {[...'/|-~'].map(symbol => renderSymbol(symbol))}
-          {renderArrow('up')}
-          <KeyCap
-            label={t('terminal.paste')}
-            icon={ClipboardPaste}
-            onPress={onPaste}
-          />
-        </View>
-        <View className={rowClass}>
           {renderKey('tab')}
           {renderModifier('ctrl')}
           {renderModifier('alt')}
-          <KeyCap
-            label={t('terminal.key.more')}
-            icon={Braces}
-            sticky={isPanelOpen ? 'once' : 'off'}
-            onPress={() => setIsPanelOpen(!isPanelOpen)}
-          />
+          {symbolKeys}
+          {panelKey}
+          {pasteKey}
           {renderArrow('left')}
           {renderArrow('down')}
+          {renderArrow('up')}
           {renderArrow('right')}
         </View>
-      </View>
+      ) : (
+        <>
+          <View className="flex-row">
+            {renderKey('escape')}
+            {symbolKeys}
+            {renderArrow('up')}
+            {pasteKey}
+          </View>
+          <View className="flex-row">
+            {renderKey('tab')}
+            {renderModifier('ctrl')}
+            {renderModifier('alt')}
+            {panelKey}
+            {renderArrow('left')}
+            {renderArrow('down')}
+            {renderArrow('right')}
+          </View>
+        </>
+      )}
     </View>
   );
 }

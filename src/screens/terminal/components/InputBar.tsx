@@ -4,10 +4,10 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Lock from 'lucide-react-native/icons/lock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton, Text } from '../../../components';
 import { useAppDispatch } from '../../../store/hooks';
@@ -15,6 +15,7 @@ import { setInputMode } from '../../../terminal/terminal-slice';
 import { MONOSPACE_FONTS, useColors } from '../../../theme';
 import { TERMINAL_COLORS } from '../../../theme/terminal-colors';
 import type { InputLine } from '../hooks/useInputLine';
+import { showKeyboard } from '../show-keyboard';
 
 interface InputBarProps {
   line: InputLine;
@@ -32,7 +33,7 @@ export function InputBar({
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const [isFocused, setIsFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { isLive, isSecret, text } = line;
   const modeIcon = isLive ? ChevronRight : PencilLine;
   const modePlaceholder = t(
@@ -93,8 +94,6 @@ export function InputBar({
               nativeEvent.key === 'Backspace' && line.handleBackspace()
             }
             onSubmitEditing={line.submit}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
             className="min-h-11 p-0 text-[16px]"
             style={[
               { color: colors.foreground },
@@ -104,15 +103,17 @@ export function InputBar({
           />
         </View>
         <IconButton
-          icon={isFocused ? KeyboardOff : Keyboard}
+          icon={isKeyboardVisible ? KeyboardOff : Keyboard}
           label={t(
-            isFocused
+            isKeyboardVisible
               ? 'terminal.input.hideKeyboard'
               : 'terminal.input.showKeyboard',
           )}
           size={20}
           onPress={() =>
-            isFocused ? inputRef.current?.blur() : inputRef.current?.focus()
+            isKeyboardVisible
+              ? inputRef.current?.blur()
+              : showKeyboard(inputRef.current)
           }
         />
       </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
@@ -25,14 +26,13 @@ export function SearchBar({
   onClose,
 }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
-  useBackHandler(onClose);
+  useBackHandler(onClose, useIsFocused());
   const matchCount = matches?.length ?? 0;
   const total = matchCount === MAX_MATCH_COUNT ? `${matchCount}+` : matchCount;
-  const summary =
-    matchCount === 0
-      ? t('terminal.search.none')
-      : t('terminal.search.position', { position: index + 1, total });
-  useAnnouncement(matches ? summary : undefined);
+  const status = matchCount === 0 ? 'none' : 'position';
+  const values = { position: index + 1, total };
+  const announcement = t(`terminal.search.${status}Announcement`, values);
+  useAnnouncement(matches ? announcement : undefined);
   return (
     <View className="flex-row items-center border-t border-card py-2 pl-3 pr-1">
       <SearchField
@@ -47,11 +47,11 @@ export function SearchBar({
           matches && (
             <Text
               variant="detail"
-
+              aria-label={announcement}
               maxFontSizeMultiplier={1.2}
               className="pr-3"
             >
-              {summary}
+              {t(`terminal.search.${status}`, values)}
             </Text>
           )
         }

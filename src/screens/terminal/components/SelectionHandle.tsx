@@ -58,7 +58,7 @@ export function SelectionHandle({
     <GestureDetector gesture={pan}>
       <Animated.View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(`terminal.selection.${edge}`)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>

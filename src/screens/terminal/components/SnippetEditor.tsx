@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmDialog, Sheet, TextField } from '../../../components';
 import { useAppDispatch } from '../../../store/hooks';
 import { undoSmartPunctuation } from '../../../utils/smart-punctuation';
 import { deleteSnippet, saveSnippet } from '../../../terminal/terminal-slice';
 import type { Snippet } from '../../../terminal/terminal-slice';
+import { MONOSPACE_FONTS } from '../../../theme';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -72,6 +74,7 @@ export function SnippetEditor({
           spellCheck={false}
           label={t('terminal.snippets.command')}
           value={command}
+          style={styles.command}
           error={
             wasSubmitted && !isValid
               ? t('terminal.snippets.commandMissing')
@@ -105,3 +108,7 @@ export function SnippetEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  command: { fontFamily: MONOSPACE_FONTS.regular },
+});

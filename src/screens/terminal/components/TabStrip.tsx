@@ -27,6 +27,9 @@ export function TabStrip({
 }: TabStripProps): ReactElement {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const activeTabX = useRef(0);
+  const revealActiveTab = (): void =>
+    scrollView.current?.scrollTo({ x: activeTabX.current });
   return (
     <View className="shrink flex-row items-center pl-3 pr-1">
       <ScrollView
@@ -35,6 +38,7 @@ export function TabStrip({
         role="tablist"
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        onLayout={revealActiveTab}
         className="grow-0"
       >
         {state.tabs.map(({ id, session }) => {
@@ -44,9 +48,12 @@ export function TabStrip({
             <View
               key={id}
               className="flex-row items-center"
-              onLayout={({ nativeEvent: { layout } }) =>
-                isActive && scrollView.current?.scrollTo({ x: layout.x })
-              }
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (isActive) {
+                  activeTabX.current = layout.x;
+                  revealActiveTab();
+                }
+              }}
             >
               {isActive && (
                 <View className="absolute inset-x-0 inset-y-[5px] rounded-[10px] bg-input" />

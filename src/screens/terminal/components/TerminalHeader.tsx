@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BackHeader, IconButton } from '../../../components';
+import { BackHeader, IconButton, useAnnouncement } from '../../../components';
 import { useDevice } from '../../../devices/useDevice';
 import { useDeviceLatency } from '../../../devices/useDeviceLatency';
 import type { ChannelState } from '../../../terminal/terminal-channel';
@@ -43,6 +43,12 @@ export function TerminalHeader({
   const { t } = useTranslation();
   const device = useDevice(deviceId);
   const latencyMs = useDeviceLatency(deviceId, phase === 'open');
+  // The panel of a closed terminal announces its own reason.
+  useAnnouncement(
+    phase === 'open' || phase === 'reconnecting'
+      ? t(`terminal.phase.${phase}`)
+      : undefined,
+  );
   return (
     <>
       <BackHeader

@@ -2,6 +2,7 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Copy from 'lucide-react-native/icons/copy';
 import Folder from 'lucide-react-native/icons/folder';
 import Minus from 'lucide-react-native/icons/minus';
+import Monitor from 'lucide-react-native/icons/monitor';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareCode from 'lucide-react-native/icons/square-code';
@@ -16,6 +17,8 @@ import {
   Sheet,
   SwitchRow,
 } from '../../../components';
+import { useDevice, useUnavailableReason } from '../../../devices/useDevice';
+import { useAppNavigation } from '../../../navigation/hooks';
 import {
   useAppDispatch,
   useAppSelector,
@@ -43,6 +46,11 @@ export function TerminalMenu({
 }: TerminalMenuProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { deviceId } = viewer.channel.address;
+  const capabilities = useDevice(deviceId)?.capabilities ?? [];
+  const filesUnavailableReason = useUnavailableReason(deviceId, 'files');
+  const screenUnavailableReason = useUnavailableReason(deviceId, 'screenView');
   const actions = useOutputActions(viewer);
   const session = useObservable(viewer.session);
   const isComposing = useAppSelector(
@@ -58,14 +66,26 @@ export function TerminalMenu({
           title={t('terminal.snippets.title')}
           onPress={onSnippets}
         />
-        {session && (
+        {session && capabilities.includes('files') && (
           <Row
             icon={Folder}
             title={t('terminal.menu.files')}
             detail={session.displayDirectory}
+            disabledReason={filesUnavailableReason}
             onPress={() => {
               onClose();
               actions.openPath(session.workingDirectory);
+            }}
+          />
+        )}
+        {capabilities.includes('screenView') && (
+          <Row
+            icon={Monitor}
+            title={t('terminal.menu.screen')}
+            disabledReason={screenUnavailableReason}
+            onPress={() => {
+              onClose();
+              navigation.push('ScreenViewer', { deviceId });
             }}
           />
         )}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +18,15 @@ const MIN_BELL_INTERVAL_MS = 500;
 const CLIPBOARD_PREVIEW_LENGTH = 80;
 const BACKDROP_CLASS = 'bg-terminal px-3 py-1';
 
+/** Whether the cursor is in the upper half of the screen. */
+function useIsCursorHigh({ changes, emulator }: TerminalViewer): boolean {
+  return useSyncExternalStore(
+    useCallback(listener => changes.subscribe(listener), [changes]),
+    () =>
+      emulator.cursor.line - emulator.screenTopLine < emulator.size.rows / 2,
+  );
+}
+
 interface TerminalNoticesProps {
   viewer: TerminalViewer;
 }
@@ -32,9 +41,7 @@ export function TerminalNotices({
   const isOffline = useConnectionStatus() === 'offline';
   const [wasInputDropped, setWasInputDropped] = useState(false);
   const [clipboardText, setClipboardText] = useState<string | null>(null);
-
-  const { cursor, screenTopLine, size } = viewer.emulator;
-  const isCursorHigh = cursor.line - screenTopLine < size.rows / 2;
+  const isCursorHigh = useIsCursorHigh(viewer);
 
   useAnnouncement(
     wasInputDropped ? t('terminal.notice.inputDropped') : undefined,

@@ -15,6 +15,7 @@ import type { TerminalViewer } from '../../../terminal/terminal-viewer';
 import { useInputLine } from '../hooks/useInputLine';
 import { usePaste } from '../hooks/usePaste';
 import { useSearch } from '../hooks/useSearch';
+import { showKeyboard } from '../show-keyboard';
 import { ClosedPanel } from './ClosedPanel';
 import { ExtraKeys } from './ExtraKeys';
 import { InputBar } from './InputBar';
@@ -77,7 +78,7 @@ export function TerminalPane({
           viewer={viewer}
           matches={search.matches ?? []}
           currentMatch={search.matches?.[search.index]}
-          onRequestKeyboard={() => inputRef.current?.focus()}
+          onRequestKeyboard={() => showKeyboard(inputRef.current)}
         />
         {session === null && !isClosedState(state) && (
           <View

@@ -167,6 +167,14 @@ export function TerminalView({
           )}
         </View>
       </GestureDetector>
+      {emulator.screenTopLine > emulator.firstLine && (
+        <ScrollIndicator
+          offset={topLine - emulator.firstLine}
+          maxOffset={emulator.screenTopLine - emulator.firstLine}
+          rowCount={rowCount}
+          onScrollPage={scrollback.scrollPage}
+        />
+      )}
       {selection &&
         EDGES.map(edge => (
           <SelectionHandle
@@ -191,14 +199,6 @@ export function TerminalView({
           onCopy={() => consumeSelection(actions.copyText)}
           onSelectAll={() => setSelection(selectAll(emulator))}
           onAskAgent={() => consumeSelection(actions.askAgent)}
-        />
-      )}
-      {!isAtBottom && (
-        <ScrollIndicator
-          fraction={
-            (topLine - emulator.firstLine) /
-            (emulator.screenTopLine - emulator.firstLine)
-          }
         />
       )}
       {!isAtBottom && !selection && (

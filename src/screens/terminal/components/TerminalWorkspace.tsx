@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useIsCompactHeight } from '../../../components';
 import { useUnavailableReason } from '../../../devices/useDevice';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useObservable } from '../../../store/hooks';
@@ -15,8 +15,6 @@ import { TabStrip } from './TabStrip';
 import { TerminalHeader } from './TerminalHeader';
 import { TerminalPane } from './TerminalPane';
 import type { Tool } from './TerminalPane';
-
-const COMPACT_HEIGHT = 500;
 
 interface TerminalWorkspaceProps {
   tabs: TerminalTabs;
@@ -34,7 +32,7 @@ export function TerminalWorkspace({
   const { deviceId, terminalId } = viewer.channel.address;
   const channelState = useObservable(viewer.channel.state);
   const canCreate = useUnavailableReason(deviceId, 'terminal') === undefined;
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [tool, setTool] = useState<Tool | null>(null);
   const [closeScope, setCloseScope] = useState<'tab' | 'screen' | null>(null);

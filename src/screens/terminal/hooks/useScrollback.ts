@@ -20,6 +20,8 @@ export interface Scrollback {
   /** Whether the view moves with new output. */
   isFollowing: boolean;
   scrollBy(distance: number): void;
+  /** Scrolls down a page for 1, and up for -1. */
+  scrollPage(direction: 1 | -1): void;
   /** Ends a drag at `velocity`, in points per second. */
   fling(velocity: number): void;
   stop(): void;
@@ -133,7 +135,15 @@ export function useScrollback(
     isFollowing: pinnedLine === null,
     scrollBy(distance) {
       const [min, max] = getOffsetRange();
-      offset.set(clamp(offset.get() + distance, min, max));
+      // On the JS thread, `get` lacks the updates that are still queued for the UI thread.
+      offset.modify(value => {
+        'worklet';
+        return clamp(value + distance, min, max);
+      });
+    },
+    scrollPage(direction) {
+      const line = Math.max(topLine + direction * rowCount, emulator.firstLine);
+      moveOrigin(line < getBottomTopLine(viewer, rowCount) ? line : null);
     },
     fling,
     stop: () => cancelAnimation(offset),
