@@ -2,7 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { FrameLocator, Locator, Page } from '@playwright/test';
+import type {
+  FileChooser,
+  FrameLocator,
+  Locator,
+  Page,
+} from '@playwright/test';
 
 import type { CleanupStack } from '../../../dev/harness/cleanup';
 import { LOOPBACK_ADDRESS } from '../../../dev/harness/network';
@@ -50,16 +55,24 @@ export async function visitAddress(page: Page, text: string): Promise<void> {
   await page.keyboard.press('Enter');
 }
 
+export async function openFileChooser(
+  page: Page,
+  button: Locator,
+): Promise<FileChooser> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button.click(),
+  ]);
+  return chooser;
+}
+
 /** Presses `button`, and answers the file picker with a file that holds `content`. */
 export async function chooseFile(
   page: Page,
   button: Locator,
   content: string,
 ): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button.click(),
-  ]);
+  const chooser = await openFileChooser(page, button);
   await chooser.setFiles({
     name: 'bookmarks.html',
     mimeType: 'text/html',
