@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import type { Page } from '@playwright/test';
 
 import { startFakeServer } from '../../dev/fake-server';
@@ -109,6 +111,7 @@ test('the list', async ({ page, fakeHub, openAgents }) => {
       'paused',
       40 * MINUTE_MS,
     ],
+    ['Export the video', 'Studio PC', 'running', 90 * MINUTE_MS],
     ['Resize holiday photos', 'Work laptop', 'succeeded', DAY_MS],
     ['Renew certificates', 'Home server', 'failed', 8 * DAY_MS],
     ['Sort downloads', 'Studio PC', 'cancelled', 10 * DAY_MS],
@@ -119,7 +122,7 @@ test('the list', async ({ page, fakeHub, openAgents }) => {
   }
   await expect(page.getByText('Sort downloads')).toBeVisible();
   await captureScreenshots(page, 'agents/list', {
-    sizes: ['standard', 'small'],
+    sizes: ['standard', 'small', 'landscape'],
   });
 
   await page.context().setOffline(true);
@@ -134,6 +137,61 @@ test('a list that fails to load', async ({ page, fakeHub, openAgents }) => {
   });
   await openAgents();
   await capture(page, 'Couldn’t load your jobs', 'list-error');
+});
+
+test('a list that is loading', async ({ page, fakeHub, openAgents }) => {
+  fakeHub.addRoute('GET /jobs', () => new Promise(() => {}));
+  await openAgents();
+  await captureScreenshots(page, 'agents/list-loading');
+});
+
+test('steps that load slowly and fail', async ({ page, fakeHub, openJob }) => {
+  const requests = new EventEmitter();
+  const hasFailed = once(requests, 'fail');
+  fakeHub.addRoute('GET /jobs/:jobId/steps', async () => {
+    await hasFailed;
+    throw new HubError('unavailable', 'The hub cannot reach its database.');
+  });
+  await openJob({}, []);
+  await capture(page, 'Find what is filling', 'job-loading');
+  requests.emit('fail');
+  await capture(page, 'Couldn’t load the steps', 'job-error');
+});
+
+test('long names on a computer that went offline', async ({
+  page,
+  fakeHub,
+  openJob,
+}) => {
+  const instruction =
+    'Find out why the nightly backup is twice as large as it was last month';
+  const workDir = '/srv/backups/nightly-incremental-archives';
+  const modelName = 'example-coder-32b-instruct-q4_K_M';
+  await openJob({ title: instruction, instruction, modelName, workDir }, [
+    ...SAMPLE_STEPS,
+    { kind: 'action', tool: 'run_command', text: 'du -sh /srv/backup/*' },
+  ]);
+  fakeHub.updateDevice(getDeviceId(fakeHub, 'Work laptop'), {
+    name: 'The workstation under the stairs at home',
+    online: false,
+  });
+  await expect(page.getByText('You can still cancel')).toBeVisible();
+  await captureScreenshots(page, 'agents/computer-offline', {
+    sizes: ['standard', 'small'],
+  });
+});
+
+test('a follow-up to a finished job', async ({ page, openJob }) => {
+  await openJob({ state: 'succeeded' }, SAMPLE_STEPS);
+  await press(page, 'Delete');
+  await capture(page, 'Delete this job?', 'delete');
+  await press(page, 'Cancel');
+
+  await press(page, 'Follow up');
+  await page.getByLabel('Instruction', { exact: true }).fill('Remove it');
+  await capture(page, 'Follows on from', 'follow-up');
+  await press(page, 'Start job');
+  await capture(page, 'Earlier instruction', 'follow-up-started');
 });
 
 test('a new job', async ({ page, fakeHub, openAgents }) => {
@@ -153,11 +211,21 @@ test('a new job', async ({ page, fakeHub, openAgents }) => {
       'Find what is filling the disk and clear anything that is safe to remove.',
     );
   await captureScreenshots(page, 'agents/new', {
-    sizes: ['standard', 'small'],
+    sizes: ['standard', 'small', 'landscape'],
   });
 
   await press(page, 'How to set up a model');
   await capture(page, 'reachdeck jobs setup', 'model-setup');
+
+  await press(page, 'Close');
+  fakeHub.addRoute('POST /jobs', () => {
+    throw new HubError('unavailable', 'The hub cannot reach its database.');
+  });
+  await press(page, 'Start job');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreenshots(page, 'agents/new-error');
+  await press(page, 'Back');
+  await capture(page, 'Discard this job?', 'new-discard');
 });
 
 test('an approval', async ({ page, fakeHub, openJob }) => {

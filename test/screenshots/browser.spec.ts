@@ -98,6 +98,10 @@ test('browsing', async ({ phone, startComputer }) => {
     sizes: ['standard', 'small', 'landscape'],
   });
 
+  await getButton(phone, 'Close all tabs').click();
+  await captureScreenshots(phone, 'browser/close-all');
+  await getButton(phone, 'Cancel').click();
+
   await getButton(phone, 'New tab').click();
   await captureScreenshots(phone, 'browser/start');
   await visitAddress(phone, 'missing.example.com');
@@ -132,8 +136,11 @@ test('bookmarks', async ({ phone, context }) => {
   await captureScreenshots(phone, 'browser/import-done');
   await getButton(phone, 'Done').click();
   await captureScreenshots(phone, 'browser/bookmarks', {
-    sizes: ['standard', 'small'],
+    sizes: ['standard', 'small', 'landscape'],
   });
+  await getButton(phone, /^Delete Rolling back/).click();
+  await captureScreenshots(phone, 'browser/bookmarks-delete');
+  await getButton(phone, 'Cancel').click();
 
   await phone.getByLabel('Search all bookmarks').fill('docs');
   await expect(phone.getByText('Results', { exact: true })).toBeVisible();
@@ -152,7 +159,13 @@ test('bookmarks', async ({ phone, context }) => {
 });
 
 test('history', async ({ phone, account }) => {
+  const heldRoutes: Route[] = [];
+  await phone.route('**/history?query=*', route => heldRoutes.push(route), {
+    times: 1,
+  });
   await getButton(phone, 'History').click();
+  await captureScreenshots(phone, 'browser/history-loading');
+  await heldRoutes[0].continue();
   await expect(phone.getByText('No history')).toBeVisible();
   await captureScreenshots(phone, 'browser/history-empty');
   const visits = Object.entries(TITLES).map(([host, title], index) => ({
