@@ -10,6 +10,7 @@ import {
   SectionLabel,
   Skeleton,
   Text,
+  useIsLargeText,
 } from '../../../components';
 import { getPageTitle } from '../page-title';
 import { LibraryRows } from './LibraryRows';
@@ -28,6 +29,7 @@ export function StartPage({
 }: StartPageProps): ReactElement {
   const { t } = useTranslation();
   const { data, isLoading } = useListHistoryQuery({ limit: RECENT_PAGE_COUNT });
+  const widthClass = useIsLargeText() ? 'w-1/2' : 'w-1/4';
   const recentPages = data?.items ?? [];
   return (
     <ScrollView
@@ -52,7 +54,7 @@ export function StartPage({
                 role="link"
                 aria-label={getPageTitle(page)}
                 onPress={() => onNavigate(page.url)}
-                className="w-1/4 items-center gap-1.5 px-1 py-2 active:opacity-60"
+                className={`${widthClass} items-center gap-1.5 px-1 py-2 active:opacity-60`}
               >
                 <SiteInitial
                   url={page.url}
@@ -63,7 +65,6 @@ export function StartPage({
                   variant="detail"
                   color="foreground"
                   numberOfLines={2}
-                  maxFontSizeMultiplier={1.3}
                   className="text-center"
                 >
                   {getPageTitle(page)}
