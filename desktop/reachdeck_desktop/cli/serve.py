@@ -1,6 +1,7 @@
 """`reachdeck serve` and `reachdeck status`."""
 
 import contextlib
+import gc
 import logging
 import signal
 import sys
@@ -53,7 +54,10 @@ async def _serve_until_stopped() -> None:
         switches = load_settings().capabilities
         if switches.screen_view:
             request_screen_permissions(include_control=switches.screen_control)
-        serving = asyncio.create_task(Host(account, token, create_features()).run())
+        host = Host(account, token, create_features())
+        # A full collection would traverse every imported object, and stall each terminal for 50 ms.
+        gc.freeze()
+        serving = asyncio.create_task(host.run())
         for signal_number in _get_stop_signals():
             signal.signal(
                 signal_number, lambda *_: serving.get_loop().call_soon_threadsafe(serving.cancel)
