@@ -1,5 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import {
   activateKeepAwake,
@@ -19,6 +18,7 @@ import type {
   StorageService,
 } from '../services/core';
 import { ObservableValue } from '../utils/emitter';
+import { clipboard } from './clipboard';
 
 const KEYCHAIN_SERVICE = 'app.reachdeck.session';
 const HAS_STORED_TOKEN_KEY = 'hasStoredToken';
@@ -117,10 +117,7 @@ export function createCoreServices(): CoreServices {
     },
     storage,
     keychain: createKeychain(storage),
-    clipboard: {
-      getText: () => Clipboard.getString(),
-      setText: text => Clipboard.setString(text),
-    },
+    clipboard,
     haptics: { trigger: kind => HapticFeedback.trigger(HAPTIC_TYPES[kind]) },
     deviceInfo: {
       platform: Platform.OS === 'ios' ? 'ios' : 'android',
