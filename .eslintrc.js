@@ -119,6 +119,10 @@ const PHONE_RULES = {
     },
     requireAttribute('TextInput', 'aria-label'),
     {
+      selector: "JSXAttribute[name.name='role'][value.value='slider']",
+      message: 'iOS ignores this role. Use accessibilityRole="adjustable".',
+    },
+    {
       selector:
         'JSXText[value=/[A-Za-z]{2}/], JSXAttribute[name.name=/^(aria-label|label|title|detail|message|placeholder)$/] > Literal[value=/[A-Za-z]{2}/]',
       message: 'Text that users see or hear comes from src/i18n.',

@@ -26,6 +26,7 @@ const SAMPLES = [
   ['<Pressable aria-label={label} />;', 'needs role'],
   ['<Pressable role="button" />;', 'needs aria-label'],
   ['<TextInput />;', 'needs aria-label'],
+  ['<View role="slider" />;', 'iOS ignores'],
   ['<Text>Hello</Text>;', 'src/i18n'],
   ['<Button label="Save" />;', 'src/i18n'],
 ];
