@@ -208,8 +208,22 @@ describe('scrolling', () => {
       point,
       velocity: { x: 0, y: -2 },
     });
-    input.beginTouch();
+    input.beginTouch(true);
     input.sendPointerCommand(CLICK);
+    jest.runAllTimers();
+    expect(actions).toEqual([]);
+  });
+
+  test('the two-finger tap that stops a fling does not right-click', () => {
+    const { input, actions } = createInput();
+    input.sendPointerCommand({
+      type: 'fling',
+      point,
+      velocity: { x: 0, y: -2 },
+    });
+    input.beginTouch(true);
+    input.beginTouch(false);
+    input.sendPointerCommand({ ...CLICK, button: 'right' });
     jest.runAllTimers();
     expect(actions).toEqual([]);
   });

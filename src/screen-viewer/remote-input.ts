@@ -62,9 +62,11 @@ export class RemoteInput {
     }
   }
 
-  /** A touch that stops a fling does not click, as in any scroll view. */
-  beginTouch(): void {
-    this.isClickSuppressed = this.flingTimer !== null;
+  /** A touch that stops a fling does not click, as in any scroll view. Call it for each finger. */
+  beginTouch(isFirstContact: boolean): void {
+    if (isFirstContact) {
+      this.isClickSuppressed = this.flingTimer !== null;
+    }
     this.stopFling();
   }
 

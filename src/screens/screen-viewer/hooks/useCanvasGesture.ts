@@ -34,7 +34,10 @@ export function useCanvasGesture(
     (command: PointerCommand) => input.sendPointerCommand(command),
     [input],
   );
-  const beginTouch = useCallback(() => input.beginTouch(), [input]);
+  const beginTouch = useCallback(
+    (isFirstContact: boolean) => input.beginTouch(isFirstContact),
+    [input],
+  );
   const signalLongPress = useCallback(
     () => haptics.trigger('impact'),
     [haptics],
@@ -97,7 +100,7 @@ export function useCanvasGesture(
     shouldCancelWhenOutside: false,
     onTouchesDown: event => {
       'worklet';
-      scheduleOnRN(beginTouch);
+      scheduleOnRN(beginTouch, gestureState.get().points.length === 0);
       applyTouches(event.allTouches);
     },
     onTouchesMove: event => {
