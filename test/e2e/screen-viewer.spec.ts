@@ -6,9 +6,8 @@ import {
   getWindowRect,
   openEventLog,
   openTerminal,
-  readHomeFile,
 } from '../screen-viewer/x-windows';
-import { expect, setForeground, test } from './support';
+import { expect, readHomeFile, setForeground, test } from './support';
 
 const NOTE_TEXT = 'qwe âêË 日本語 🙂';
 const TURN_GREEN = String.raw`printf '\033]11;#00c000\007'`;

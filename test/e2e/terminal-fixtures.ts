@@ -1,7 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import type { Computer } from '../../dev/harness/computer';
 import { test as base } from './support';
 import { TerminalPage } from './terminal-page';
 
@@ -10,13 +6,3 @@ export const test = base.extend<{ terminal: TerminalPage }>({
   terminal: async ({ computer, phone }, use) =>
     use(await TerminalPage.open(phone, computer.name)),
 });
-
-/** Resolves to '' for a missing file. */
-export function readHomeFile(
-  computer: Computer,
-  name: string,
-): Promise<string> {
-  return readFile(path.join(computer.homeDirectory, name), 'utf8').catch(
-    () => '',
-  );
-}

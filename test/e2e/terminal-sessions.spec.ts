@@ -1,5 +1,5 @@
-import { expect, openDevice, setForeground } from './support';
-import { readHomeFile, test } from './terminal-fixtures';
+import { expect, openDevice, readHomeFile, setForeground } from './support';
+import { test } from './terminal-fixtures';
 import { TerminalPage } from './terminal-page';
 
 test('a second phone attaches to vim after the buffer overflowed', async ({

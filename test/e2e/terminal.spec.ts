@@ -1,6 +1,6 @@
 import { startLinkProxy } from '../../bench/support/link-proxy';
-import { expect } from './support';
-import { readHomeFile, test } from './terminal-fixtures';
+import { expect, readHomeFile } from './support';
+import { test } from './terminal-fixtures';
 import { TerminalPage } from './terminal-page';
 
 test('acceptance check 10: echo hi shows hi', async ({ terminal }) => {

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Computer } from '../../dev/harness/computer';
 import type { Point, Rect } from '../../src/screen-viewer/geometry';
 
@@ -69,13 +67,4 @@ export async function splitDisplay({ display }: Computer): Promise<Rect> {
     await display.runProgram('xrandr', ['--setmonitor', ...monitor]);
   }
   return { x: 1280, y: 0, width: 640, height: 640 };
-}
-
-export function readHomeFile(
-  computer: Computer,
-  name: string,
-): Promise<string> {
-  return readFile(path.join(computer.homeDirectory, name), 'utf8').catch(
-    () => '',
-  );
 }

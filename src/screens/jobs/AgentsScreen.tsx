@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  CardSegment,
   EmptyState,
   ErrorState,
   IconButton,
@@ -16,7 +17,6 @@ import {
   usePendingAction,
   useToast,
 } from '../../components';
-import { CardSegment } from '../../components/CardSegment';
 import { getErrorMessage } from '../../i18n/error-message';
 import { useNow } from '../../i18n/useNow';
 import { selectJobSections } from '../../jobs/job-selectors';
