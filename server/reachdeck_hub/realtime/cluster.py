@@ -4,6 +4,7 @@ A message is an emit to a namespace that no client can join. The Redis manager h
 its base class in every process, which is where `LocalManager` takes these out.
 """
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from typing import Any
 
@@ -11,6 +12,8 @@ import socketio
 from pydantic import SecretStr
 
 CLUSTER_NAMESPACE = "/cluster"
+# redis-py refuses a command beyond 100 connections, and python-socketio then replaces the pool.
+MAX_CONCURRENT_PUBLISH_COUNT = 64
 
 ClusterMessage = dict[str, Any]
 ClusterHandler = Callable[[ClusterMessage], Awaitable[None]]
@@ -28,17 +31,20 @@ class LocalManager(socketio.AsyncManager):  # type: ignore[misc]
 
 
 class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[misc]
-    pass
+    def __init__(self, url: str) -> None:
+        super().__init__(url, channel="reachdeck")
+        self._publish_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PUBLISH_COUNT)
+
+    async def _publish(self, data: object) -> None:
+        """The pub/sub manager's hook for subclasses. The local handlers have already run."""
+        async with self._publish_semaphore:
+            await super()._publish(data)
 
 
 class Cluster:
     def __init__(self, redis_url: SecretStr | None) -> None:
         self.has_peers = redis_url is not None
-        self.manager = (
-            RedisManager(redis_url.get_secret_value(), channel="reachdeck")
-            if redis_url
-            else LocalManager()
-        )
+        self.manager = RedisManager(redis_url.get_secret_value()) if redis_url else LocalManager()
         self.manager.cluster_handlers = {}
 
     def start(self) -> None:

@@ -1,10 +1,12 @@
 """The viewer and the host are on different hub processes, and Redis may lose messages."""
 
+import asyncio
 from contextlib import asynccontextmanager
 
 import pytest
 
 from reachdeck_hub import maintenance
+from reachdeck_hub.realtime.cluster import MAX_CONCURRENT_PUBLISH_COUNT
 from reachdeck_hub.realtime.relay import MAX_SILENT_CHECK_COUNT
 from tests.support.cluster import run_cluster
 from tests.support.streams import create_frame, open_screen_stream
@@ -104,3 +106,14 @@ async def test_keepalives_keep_an_idle_stream_open(hubs, phone, computer):
 
     assert (await phone.receive("screen:frame"))["streamId"] == stream_id
     assert "stream:keepalive" not in phone.events
+
+
+async def test_burst_of_messages_shares_one_pool_of_redis_connections(cluster):
+    hubs, redis = cluster
+    initial_count = (await redis.info("stats"))["total_connections_received"]
+
+    await asyncio.gather(*(hubs[0].cluster.publish("burst", {}) for _ in range(500)))
+
+    opened_count = (await redis.info("stats"))["total_connections_received"] - initial_count
+    # The other hub may open a few meanwhile.
+    assert opened_count < 2 * MAX_CONCURRENT_PUBLISH_COUNT
