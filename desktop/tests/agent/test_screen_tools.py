@@ -96,3 +96,25 @@ async def test_approval_of_typed_text_shows_its_final_enter(job, model):
     await job.wait_for_state("awaiting_input")
 
     assert (await job.fetch_steps())[-1].text == "reboot<Enter>\n"
+
+
+async def test_newline_in_typed_text_presses_enter(job, model, backend):
+    model.queue(create_call("type_text", text="ls\n"), DONE)
+
+    await job.decide()
+    await job.wait_for_state("succeeded")
+
+    assert backend.input.mock_calls == [
+        call.type_text("ls"),
+        call.set_key("Enter", is_down=True),
+        call.set_key("Enter", is_down=False),
+    ]
+
+
+@pytest.mark.parametrize("character", ["\x1b", "\x9b"])
+async def test_control_character_in_typed_text_is_refused(job, model, character):
+    model.queue(create_call("type_text", text=f"{character}2J"), DONE)
+
+    await job.wait_for_state("succeeded")
+
+    assert model.get_last_message()["content"].startswith("Invalid arguments. text:")
