@@ -64,6 +64,16 @@ def test_deleted_token_is_gone(backend_class):
         credentials.load_credentials()
 
 
+def test_deleted_token_is_removed_from_the_keyring():
+    desktop_keyring = MemoryKeyring()
+    keyring.set_keyring(desktop_keyring)
+    credentials.save_credentials(ACCOUNT, "secret")
+
+    credentials.delete_token()
+
+    assert desktop_keyring.passwords == {}
+
+
 def test_shell_without_the_keyring_is_told_where_the_token_is():
     keyring.set_keyring(MemoryKeyring())
     credentials.save_credentials(ACCOUNT, "secret")
