@@ -80,8 +80,8 @@ class ToolRunner:
         if call.arguments is None:
             raise ToolError("The arguments were not a valid JSON object.")
         # Models often write null for an argument that they mean to omit.
-        given = {name: value for name, value in call.arguments.items() if value is not None}
-        arguments = tool.input_model.model_validate(given)
+        values = {name: value for name, value in call.arguments.items() if value is not None}
+        arguments = tool.input_model.model_validate(values)
         action = await asyncio.to_thread(tool.prepare, arguments, self._context)
         if max(len(action.summary), len(action.diff or "")) > MAX_ACTION_LENGTH:
             raise ToolError(f"This is over {MAX_ACTION_LENGTH} characters. Do it in smaller parts.")

@@ -76,19 +76,19 @@ def describe_pointer_shape(stream_id: UUID, shape: PointerShape) -> ScreenPointe
 def describe_window(window: Window, displays: list[Display]) -> ScreenWindow:
     """Locate `window` on the display that holds most of it."""
 
-    def locate(display: Display) -> Rect:
+    def get_window_rect(display: Display) -> Rect:
         bounds = window.bounds
         left, top = display.convert_to_pixels(bounds.x, bounds.y)
         right, bottom = display.convert_to_pixels(bounds.x + bounds.width, bounds.y + bounds.height)
         return Rect(round(left), round(top), round(right), round(bottom))
 
     def get_shown_fraction(display: Display) -> float:
-        rect = locate(display)
+        rect = get_window_rect(display)
         shown = rect.intersect(Rect(0, 0, display.pixel_width, display.pixel_height))
         return shown.area / max(rect.area, 1)
 
     display = max(displays, key=get_shown_fraction)
-    rect = locate(display)
+    rect = get_window_rect(display)
     return ScreenWindow(
         id=window.id,
         title=window.title[:MAX_LABEL_LENGTH],

@@ -29,8 +29,8 @@ ACTIVE_POLL_SECONDS = 0.006
 ACTIVE_PERIOD_SECONDS = 0.5
 IDLE_POLL_SECONDS = 0.1
 # Without change events, each poll costs a capture and a comparison.
-BLIND_ACTIVE_POLL_SECONDS = 1 / 60
-BLIND_IDLE_POLL_SECONDS = 0.3
+ACTIVE_CAPTURE_SECONDS = 1 / 60
+IDLE_CAPTURE_SECONDS = 0.3
 POINTER_POLL_SECONDS = 0.05
 DISPLAY_POLL_SECONDS = 1.0
 
@@ -146,7 +146,7 @@ class ScreenSource:
         now = time.monotonic()
         is_active = now - max(self._input_at, self._changed_at) < ACTIVE_PERIOD_SECONDS
         if not self._has_change_events:
-            return BLIND_ACTIVE_POLL_SECONDS if is_active else BLIND_IDLE_POLL_SECONDS
+            return ACTIVE_CAPTURE_SECONDS if is_active else IDLE_CAPTURE_SECONDS
         if now - self._input_at < INPUT_PERIOD_SECONDS and self._changed_at < self._input_at:
             return INPUT_POLL_SECONDS
         return ACTIVE_POLL_SECONDS if is_active else IDLE_POLL_SECONDS

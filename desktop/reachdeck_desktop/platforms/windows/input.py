@@ -93,20 +93,22 @@ class WindowsInput:
     def move_pointer(self, x: float, y: float) -> None:
         desktop = Bounds(*map(win32api.GetSystemMetrics, VIRTUAL_SCREEN_METRICS))
         flags = win32con.MOUSEEVENTF_MOVE | win32con.MOUSEEVENTF_ABSOLUTE | MOUSEEVENTF_VIRTUALDESK
-        _send([_create_mouse_input(flags, point=mapping.normalize_point(x, y, desktop))])
+        _send_inputs([_create_mouse_input(flags, point=mapping.normalize_point(x, y, desktop))])
 
     def set_button(self, button: Button, is_down: bool) -> None:
         # The flags name physical buttons, which a left-handed user has swapped.
         if button != "middle" and win32api.GetSystemMetrics(win32con.SM_SWAPBUTTON):
             button = "right" if button == "left" else "left"
-        _send([_create_mouse_input(BUTTON_FLAGS[button, is_down])])
+        _send_inputs([_create_mouse_input(BUTTON_FLAGS[button, is_down])])
 
     def scroll(self, step_count_x: int, step_count_y: int) -> None:
         # A positive turn of the vertical wheel reveals content above.
         turns = {MOUSEEVENTF_HWHEEL: step_count_x, win32con.MOUSEEVENTF_WHEEL: -step_count_y}
         for flags, step_count in turns.items():
             if step_count:
-                _send([_create_mouse_input(flags, wheel_delta=step_count * win32con.WHEEL_DELTA)])
+                _send_inputs(
+                    [_create_mouse_input(flags, wheel_delta=step_count * win32con.WHEEL_DELTA)]
+                )
 
     def set_key(self, key: str, is_down: bool) -> None:
         if is_down:
@@ -116,10 +118,10 @@ class WindowsInput:
             self._held_keys[key] = strokes
         else:
             strokes = self._held_keys.pop(key, [])[::-1]
-        _send([_create_stroke_input(stroke, is_down) for stroke in strokes])
+        _send_inputs([_create_stroke_input(stroke, is_down) for stroke in strokes])
 
     def type_text(self, text: str) -> None:
-        _send(
+        _send_inputs(
             [
                 _create_key_input(0, unit, KEYEVENTF_UNICODE, is_down)
                 for unit in mapping.split_utf16_units(text)
@@ -156,7 +158,7 @@ def _create_key_input(virtual_key: int, scan_code: int, flags: int, is_down: boo
     return Input(INPUT_KEYBOARD, InputData(ki=KeyboardInput(virtual_key, scan_code, flags)))
 
 
-def _send(inputs: list[Input]) -> None:
+def _send_inputs(inputs: list[Input]) -> None:
     array = (Input * len(inputs))(*inputs)
     if user32.SendInput(len(inputs), array, ctypes.sizeof(Input)) != len(inputs):
         raise ScreenError("Windows blocked the input. The computer may be locked.")

@@ -130,7 +130,9 @@ def _create_process(
     # The first call fails by design, and reports the size of a list with one attribute.
     kernel32.InitializeProcThreadAttributeList(None, 1, 0, ctypes.byref(list_size))
     attributes = ctypes.create_string_buffer(list_size.value)
-    _check(kernel32.InitializeProcThreadAttributeList(attributes, 1, 0, ctypes.byref(list_size)))
+    _check_result(
+        kernel32.InitializeProcThreadAttributeList(attributes, 1, 0, ctypes.byref(list_size))
+    )
     # Null standard handles keep the shell from inheriting this process's redirected ones.
     startup = StartupInfo(
         cb=ctypes.sizeof(StartupInfo),
@@ -146,12 +148,12 @@ def _create_process(
     try:
         attribute = ctypes.c_size_t(PROC_THREAD_ATTRIBUTE_PSEUDOCONSOLE)
         value_size = ctypes.c_size_t(ctypes.sizeof(console))
-        _check(
+        _check_result(
             kernel32.UpdateProcThreadAttribute(
                 attributes, 0, attribute, console, value_size, None, None
             )
         )
-        _check(
+        _check_result(
             kernel32.CreateProcessW(
                 None,
                 ctypes.create_unicode_buffer(subprocess.list2cmdline(command)),
@@ -170,6 +172,6 @@ def _create_process(
     return process
 
 
-def _check(is_successful: int) -> None:
+def _check_result(is_successful: int) -> None:
     if not is_successful:
         raise ctypes.WinError(ctypes.get_last_error())

@@ -49,7 +49,7 @@ class WindowsPty:
         self._reader, self._writer, self._waiter = (ThreadPoolExecutor(1) for _ in range(3))
         self._pending_read: asyncio.Future[bytes] | None = None
         self._is_closed = False
-        self._exit = _run_in(self._waiter, process.wait_for_exit)
+        self._exit = _run_in_executor(self._waiter, process.wait_for_exit)
         self._console_closure = asyncio.create_task(self._close_console_after_exit())
 
     async def read(self, max_size: int) -> bytes:
@@ -57,7 +57,9 @@ class WindowsPty:
             return b""
         # A cancelled caller leaves its read pending, so that no output is lost.
         if self._pending_read is None:
-            self._pending_read = _run_in(self._reader, lambda: self._process.output.read(max_size))
+            self._pending_read = _run_in_executor(
+                self._reader, lambda: self._process.output.read(max_size)
+            )
         output = await asyncio.shield(self._pending_read)
         self._pending_read = None
         return output
@@ -96,16 +98,16 @@ class WindowsPty:
         # After a normal exit, the remaining programs were left running on purpose.
         if not self._exit.done():
             self._process.terminate_tree()
-        await _run_in(self._reader, self._discard_output)
+        await _run_in_executor(self._reader, self._discard_output)
         await self._console_closure
-        await _run_in(self._writer, self._process.input.close)
+        await _run_in_executor(self._writer, self._process.input.close)
         for executor in (self._reader, self._writer, self._waiter):
             executor.shutdown(wait=False)
 
     async def _close_console_after_exit(self) -> None:
         # The console outlives its shell, and only closing it ends the output.
         await self._exit
-        await _run_in(self._waiter, self._process.close_console)
+        await _run_in_executor(self._waiter, self._process.close_console)
 
     def _discard_output(self) -> None:
         with self._process.output as output:
@@ -113,5 +115,5 @@ class WindowsPty:
                 pass
 
 
-def _run_in(executor: ThreadPoolExecutor, function: Callable[[], T]) -> asyncio.Future[T]:
+def _run_in_executor(executor: ThreadPoolExecutor, function: Callable[[], T]) -> asyncio.Future[T]:
     return asyncio.wrap_future(executor.submit(function))
