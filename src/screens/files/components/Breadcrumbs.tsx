@@ -23,36 +23,28 @@ export function Breadcrumbs({
   const handleResize = (): void =>
     scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <View role="navigation" className="flex-row items-center pl-1">
-      <IconButton
-        icon={House}
-        label={t('files.root.all')}
-        size={18}
-        onPress={() => onOpen()}
-      />
-      {/* Outside the scroll view, it keeps a clipped name apart from the icon. */}
-      {breadcrumbs.length > 0 && (
-        <View className="-ml-1.5">
-          <Icon icon={ChevronRight} color="muted" size={14} />
-        </View>
-      )}
+    <View role="navigation" className="flex-row">
       <ScrollView
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center pr-2.5"
+        contentContainerClassName="items-center pl-1 pr-2.5"
         onContentSizeChange={handleResize}
         onLayout={handleResize}
       >
+        <IconButton
+          icon={House}
+          label={t('files.root.all')}
+          size={18}
+          onPress={() => onOpen()}
+        />
         {breadcrumbs.map((breadcrumb, index) => {
           const isCurrent = index === breadcrumbs.length - 1;
           const name = getDisplayName(breadcrumb.name);
           return (
             <Fragment key={breadcrumb.path}>
-              {index > 0 && (
-                <Icon icon={ChevronRight} color="muted" size={14} />
-              )}
+              <Icon icon={ChevronRight} color="muted" size={14} />
               <Pressable
                 role="link"
                 aria-label={name}
