@@ -36,7 +36,7 @@ export function EmptyState({
       className={clsx(
         'grow items-center justify-center',
         isCompact ? 'py-3' : 'py-8',
-        isLargeText ? 'px-2' : 'px-6',
+        isLargeText ? 'px-4' : 'px-6',
       )}
     >
       <IconTile

@@ -35,5 +35,9 @@ export function getUnavailableReason(
   const entry = device.unavailableCapabilities.find(
     item => item.capability === capability,
   );
-  return entry?.reason ?? i18n.t('devices.reason.unsupported');
+  // The desktop client also prints its reasons in a terminal, so it puts commands in backticks.
+  return (
+    entry?.reason.replace(/`([^`]+)`/g, '“$1”') ??
+    i18n.t('devices.reason.unsupported')
+  );
 }

@@ -9,6 +9,7 @@ test('a headless computer says why its screen is unavailable', async ({
   await openDevice(phone, computer.name);
 
   await expect(phone.getByText(/has no display/)).toBeVisible();
+  await expect(phone.getByText(/start “reachdeck serve”/)).toBeVisible();
 });
 
 test('a capability that is turned off while serving is disabled in the app', async ({
