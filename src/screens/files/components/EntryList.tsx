@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { CardSegment, Text, usePendingAction } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { CardSegment, Text, useRefreshControl } from '../../../components';
 import type { FileEntry, FilePage } from '../../../files/file-types';
 import type { Listing } from '../../../files/useListing';
 import { formatNumber } from '../../../i18n/format';
-import { useColors } from '../../../theme';
 import { EntryRow } from './EntryRow';
 import { PageFooter } from './PageFooter';
 
@@ -28,8 +27,7 @@ export function EntryList({
   onShowOptions,
 }: EntryListProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const [handleRefresh, isRefreshing] = usePendingAction(listing.reload);
+  const refreshControl = useRefreshControl(listing.reload);
   const { items, totalCount } = page;
 
   function renderEntry({
@@ -64,13 +62,7 @@ export function EntryList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={handleRefresh}
-            tintColor={colors.muted}
-          />
-        }
+        refreshControl={refreshControl}
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           <PageFooter pages={listing}>
