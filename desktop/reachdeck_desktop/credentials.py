@@ -81,7 +81,7 @@ def _load_token() -> str | None:
         return keyring.get_password(KEYRING_SERVICE, KEYRING_USERNAME)
     except NoKeyringError as error:
         raise ClientError(
-            "This shell can't reach the system keyring, which holds the sign-in. "
+            "This shell can't reach the system keyring, which may hold the sign-in. "
             "Run the command on the desktop, or run `reachdeck login` here."
         ) from error
     except KeyringError as error:

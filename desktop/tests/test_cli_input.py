@@ -80,14 +80,15 @@ def test_table_aligns_wide_characters(capsys):
     assert capsys.readouterr().out == "日本  a\nabcd  b\n"
 
 
-def list_imported_modules(*args):
+def list_imported_modules(*args, exit_code):
     command = [sys.executable, "-X", "importtime", "-m", "reachdeck_desktop", *args]
-    log = subprocess.run(command, capture_output=True, text=True, check=False).stderr
-    return {line.rpartition("|")[2].strip() for line in log.splitlines()}
+    result = subprocess.run(command, capture_output=True, text=True, check=False)
+    assert result.returncode == exit_code
+    return {line.rpartition("|")[2].strip() for line in result.stderr.splitlines()}
 
 
 def test_help_imports_no_imaging_or_network_library():
-    modules = list_imported_modules("--help")
+    modules = list_imported_modules("--help", exit_code=0)
 
     assert "typer" in modules
     assert modules.isdisjoint({"numpy", "cv2", "simplejpeg", "mss", "aiohttp", "socketio"})
@@ -95,7 +96,7 @@ def test_help_imports_no_imaging_or_network_library():
 
 @pytest.mark.parametrize("command", ["devices", "continue", "jobs"])
 def test_command_imports_no_socket_or_imaging_library_before_it_needs_one(command):
-    modules = list_imported_modules(command)
+    modules = list_imported_modules(command, exit_code=1)  # Not signed in
 
     assert "aiohttp" in modules
     assert modules.isdisjoint({"numpy", "cv2", "socketio"})

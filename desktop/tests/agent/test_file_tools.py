@@ -152,6 +152,14 @@ async def test_edit_keeps_line_endings_and_mode(prepare, home):
     assert (script.read_bytes(), script.stat().st_mode & 0o777) == (b"x\r\ny\r\nc\r\n", 0o750)
 
 
+async def test_edit_matches_lf_lines_in_a_file_with_mixed_line_endings(prepare, home):
+    (home / "mixed.txt").write_bytes(b"a\nb\nc\r\n")
+
+    await prepare(EDIT_FILE, path="mixed.txt", old_text="a\nb", new_text="x\ny").run()
+
+    assert (home / "mixed.txt").read_bytes() == b"x\ny\nc\r\n"
+
+
 def test_ambiguous_edit_is_refused(prepare, home):
     (home / "a.txt").write_text("x x")
 

@@ -67,16 +67,17 @@ async def test_click_maps_screenshot_pixels_to_the_desktop(job, model, backend):
     backend.input.move_pointer.assert_called_once_with(-960, 540)
 
 
-async def test_keys_are_released_in_reverse_order(job, model, backend):
-    model.queue(create_call("press_keys", keys="Control+s"), DONE)
+@pytest.mark.parametrize("key", ["s", "+"])
+async def test_keys_are_released_in_reverse_order(job, model, backend, key):
+    model.queue(create_call("press_keys", keys=f"Control+{key}"), DONE)
 
     await job.decide()
     await job.wait_for_state("succeeded")
 
     assert backend.input.set_key.mock_calls == [
         call("Control", is_down=True),
-        call("s", is_down=True),
-        call("s", is_down=False),
+        call(key, is_down=True),
+        call(key, is_down=False),
         call("Control", is_down=False),
     ]
 

@@ -17,8 +17,9 @@ def _prepare(arguments: EditFileInput, context: ToolContext) -> Action:
         raise ToolError(f"{path} does not exist.")
     old_text, new_text = arguments.old_text, arguments.new_text
     # `read_file` shows every line ending as "\n".
-    if "\r\n" in content and "\r" not in old_text + new_text:
-        old_text, new_text = old_text.replace("\n", "\r\n"), new_text.replace("\n", "\r\n")
+    crlf_text = old_text.replace("\n", "\r\n")
+    if "\r\n" in content and crlf_text in content and "\r" not in old_text + new_text:
+        old_text, new_text = crlf_text, new_text.replace("\n", "\r\n")
     match_count = content.count(old_text)
     if match_count != 1:
         raise ToolError(f"old_text occurs {match_count} times in {path}. It must occur once.")

@@ -1,4 +1,5 @@
 import contextlib
+import re
 
 from pydantic import BaseModel, Field
 
@@ -11,7 +12,8 @@ class PressKeysInput(BaseModel):
 
 
 def _prepare(arguments: PressKeysInput, context: ToolContext) -> Action:
-    keys = [key.strip() for key in arguments.keys.split("+")]
+    # A final "+" is the plus key, not a separator.
+    keys = [key.strip() for key in re.split(r"\+(?!$)", arguments.keys.strip())]
     if not all(key in NAMED_KEYS or (len(key) == 1 and key.isprintable()) for key in keys):
         raise ToolError(f"Each key is one character or one of {', '.join(sorted(NAMED_KEYS))}.")
 
